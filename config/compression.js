@@ -1,0 +1,11 @@
+/** From gentlest to strongest. `bilevelDpi` applies when the black-and-white switch is on. */
+export const LEVELS = {
+  low: { quality: 0.8, dpi: 200, bilevelDpi: 300 },
+  medium: { quality: 0.6, dpi: 150, bilevelDpi: 200 },
+  strong: { quality: 0.4, dpi: 110, bilevelDpi: 150 },
+};
+
+export const LEVEL_NAMES = Object.keys(LEVELS);
+
+/** A result that saves less than this share of the file is "Already optimized". */
+export const MIN_SAVING_PERCENT = 5;

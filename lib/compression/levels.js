@@ -1,0 +1,23 @@
+import { LEVEL_NAMES, LEVELS, MIN_SAVING_PERCENT } from '../../config/compression';
+
+/** What the page encoder needs to make a page at this level. */
+export function encodingOf(level, bilevel) {
+  const { quality, dpi, bilevelDpi } = LEVELS[level];
+  return { quality, dpi: bilevel ? bilevelDpi : dpi, bilevel };
+}
+
+/** `{ low, medium, strong }`, each made by `valueOf(level)`. */
+export const byLevel = (valueOf) => Object.fromEntries(LEVEL_NAMES.map((level) => [level, valueOf(level)]));
+
+export const isWorthKeeping = (bytesBefore, bytesAfter) =>
+  bytesAfter * 100 <= bytesBefore * (100 - MIN_SAVING_PERCENT);
+
+/** Rounded down, so that a saving is never overstated. */
+export const percentSaved = (bytesBefore, bytesAfter) =>
+  Math.floor(((bytesBefore - bytesAfter) * 100) / bytesBefore);
+
+/** The gentlest level beyond `level` whose estimate would be worth keeping, if there is one. */
+export const strongerLevelWorthTrying = (level, bytesBefore, estimates) =>
+  LEVEL_NAMES.slice(LEVEL_NAMES.indexOf(level) + 1).find((name) =>
+    isWorthKeeping(bytesBefore, estimates[name]),
+  );
