@@ -77,7 +77,9 @@ function describePage(index) {
       box: link.getBounds(),
       page: link.isExternal() ? null : pdf.resolveLink(link),
     })),
-    annotations: page.getAnnotations().map((note) => ({ type: note.getType(), contents: note.getContents() })),
+    annotations: page
+      .getAnnotations()
+      .map((note) => ({ type: note.getType(), contents: note.getContents() })),
     fields: page.getWidgets().map((widget) => ({ name: widget.getName(), value: widget.getValue() })),
   };
 }

@@ -1,0 +1,4 @@
+const { main } = require('./support/commands');
+const { finishInstall } = require('./support/install');
+
+main(finishInstall);

@@ -1,0 +1,14 @@
+// What the browser puts in the place of the phone's pickers and share sheet.
+import fs from 'node:fs/promises';
+
+/** Answers the file chooser that `open` brings up. A file is a path or `{ name, mimeType, buffer }`. */
+export async function chooseFiles(page, open, files) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), open()]);
+  await chooser.setFiles(files);
+}
+
+/** The `{ name, bytes }` of the file that `share` delivers. */
+export async function receiveShare(page, share) {
+  const [download] = await Promise.all([page.waitForEvent('download'), share()]);
+  return { name: download.suggestedFilename(), bytes: await fs.readFile(await download.path()) };
+}
