@@ -9,3 +9,6 @@ export const LEVEL_NAMES = Object.keys(LEVELS);
 
 /** A result that saves less than this share of the file is "Already optimized". */
 export const MIN_SAVING_PERCENT = 5;
+
+/** The largest PDF that Compress and Watermark load whole. */
+export const MAX_EDITABLE_BYTES = 100e6;

@@ -1,0 +1,62 @@
+import pLimit from 'p-limit';
+import { LEVEL_NAMES } from '../../config/compression';
+import { throwIfCancelled } from '../errors';
+import { byLevel } from './levels';
+import { createSizeModel, PROBE_LEVEL } from './sizeModel';
+
+const OTHER_LEVELS = LEVEL_NAMES.filter((level) => level !== PROBE_LEVEL);
+
+/**
+ * Estimates a file's size at every level by really encoding pages, since encoders differ between phones:
+ * up to `maxProbed` pages at the cheapest level, then `maxExact` of those at the other levels too.
+ *
+ * `pages` and `carryOver` are as for createSizeModel. `measure(index, level)` gives a page's encoded size,
+ * and `fixedBytes` is the rest of the file. `onEstimate(bytesByLevel, settled)` hears each refinement.
+ */
+export async function estimateSizes(
+  {
+    pages,
+    fixedBytes,
+    measure,
+    carryOver = { low: 1, medium: 1 },
+    maxProbed = Infinity,
+    maxExact,
+    atOnce = 1,
+  },
+  { signal, onEstimate },
+) {
+  const model = createSizeModel(pages, carryOver);
+  const limit = pLimit(atOnce);
+  let hasFailed = false;
+
+  function report(settled) {
+    throwIfCancelled(signal);
+    const totals = model.totals();
+    const estimates = byLevel((level) => fixedBytes + totals[level]);
+    onEstimate(estimates, settled);
+    return estimates;
+  }
+
+  const encode = (index, level) =>
+    limit(async () => {
+      if (hasFailed) return;
+      try {
+        throwIfCancelled(signal);
+        model.note(index, level, await measure(index, level));
+        report(false);
+      } catch (error) {
+        hasFailed = true;
+        throw error;
+      }
+    });
+
+  // Typical pages go first, so that the early figures are already close.
+  const probed =
+    pages.length > maxProbed
+      ? model.representatives(maxProbed)
+      : [...new Set([...model.representatives(maxExact), ...pages.keys()])];
+  await Promise.all(probed.map((index) => encode(index, PROBE_LEVEL)));
+  const exact = model.representatives(maxExact, probed);
+  await Promise.all(exact.flatMap((index) => OTHER_LEVELS.map((level) => encode(index, level))));
+  return report(true);
+}
