@@ -16,11 +16,9 @@ function withStandIn(resolution, importer) {
 
 config.resolver.assetExts.push('wasm');
 
-config.resolver.resolveRequest = (context, name, platform) => {
-  // pdf-lib's default entry imports a tslib that breaks under Metro; this build has it inlined.
-  const request = name === 'pdf-lib' ? 'pdf-lib/dist/pdf-lib.esm.js' : name;
-  const resolution = context.resolveRequest(context, request, platform);
-  return process.env.SHEAF_STAND_INS === '1' ? withStandIn(resolution, context.originModulePath) : resolution;
-};
+if (process.env.SHEAF_STAND_INS === '1') {
+  config.resolver.resolveRequest = (context, name, platform) =>
+    withStandIn(context.resolveRequest(context, name, platform), context.originModulePath);
+}
 
 module.exports = config;

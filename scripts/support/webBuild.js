@@ -18,6 +18,8 @@ function buildWeb({ standIns = false } = {}) {
   if (readStamp(stamp) !== sources) {
     console.error(`Building the app into ${folder}…`);
     runExpo(['export', '--platform', 'web', '--source-maps', '--output-dir', folder], {
+      // Whatever is in Expo's usual public/ folder is also copied into the phone apps.
+      EXPO_PUBLIC_FOLDER: 'web',
       SHEAF_STAND_INS: standIns ? '1' : '0',
     });
     writeStamp(stamp, sources);
