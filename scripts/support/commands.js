@@ -22,12 +22,15 @@ function runNpm(args) {
   run('npm', args, { shell: process.platform === 'win32' });
 }
 
-/** Runs the command that an installed package provides. */
-function runPackage(name, args, options) {
+/** The script behind the command that an installed package provides. */
+function commandOf(name) {
   const folder = path.join(ROOT, 'node_modules', name);
   const { bin } = require(path.join(folder, 'package.json'));
-  const script = typeof bin === 'string' ? bin : (bin[name] ?? Object.values(bin)[0]);
-  run(process.execPath, [path.join(folder, script), ...args], options);
+  return path.join(folder, typeof bin === 'string' ? bin : (bin[name] ?? Object.values(bin)[0]));
+}
+
+function runPackage(name, args, options) {
+  run(process.execPath, [commandOf(name), ...args], options);
 }
 
 function runExpo(args, env) {
@@ -44,4 +47,4 @@ async function main(body) {
   }
 }
 
-module.exports = { ROOT, main, run, runExpo, runNpm, runPackage };
+module.exports = { ROOT, commandOf, main, run, runExpo, runNpm, runPackage };
