@@ -16,7 +16,10 @@ function withStandIn(resolution, importer) {
 
 config.resolver.assetExts.push('wasm');
 
-if (process.env.SHEAF_STAND_INS === '1') {
+// Checkouts share Metro's cache, but a phone bundle has the DOM component's absolute path compiled in.
+if (!process.env.SHEAF_WEB_BUILD) config.cacheVersion = __dirname;
+
+if (process.env.SHEAF_WEB_BUILD === 'stand-ins') {
   config.resolver.resolveRequest = (context, name, platform) =>
     withStandIn(context.resolveRequest(context, name, platform), context.originModulePath);
 }

@@ -42,7 +42,7 @@ const STENCIL = sheaf({
 });
 const SILHOUETTE = `<mask id="m">${STENCIL}</mask><rect width="${SIDE}" height="${SIDE}" fill="#FFF" mask="url(#m)"/>`;
 // Android may cut an adaptive icon down to a circle 61 % as wide.
-const ADAPTIVE_SCALE = 0.72;
+const ADAPTIVE_SCALE = 0.66;
 
 const ICONS = [
   { name: 'icon', size: 1024, drawing: ground(0) + scaled(1.08, MARK), opaque: true },

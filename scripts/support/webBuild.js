@@ -20,7 +20,7 @@ function buildWeb({ standIns = false } = {}) {
     runExpo(['export', '--platform', 'web', '--source-maps', '--output-dir', folder], {
       // Whatever is in Expo's usual public/ folder is also copied into the phone apps.
       EXPO_PUBLIC_FOLDER: 'web',
-      SHEAF_STAND_INS: standIns ? '1' : '0',
+      SHEAF_WEB_BUILD: standIns ? 'stand-ins' : 'release',
     });
     writeStamp(stamp, sources);
   }
