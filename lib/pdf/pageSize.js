@@ -17,10 +17,10 @@ function sidesForShape(shape) {
   return { short, long: short * shape };
 }
 
-/** The size in points of the page that shows an image of this many pixels. */
-export function pageSize(image) {
+/** The size in points of the page that shows an image of this many pixels, lying as `turned` does. */
+export function pageSize(image, turned = image) {
   const { short, long } = sidesForShape(shapeOf(sidesOf(image)));
-  return image.width > image.height ? { width: long, height: short } : { width: short, height: long };
+  return turned.width > turned.height ? { width: long, height: short } : { width: short, height: long };
 }
 
 /** The factor that brings an image to `dpi` on a page, whichever way either is turned. */

@@ -1,0 +1,10 @@
+import { readFileHeader } from '../../lib/images/fileHeader';
+import { readRange, sizeOf } from '../../services/files';
+
+/** A file's real type and, for an image, its pixels and whether it is whole. Null when it is missing. */
+export async function inspectFile(location) {
+  const size = await sizeOf(location);
+  if (size === null) return null;
+  const read = (start, length) => readRange(location, start, length);
+  return { size, ...(await readFileHeader({ size, read })) };
+}

@@ -1,0 +1,40 @@
+// The manipulator's browser build scales in JavaScript and encodes a PNG on the way, so this uses the canvas.
+import { withLongSide } from '../lib/images/drawing';
+import { readBlob } from './files.web';
+import { loadSkia } from './skia';
+
+async function draw(location, { longSide, rotation = 0 }) {
+  const bitmap = await createImageBitmap(await readBlob(location));
+  const { width, height } = withLongSide(bitmap, longSide);
+  const canvas = rotation % 180 ? new OffscreenCanvas(height, width) : new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.translate(canvas.width / 2, canvas.height / 2);
+  context.rotate((rotation * Math.PI) / 180);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(bitmap, -width / 2, -height / 2, width, height);
+  bitmap.close();
+  return canvas;
+}
+
+function pixelsOfCanvas(canvas) {
+  const { width, height } = canvas;
+  const pixels = new Uint8Array(canvas.getContext('2d').getImageData(0, 0, width, height).data.buffer);
+  return { pixels, width, height };
+}
+
+export async function decodeImage(location, geometry) {
+  const { Skia, AlphaType, ColorType } = await loadSkia();
+  const { pixels, width, height } = pixelsOfCanvas(await draw(location, geometry));
+  const format = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
+  return Skia.Image.MakeImage(format, Skia.Data.fromBytes(pixels), width * 4);
+}
+
+export async function encodeJpeg(location, { quality, ...geometry }) {
+  const canvas = await draw(location, geometry);
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+  return { bytes: new Uint8Array(await blob.arrayBuffer()), width: canvas.width, height: canvas.height };
+}
+
+export const readPixels = async (location, longSide) => pixelsOfCanvas(await draw(location, { longSide }));
