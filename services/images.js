@@ -4,6 +4,7 @@ import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import { drawImage, jpegOf, pixelsOf, sizeOfImage, withDisposal, withLongSide } from '../lib/images/drawing';
+import { throwUndecodable } from '../lib/images/UndecodableImage';
 import { readBytes, removeFile, uriOf } from './files';
 import { loadSkia } from './skia';
 
@@ -15,7 +16,8 @@ async function transform(location, { longSide, rotation }, saveOptions) {
   };
   try {
     // The manipulator alone would decode at full size. A square bound holds for any orientation.
-    const decoded = hold(await Image.loadAsync(await uriOf(location), { maxWidth: longSide, maxHeight: longSide }));
+    const bounds = { maxWidth: longSide, maxHeight: longSide };
+    const decoded = hold(await Image.loadAsync(await uriOf(location), bounds).catch(throwUndecodable));
     const context = hold(ImageManipulator.manipulate(decoded));
     // Even at the same size: redrawing is what turns a CMYK picture into RGB on iOS.
     context.resize(withLongSide(decoded, longSide));

@@ -1,10 +1,11 @@
 // The manipulator's browser build scales in JavaScript and encodes a PNG on the way, so this uses the canvas.
 import { withLongSide } from '../lib/images/drawing';
+import { throwUndecodable } from '../lib/images/UndecodableImage';
 import { readBlob } from './files.web';
 import { loadSkia } from './skia';
 
 async function draw(location, { longSide, rotation = 0 }) {
-  const bitmap = await createImageBitmap(await readBlob(location));
+  const bitmap = await createImageBitmap(await readBlob(location)).catch(throwUndecodable);
   const { width, height } = withLongSide(bitmap, longSide);
   const canvas = rotation % 180 ? new OffscreenCanvas(height, width) : new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });

@@ -3,8 +3,9 @@ import { throwIfCancelled } from '../../lib/errors';
 import { writeInPieces } from '../../services/files';
 
 /**
- * Writes a PDF with a page for each item, in order. `encode(item, index)` gives what `encodePage` does, and
- * runs for a few items at once so that native work overlaps. No more pages than that are ever in memory.
+ * Writes a PDF with a page for each item, in order. `encode(item, index)` gives what `encodePage` does, or
+ * null to leave the item out. It runs for a few items at once, so that native work overlaps, and no more
+ * pages than that are ever in memory.
  */
 export async function writePagesPdf(path, items, encode, { signal, onProgress, atOnce = PAGES_AT_ONCE } = {}) {
   const { startPdf } = await import('../../lib/pdf/pdfWriter');
@@ -27,7 +28,8 @@ export async function writePagesPdf(path, items, encode, { signal, onProgress, a
         throwIfCancelled(signal);
         onProgress?.(done, items.length);
         startMore();
-        await pdf.addPage(await underWay.shift());
+        const encoded = await underWay.shift();
+        if (encoded) await pdf.addPage(encoded);
       }
       throwIfCancelled(signal);
       await pdf.finish();

@@ -1,0 +1,15 @@
+// Skia's own WebAssembly build behind the library's JavaScript API, so the pixels are real.
+const initCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
+const enums = require('@shopify/react-native-skia/lib/commonjs/skia/types');
+const { JsiSkApi } = require('@shopify/react-native-skia/lib/commonjs/skia/web');
+
+const loading = initCanvasKit().then((CanvasKit) => {
+  const Skia = JsiSkApi(CanvasKit);
+  const fromBytes = Skia.Data.fromBytes.bind(Skia.Data);
+  // On a phone this copies the whole buffer, whatever part of it the array shows.
+  Skia.Data.fromBytes = (bytes) => fromBytes(new Uint8Array(bytes.buffer));
+  return { ...enums, Skia };
+});
+
+// The app only ever awaits this module, so a thenable lets it start up when first needed.
+module.exports = { __esModule: true, then: (resolve, reject) => loading.then(resolve, reject) };

@@ -1,0 +1,48 @@
+// Pictures of pages, made on the spot. Each can be told by the colour of its top left corner.
+import sharp from 'sharp';
+
+export const PAGE_COLORS = { red: [220, 30, 30], green: [30, 170, 60], blue: [30, 60, 220], yellow: [235, 200, 20] };
+
+/** Which of PAGE_COLORS, 'white' or 'black' a pixel is closest to. */
+export function colorName(pixel) {
+  const distance = ([, color]) => Math.hypot(...color.map((value, channel) => value - pixel[channel]));
+  const known = Object.entries({ ...PAGE_COLORS, white: [255, 255, 255], black: [0, 0, 0] });
+  return known.reduce((best, next) => (distance(next) < distance(best) ? next : best))[0];
+}
+
+function randomNumbers(seed) {
+  let state = seed + 1;
+  return () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32;
+}
+
+// Rings of a letter's size, on a page 1,000 units wide.
+function printedLines(random, height) {
+  const letters = [];
+  for (let y = 260; y < height - 80; y += 24) {
+    for (let x = 90; x < 910; x += 10) {
+      if (random() < 0.84) letters.push(`<ellipse cx="${x}" cy="${y}" rx="3.2" ry="${4 + random() * 3}"/>`);
+    }
+  }
+  return `<g fill="none" stroke="#222" stroke-width="1.5">${letters.join('')}</g>`;
+}
+
+/**
+ * A sharp pipeline of a page of print, whose top left corner (20 % of the width) has `color`. `grain` is
+ * camera noise, which makes a JPEG as large as a real one. `drawing` is more SVG, 1,000 units wide.
+ */
+export async function drawPage({ color = 'red', width = 420, height = 594, seed = 0, grain = 0, drawing = '' } = {}) {
+  const random = randomNumbers(seed);
+  const units = (1000 * height) / width;
+  const svg = `<svg width="${width}" height="${height}" viewBox="0 0 1000 ${units}">
+    <rect width="1000" height="${units}" fill="#f4f2ee"/>
+    <rect width="200" height="200" fill="rgb(${PAGE_COLORS[color]})"/>${printedLines(random, units)}${drawing}</svg>`;
+  const pixels = await sharp(Buffer.from(svg)).removeAlpha().raw().toBuffer();
+  const clamped = new Uint8ClampedArray(pixels);
+  for (let at = 0; grain > 0 && at < clamped.length; at++) clamped[at] += (random() - 0.5) * 2 * grain;
+  return sharp(Buffer.from(clamped.buffer), { raw: { width, height, channels: 3 } });
+}
+
+/** The bytes of `drawPage` as a JPEG. */
+export const pageJpeg = async (options) => (await drawPage(options)).jpeg({ quality: 92 }).toBuffer();
+
+export const coloredPages = (...colors) => Promise.all(colors.map((color) => pageJpeg({ color })));
