@@ -58,7 +58,8 @@ async function withDecoded(location, options, work) {
 /** `{ bytes, width, height }` of a JPEG that holds none of the file's metadata. */
 export function encodeJpeg(location, { quality, ...options }) {
   // The manipulator would turn transparent pixels black.
-  if (options.transparent) return withDecoded(location, options, (skia, image) => jpegOf(skia, image, quality));
+  if (options.transparent)
+    return withDecoded(location, options, (skia, image) => jpegOf(skia, image, quality));
   return transform(location, options, { format: SaveFormat.JPEG, compress: quality });
 }
 

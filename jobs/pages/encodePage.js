@@ -49,7 +49,10 @@ function filteredJpeg(source, filter, longSide, quality) {
  * `{ kind: 'jpeg' | 'bilevel', bytes, width, height, size }`. `size` is the page's, in points, and follows
  * from the image's shape unless the page has one. `maxLongSide` bounds a JPEG's pixels.
  */
-export async function encodePage(page, { dpi, quality, bilevel = page.filter === 'bw', maxLongSide = Infinity }) {
+export async function encodePage(
+  page,
+  { dpi, quality, bilevel = page.filter === 'bw', maxLongSide = Infinity },
+) {
   const source = await openPage(page);
   const longSide = Math.min(source.longSideAt(dpi, 1), maxLongSide);
   const image = bilevel

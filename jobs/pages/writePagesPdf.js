@@ -7,7 +7,12 @@ import { writeInPieces } from '../../services/files';
  * null to leave the item out. It runs for a few items at once, so that native work overlaps, and no more
  * pages than that are ever in memory.
  */
-export async function writePagesPdf(path, items, encode, { signal, onProgress, atOnce = PAGES_AT_ONCE } = {}) {
+export async function writePagesPdf(
+  path,
+  items,
+  encode,
+  { signal, onProgress, atOnce = PAGES_AT_ONCE } = {},
+) {
   const { startPdf } = await import('../../lib/pdf/pdfWriter');
   const underWay = [];
   let started = 0;

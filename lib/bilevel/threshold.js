@@ -56,7 +56,9 @@ function withoutAlpha(pixels) {
 export function toBitRows(skia, image) {
   const { width, height } = sizeOfImage(image);
   const packedSize = { width: Math.ceil(width / PIXELS_PER_COLOUR), height };
-  const pixels = withDisposal((keep) => pixelsOf(skia, keep(shadeWithThresholds(skia, image, packedSize, PACK))));
+  const pixels = withDisposal((keep) =>
+    pixelsOf(skia, keep(shadeWithThresholds(skia, image, packedSize, PACK))),
+  );
   return { bits: withoutAlpha(pixels), width, height, stride: packedSize.width * 3 };
 }
 

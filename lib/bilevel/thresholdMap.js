@@ -52,7 +52,7 @@ function spread(skia, image, blendMode, radius) {
       canvas.drawImage(soFar, x, y, paint);
       canvas.drawImage(soFar, -x, -y, paint);
     };
-    for (let reach = 0; reach < radius; ) {
+    for (let reach = 0; reach < radius;) {
       const step = Math.min(2 * reach + 1, radius - reach);
       blendShifted(step, 0);
       blendShifted(0, step);

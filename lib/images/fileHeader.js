@@ -43,7 +43,7 @@ const isFrameMarker = (marker) => marker >> 4 === 0xc && ![0xc4, 0xc8, 0xcc].inc
 async function readJpeg(file) {
   let start = 0;
   let bytes = await file.read(0, CHUNK);
-  for (let at = 2; at + 9 <= file.size; ) {
+  for (let at = 2; at + 9 <= file.size;) {
     if (at + 9 > start + bytes.length) {
       start = at;
       bytes = await file.read(start, CHUNK);
@@ -82,7 +82,7 @@ function largestHeifImage(meta) {
 async function readHeic(file) {
   let size = null;
   let hasData = false;
-  for (let at = 0; at + 16 <= file.size && !(size && hasData); ) {
+  for (let at = 0; at + 16 <= file.size && !(size && hasData);) {
     const box = await file.read(at, 16);
     const stated = uint32(box, 0);
     const length = stated === 1 ? uint32(box, 8) * 2 ** 32 + uint32(box, 12) : stated || file.size - at;

@@ -19,5 +19,11 @@ function bilevelEntries(width, height) {
 /** An encoded page as an image stream of a pdf-lib context, not yet registered. */
 export async function imageXObject(context, { kind, bytes, width, height }) {
   const entries = kind === 'jpeg' ? await jpegEntries(bytes) : bilevelEntries(width, height);
-  return context.stream(bytes, { Type: 'XObject', Subtype: 'Image', Width: width, Height: height, ...entries });
+  return context.stream(bytes, {
+    Type: 'XObject',
+    Subtype: 'Image',
+    Width: width,
+    Height: height,
+    ...entries,
+  });
 }

@@ -10,7 +10,9 @@ class ImageRef extends FakeBitmap {
     const encoder =
       format === SaveFormat.PNG
         ? this.toSharp().png({ compressionLevel: 1 })
-        : this.toSharp().flatten().jpeg({ quality: Math.trunc(compress * 100) });
+        : this.toSharp()
+            .flatten()
+            .jpeg({ quality: Math.trunc(compress * 100) });
     const uri = putFile('cache', `ImageManipulator/${randomUUID()}.${format}`, await encoder.toBuffer());
     return { uri, width: this.width, height: this.height };
   }

@@ -13,7 +13,9 @@ Image.loadAsync = async (source, { maxWidth, maxHeight } = {}) => {
   const uri = source.uri ?? source;
   try {
     const upright = sharp(await new File(uri).bytes()).autoOrient();
-    const image = await FakeBitmap.from(upright.resize(maxWidth, maxHeight, { fit: 'inside', withoutEnlargement: true }));
+    const image = await FakeBitmap.from(
+      upright.resize(maxWidth, maxHeight, { fit: 'inside', withoutEnlargement: true }),
+    );
     imageDiskCache.add(uri);
     return image;
   } catch (cause) {

@@ -5,7 +5,11 @@ export class FakeBitmap {
   static unreleased = new Set();
 
   static async from(pipeline, Kind = FakeBitmap) {
-    const { data, info } = await pipeline.toColourspace('srgb').ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+    const { data, info } = await pipeline
+      .toColourspace('srgb')
+      .ensureAlpha()
+      .raw()
+      .toBuffer({ resolveWithObject: true });
     return new Kind(data, info);
   }
 
@@ -15,7 +19,8 @@ export class FakeBitmap {
   }
 
   toSharp() {
-    if (!FakeBitmap.unreleased.has(this)) throw new Error('Cannot use shared object that was already released');
+    if (!FakeBitmap.unreleased.has(this))
+      throw new Error('Cannot use shared object that was already released');
     return sharp(this.pixels, { raw: { width: this.width, height: this.height, channels: 4 } });
   }
 

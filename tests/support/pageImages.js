@@ -1,7 +1,12 @@
 // Pictures of pages, made on the spot. Each can be told by the colour of its top left corner.
 import sharp from 'sharp';
 
-export const PAGE_COLORS = { red: [220, 30, 30], green: [30, 170, 60], blue: [30, 60, 220], yellow: [235, 200, 20] };
+export const PAGE_COLORS = {
+  red: [220, 30, 30],
+  green: [30, 170, 60],
+  blue: [30, 60, 220],
+  yellow: [235, 200, 20],
+};
 
 /** Which of PAGE_COLORS, 'white' or 'black' a pixel is closest to. */
 export function colorName(pixel) {
@@ -30,7 +35,14 @@ function printedLines(random, height) {
  * A sharp pipeline of a page of print, whose top left corner (20 % of the width) has `color`. `grain` is
  * camera noise, which makes a JPEG as large as a real one. `drawing` is more SVG, 1,000 units wide.
  */
-export async function drawPage({ color = 'red', width = 420, height = 594, seed = 0, grain = 0, drawing = '' } = {}) {
+export async function drawPage({
+  color = 'red',
+  width = 420,
+  height = 594,
+  seed = 0,
+  grain = 0,
+  drawing = '',
+} = {}) {
   const random = randomNumbers(seed);
   const units = (1000 * height) / width;
   const svg = `<svg width="${width}" height="${height}" viewBox="0 0 1000 ${units}">
