@@ -1,0 +1,56 @@
+import { PDFArray, PDFDict, PDFInvalidObject, PDFName, PDFNumber, PDFRef, PDFStream } from 'pdf-lib';
+import { toLatin1 } from '../base64';
+
+// pdf-lib's typed look-ups throw on a value of another type, which real files are full of.
+
+const dictOf = (object) => (object instanceof PDFStream ? object.dict : object);
+
+/** The value at a path of keys, following references; undefined where the path breaks off. */
+export function valueAt(object, ...keys) {
+  return keys.reduce((value, key) => {
+    const dict = dictOf(value);
+    return dict instanceof PDFDict ? dict.context.lookup(dict.get(PDFName.of(key))) : undefined;
+  }, object);
+}
+
+export function dictAt(object, ...keys) {
+  const value = valueAt(object, ...keys);
+  return value instanceof PDFDict ? value : undefined;
+}
+
+export const numberOf = (value) => (value instanceof PDFNumber ? value.asNumber() : undefined);
+
+export const isNamed = (value, name) => value === PDFName.of(name);
+
+/** The items of an array, or the value alone: PDF allows either in many places. */
+export function listOf(value) {
+  if (value instanceof PDFArray) return value.asArray().map((item) => value.context.lookup(item));
+  return value ? [value] : [];
+}
+
+export const allObjects = (context) => [...context.indirectObjects.values()];
+
+/** The text of an object that pdf-lib could not parse, and writes back as it came. */
+export const unparsedText = (object) => (object instanceof PDFInvalidObject ? toLatin1(object.data) : '');
+
+/** The references in an object and in its direct children. */
+export function refsIn(object, found = []) {
+  if (object instanceof PDFRef) found.push(object);
+  else if (object instanceof PDFDict) object.dict.forEach((value) => refsIn(value, found));
+  else if (object instanceof PDFArray) object.array.forEach((item) => refsIn(item, found));
+  else if (object instanceof PDFStream) refsIn(object.dict, found);
+  else if (object instanceof PDFInvalidObject) {
+    for (const [, number, generation] of unparsedText(object).matchAll(/(\d+)\s+(\d+)\s+R\b/g)) {
+      found.push(PDFRef.of(Number(number), Number(generation)));
+    }
+  }
+  return found;
+}
+
+/** Every reference that can be reached from `starts`, by way of `nextOf(ref)`. */
+export function reachable(starts, nextOf) {
+  const found = new Set(starts);
+  // A Set's iteration takes in what is added on the way.
+  found.forEach((ref) => nextOf(ref).forEach((next) => found.add(next)));
+  return found;
+}
