@@ -1,0 +1,13 @@
+/** How Save stores a page. */
+export const STORED_PAGE = { dpi: 300, quality: 0.85 };
+
+export const FILTERS = ['original', 'gray', 'bw'];
+
+export const MAX_PAGES = 100;
+
+export const MAX_IMAGE_PIXELS = 100_000_000;
+
+/** Pages being encoded at one time. Each holds up to three bitmaps of 35 MB. */
+export const PAGES_AT_ONCE = 2;
+
+export const PREVIEW_QUALITY = 0.8;

@@ -1,0 +1,29 @@
+import { JpegEmbedder } from 'pdf-lib';
+
+async function jpegEntries(bytes) {
+  // pdf-lib reads from the start of the underlying buffer.
+  const jpeg = await JpegEmbedder.for(bytes.byteOffset === 0 ? bytes : new Uint8Array(bytes));
+  // The header decides the colour space: iOS writes one channel when a picture has no colour.
+  return { Filter: 'DCTDecode', ColorSpace: jpeg.colorSpace, BitsPerComponent: jpeg.bitsPerComponent };
+}
+
+function bilevelEntries(width, height) {
+  return {
+    Filter: 'CCITTFaxDecode',
+    DecodeParms: { K: -1, Columns: width, Rows: height },
+    ColorSpace: 'DeviceGray',
+    BitsPerComponent: 1,
+  };
+}
+
+/** An encoded page as an image stream of a pdf-lib context, not yet registered. */
+export async function imageXObject(context, { kind, bytes, width, height }) {
+  const entries = kind === 'jpeg' ? await jpegEntries(bytes) : bilevelEntries(width, height);
+  return context.stream(bytes, {
+    Type: 'XObject',
+    Subtype: 'Image',
+    Width: width,
+    Height: height,
+    ...entries,
+  });
+}

@@ -1,0 +1,31 @@
+const POINTS_PER_INCH = 72;
+const A4 = { short: 595.28, long: 841.89 };
+const LETTER = { short: 612, long: 792 };
+const SHAPE_TOLERANCE = 0.02;
+const MIN_SHORT_SIDE = (80 / 25.4) * POINTS_PER_INCH;
+// Acrobat refuses a longer page.
+const MAX_LONG_SIDE = 14400;
+
+const sidesOf = ({ width, height }) => ({ short: Math.min(width, height), long: Math.max(width, height) });
+const shapeOf = ({ short, long }) => long / short;
+
+function sidesForShape(shape) {
+  const paper = [A4, LETTER].find((sides) => Math.abs(shape / shapeOf(sides) - 1) <= SHAPE_TOLERANCE);
+  if (paper) return paper;
+  const insideA4 = Math.min(A4.short, A4.long / shape);
+  const short = Math.min(Math.max(insideA4, MIN_SHORT_SIDE), MAX_LONG_SIDE / shape);
+  return { short, long: short * shape };
+}
+
+/** The size in points of the page that shows an image of this many pixels, lying as `turned` does. */
+export function pageSize(image, turned = image) {
+  const { short, long } = sidesForShape(shapeOf(sidesOf(image)));
+  return turned.width > turned.height ? { width: long, height: short } : { width: short, height: long };
+}
+
+/** The factor that brings an image to `dpi` on a page, whichever way either is turned. */
+export function scaleForDpi(image, dpi, page = pageSize(image)) {
+  const pixels = sidesOf(image);
+  const points = sidesOf(page);
+  return (dpi / POINTS_PER_INCH) * Math.min(points.short / pixels.short, points.long / pixels.long);
+}
