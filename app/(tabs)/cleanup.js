@@ -1,0 +1,1 @@
+export { CleanupScreen as default } from '../../screens/cleanup/CleanupScreen';

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { strings } from '../locales';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+const { page, previousPage, nextPage } = strings.library.document;
+
+export function PageStepper({ index, count, onChange }) {
+  if (count < 2) return null;
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="chevron-back"
+        label={previousPage}
+        disabled={index === 0}
+        onPress={() => onChange(index - 1)}
+      />
+      <Text variant="label" tone="secondary" aria-live="polite">
+        {page(index + 1, count)}
+      </Text>
+      <IconButton
+        icon="chevron-forward"
+        label={nextPage}
+        disabled={index === count - 1}
+        onPress={() => onChange(index + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

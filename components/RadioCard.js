@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+import { radius, space } from '../constants/theme';
+import { themedStyles } from '../hooks/useTheme';
+import { haptics } from '../services/haptics';
+import { Icon, IconDisc } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** One of several large choices. Children go under the title and detail. */
+export function RadioCard({ title, detail, icon, selected, onPress, children, ...props }) {
+  const styles = useStyles();
+  const press = () => {
+    haptics.selection();
+    onPress();
+  };
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      onPress={press}
+      style={[styles.card, selected && styles.selected]}
+      {...props}
+    >
+      {icon && <IconDisc name={icon} size={56} tone={selected ? 'primary' : 'secondary'} />}
+      <View style={styles.texts}>
+        <Text variant="row">{title}</Text>
+        {detail && (
+          <Text variant="detail" tone="secondary">
+            {detail}
+          </Text>
+        )}
+        {children}
+      </View>
+      <Icon
+        name={selected ? 'radio-button-on' : 'radio-button-off'}
+        size={26}
+        tone={selected ? 'primary' : 'tertiary'}
+      />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.control,
+    borderWidth: 2,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.selected },
+  texts: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,115 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space, TOUCH_TARGET } from '../constants/theme';
+import { themedStyles, useColors } from '../hooks/useTheme';
+import { strings } from '../locales';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+/** A screen opened from a link or a reload has nothing behind it. */
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+function Frame({ overlay, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.frame}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill} aria-hidden={!!overlay} inert={!!overlay}>
+        {children}
+      </KeyboardAvoidingView>
+      {overlay}
+    </View>
+  );
+}
+
+function Body({ scroll, bottomInset, children }) {
+  const styles = useStyles();
+  if (!scroll) return <View style={styles.fill}>{children}</View>;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={[styles.content, { paddingBottom: space.lg + bottomInset }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/**
+ * A pushed screen. `action` sits at the header's right, `footer` is pinned below, and `overlay` is an
+ * open Sheet. With `scroll={false}` and no footer, the content keeps clear of the bottom inset itself.
+ */
+export function Screen({ title, onBack = goBack, action, footer, overlay, scroll = true, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Frame overlay={overlay}>
+      <View style={[styles.header, { paddingTop: insets.top + space.sm }]}>
+        <IconButton icon="arrow-back" label={strings.common.back} onPress={() => onBack()} />
+        <Text role="heading" variant="header" centered numberOfLines={1} style={styles.fill}>
+          {title}
+        </Text>
+        <View style={styles.action}>{action}</View>
+      </View>
+      <Body scroll={scroll} bottomInset={footer ? 0 : insets.bottom}>
+        {children}
+      </Body>
+      {footer && <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{footer}</View>}
+    </Frame>
+  );
+}
+
+/** A tab's screen, with a large title. In a tab, the bottom inset includes the tab bar. */
+export function TabScreen({ title, action, overlay, scroll = true, children }) {
+  const styles = useStyles();
+  const { background } = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Frame overlay={overlay}>
+      <View style={[styles.tabHeader, { paddingTop: insets.top + space.md }]}>
+        <Text role="heading" variant="tabTitle" numberOfLines={1} style={styles.fill}>
+          {title}
+        </Text>
+        {action}
+        {scroll && <LinearGradient colors={[background, `${background}00`]} style={styles.fade} />}
+      </View>
+      <Body scroll={scroll} bottomInset={insets.bottom}>
+        {children}
+      </Body>
+    </Frame>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.sm,
+    backgroundColor: colors.card,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+  action: { minWidth: TOUCH_TARGET },
+  tabHeader: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.lg,
+    paddingBottom: space.xs,
+  },
+  fade: { position: 'absolute', top: '100%', left: 0, right: 0, height: space.md, pointerEvents: 'none' },
+  content: { flexGrow: 1, gap: space.lg, padding: space.lg },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    backgroundColor: colors.card,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+}));

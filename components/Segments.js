@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { radius, space } from '../constants/theme';
+import { themedStyles } from '../hooks/useTheme';
+import { haptics } from '../services/haptics';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A switch between a few `options`, given as `{ value: label }`. */
+export function Segments({ label, options, value, onChange, style }) {
+  const styles = useStyles();
+  const select = (option) => {
+    haptics.selection();
+    onChange(option);
+  };
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {Object.entries(options).map(([option, name]) => (
+        <Touchable
+          key={option}
+          role="radio"
+          label={name}
+          aria-checked={option === value}
+          onPress={() => select(option)}
+          style={styles.target}
+        >
+          <View style={[styles.segment, option === value && styles.selected]}>
+            <Text variant="chip" tone={option === value ? 'onAccent' : 'secondary'} centered>
+              {name}
+            </Text>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.field },
+  target: { flex: 1, padding: 3 },
+  segment: { flexGrow: 1, justifyContent: 'center', padding: space.xs, borderRadius: radius.control - 3 },
+  selected: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,79 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space } from '../constants/theme';
+import { useBackButton } from '../hooks/useBackButton';
+import { themedStyles } from '../hooks/useTheme';
+import { strings } from '../locales';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+// The library's own handle and background announce themselves as sliders.
+const Background = ({ style }) => <View style={[style, useStyles().background]} />;
+const Handle = () => <View style={useStyles().handle} />;
+
+/**
+ * A bottom sheet, open while it is mounted; give it to a screen as its `overlay`. With
+ * `dismissible={false}` a swipe or a tap outside does nothing, and only Close and Back call `onClose`.
+ */
+export function Sheet({ title, onClose, dismissible = true, children, ...props }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const topInset = insets.top + space.lg;
+  useBackButton(() => onClose());
+  return (
+    <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+      <Pressable aria-hidden tabIndex={-1} onPress={() => dismissible && onClose()} style={styles.scrim} />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        topInset={topInset}
+        maxDynamicContentSize={useWindowDimensions().height - topInset}
+        enablePanDownToClose={dismissible}
+        keyboardBlurBehavior="restore"
+        onClose={() => onClose()}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        {...props}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
+            <View style={styles.header}>
+              <Text role="heading" variant="header" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                tone="secondary"
+                label={strings.common.close}
+                onPress={() => onClose()}
+              />
+            </View>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginTop: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.border,
+  },
+  content: { gap: space.md, paddingHorizontal: space.lg },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
+  title: { flex: 1 },
+}));

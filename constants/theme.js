@@ -1,0 +1,84 @@
+const light = {
+  background: '#F9F9F9',
+  card: '#FFFFFF',
+  field: '#F2F2F7',
+  border: '#E0E0E0',
+  text: '#000000',
+  secondary: '#666666',
+  tertiary: '#6E6E74',
+  primary: '#006ADE',
+  success: '#217F39',
+  error: '#DA0C00',
+  warning: '#A25F00',
+  onAccent: '#FFFFFF',
+  selected: '#F0F8FF',
+  scrim: '#00000066',
+  paper: '#FFFFFF',
+};
+
+const dark = {
+  background: '#000000',
+  card: '#1C1C1E',
+  field: '#2C2C2E',
+  border: '#38383A',
+  text: '#FFFFFF',
+  secondary: '#98989D',
+  tertiary: '#939396',
+  primary: '#2B94FF',
+  success: '#30D158',
+  error: '#FF594F',
+  warning: '#FF9500',
+  onAccent: '#000000',
+  selected: '#0A1929',
+  scrim: '#000000A6',
+  paper: '#FFFFFF',
+};
+
+export const palettes = { light, dark };
+
+/** Colours that stay the same in light and dark. */
+export const fixedColors = {
+  paywall: { ground: ['#121212', '#000000'], accent: '#2ECC71', button: ['#2ECC71', '#27AE60'] },
+  upgradeBanner: ['#516CE7', '#764BA2'],
+  crosshair: '#FFD60A',
+};
+
+/** An accent at 8 % for fills and at 19 % for their borders. */
+export const tint = (color) => ({ backgroundColor: `${color}14`, borderColor: `${color}30` });
+
+export const fonts = {
+  regular: 'Inter-Regular',
+  medium: 'Inter-Medium',
+  semibold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
+};
+
+const face = (weight, fontSize, lineHeight) => ({ fontFamily: fonts[weight], fontSize, lineHeight });
+
+export const typography = {
+  tabTitle: face('bold', 32, 40),
+  hero: face('bold', 28, 34),
+  heading: face('bold', 24, 30),
+  header: face('semibold', 18, 24),
+  row: face('semibold', 17, 22),
+  cardTitle: face('bold', 16, 22),
+  button: face('semibold', 16, 22),
+  body: face('regular', 16, 23),
+  chip: face('semibold', 15, 20),
+  section: face('bold', 14, 20),
+  label: face('medium', 14, 20),
+  detail: face('regular', 14, 20),
+  caption: face('regular', 13, 18),
+  badge: face('semibold', 12, 16),
+};
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
+export const radius = { thumbnail: 8, control: 12, card: 14, section: 16, chip: 20, sheet: 24, round: 999 };
+
+export const shadows = {
+  section: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.05)' },
+  card: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.1)' },
+  raised: { boxShadow: '0 4px 8px rgba(0, 0, 0, 0.2)' },
+};
+
+export const TOUCH_TARGET = 44;

@@ -1,0 +1,53 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+const FAKES = path.join(__dirname, 'tests/fakes');
+
+// tests/fakes/NAME.js takes the place of the package NAME.
+const fakes = Object.fromEntries(
+  fs
+    .readdirSync(FAKES, { recursive: true })
+    .filter((file) => file.endsWith('.js'))
+    .map((file) => [`^${file.slice(0, -3).replaceAll(path.sep, '/')}$`, path.join(FAKES, file)]),
+);
+
+const PUBLISHED_UNCOMPILED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify/react-native-skia',
+  '@gorhom',
+  'reanimated-color-picker',
+];
+
+const shared = {
+  roots: ['<rootDir>/tests'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${PUBLISHED_UNCOMPILED.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+    '<rootDir>/generated/',
+  ],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/phone/**/*.test.js'],
+  resolver: 'react-native-worklets/jest/resolver',
+  moduleNameMapper: fakes,
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPhone.js'],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    { ...shared, displayName: 'lib', testMatch: ['<rootDir>/tests/lib/**/*.test.js'] },
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,33 @@
+import { formatStamp } from '../../lib/format';
+import { strings } from '../../locales';
+import { sizeOf } from '../../services/files';
+import { documents } from '../../stores/library';
+import { showToast } from '../../stores/overlays';
+import { inspectPdf } from '../pdfs/inspectPdf';
+import { newDocumentRecord } from './newDocumentRecord';
+
+const { recovered, recoveredDetail, recoveredTitle } = strings.library;
+
+async function recordForNewestPdf(id, paths) {
+  for (const fileUri of paths.filter((path) => path.endsWith('.pdf'))) {
+    const facts = await inspectPdf(fileUri).catch(() => null);
+    if (!facts) continue;
+    const title = recoveredTitle(formatStamp(new Date()));
+    return newDocumentRecord({
+      ...facts,
+      id,
+      title,
+      fileUri,
+      source: 'import',
+      sizeBytes: await sizeOf(fileUri),
+    });
+  }
+  return null;
+}
+
+/** Lists again the PDF of each Document whose record cannot be read. */
+export async function recoverDocuments() {
+  if (await documents.recover(recordForNewestPdf)) {
+    showToast({ tone: 'primary', title: recovered, detail: recoveredDetail });
+  }
+}

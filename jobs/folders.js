@@ -1,0 +1,30 @@
+import { MAX_FOLDER_NAME_LENGTH } from '../config/library';
+import { UserError } from '../lib/errors';
+import { countCharacters, singleLine } from '../lib/text';
+import { strings } from '../locales';
+import { newId } from '../services/ids';
+import { folders } from '../stores/library';
+
+function checkedName(text, id) {
+  const { nameEmpty, nameTooLong, nameTaken } = strings.library.folders;
+  const name = singleLine(text);
+  if (!name) throw new UserError(nameEmpty);
+  if (countCharacters(name) > MAX_FOLDER_NAME_LENGTH)
+    throw new UserError(nameTooLong(MAX_FOLDER_NAME_LENGTH));
+  const twin = folders
+    .all()
+    .find((other) => other.id !== id && other.name.toLowerCase() === name.toLowerCase());
+  if (twin) throw new UserError(nameTaken(twin.name));
+  return name;
+}
+
+// Names are checked inside the write, so that two at once cannot both take the same one.
+export function createFolder(text) {
+  const id = newId();
+  return folders.write(id, () => ({ id, name: checkedName(text, id), createdAt: new Date().toISOString() }));
+}
+
+export const renameFolder = ({ id }, text) => folders.update(id, () => ({ name: checkedName(text, id) }));
+
+/** One write: a Document whose folder is gone counts as being in none. */
+export const deleteFolder = ({ id }) => folders.remove(id);

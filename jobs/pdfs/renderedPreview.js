@@ -1,0 +1,1 @@
+export const renderedPreview = async (path) => path;

@@ -1,0 +1,3 @@
+export async function loadRecordings() {}
+
+export async function recoverRecordings() {}

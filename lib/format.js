@@ -1,0 +1,26 @@
+import { format } from 'date-fns/format';
+
+const UNITS = ['kB', 'MB', 'GB', 'TB'];
+
+/** Decimal units, rounded up, so that a file never looks as if it fits a limit that it exceeds. */
+export function formatSize(bytes) {
+  if (bytes < 1000) return `${Math.ceil(bytes)} B`;
+  for (const [index, unit] of UNITS.entries()) {
+    const decimals = index === 0 ? 0 : 1;
+    const amount = Math.ceil(bytes / (1000 ** (index + 1) / 10 ** decimals)) / 10 ** decimals;
+    if (amount < 1000 || index === UNITS.length - 1) return `${amount.toFixed(decimals)} ${unit}`;
+  }
+}
+
+export const formatDate = (date) => format(date, 'd MMM yyyy, HH:mm');
+
+/** The time as it stands in default titles. */
+export const formatStamp = (date) => format(date, 'yyyy-MM-dd HH:mm');
+
+/** 0:07, 12:34 or 1:02:03. */
+export function formatDuration(seconds) {
+  const whole = Math.floor(seconds);
+  const [hours, minutes] = [Math.floor(whole / 3600), Math.floor(whole / 60) % 60];
+  const padded = (value) => String(value).padStart(2, '0');
+  return `${hours ? `${hours}:${padded(minutes)}` : minutes}:${padded(whole % 60)}`;
+}

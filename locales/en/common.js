@@ -1,0 +1,30 @@
+const counted = (one, many) => (count) => `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  discard: 'Discard',
+  ok: 'OK',
+  openSettings: 'Open Settings',
+  rename: 'Rename',
+  save: 'Save',
+  share: 'Share',
+  title: 'Title',
+  tryAgain: 'Try again',
+  clearSearch: 'Clear search',
+  pages: counted('page', 'pages'),
+  documents: counted('document', 'documents'),
+  tabs: { home: 'Home', qr: 'QR', cleanup: 'Cleanup', settings: 'Settings' },
+  errors: {
+    diskFull: 'There is not enough free space on this device. Free some and try again.',
+    browserSettings: 'Change the permission in this site’s settings, beside the browser’s address bar.',
+    deleted: 'This item has been deleted.',
+    fileMissing: 'The file is no longer on this device.',
+    launch: 'Your library could not be opened',
+    titleTooLong: (limit) => `A title can have up to ${limit} characters.`,
+    unexpected: (cause) => `That did not work: ${cause}`,
+  },
+};

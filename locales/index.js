@@ -1,0 +1,27 @@
+import { cleanup } from './en/cleanup';
+import { codes } from './en/codes';
+import { common } from './en/common';
+import { compression } from './en/compression';
+import { library } from './en/library';
+import { pdfs } from './en/pdfs';
+import { premium } from './en/premium';
+import { protection } from './en/protection';
+import { recording } from './en/recording';
+import { scan } from './en/scan';
+import { settings } from './en/settings';
+import { watermark } from './en/watermark';
+
+export const strings = {
+  cleanup,
+  codes,
+  common,
+  compression,
+  library,
+  pdfs,
+  premium,
+  protection,
+  recording,
+  scan,
+  settings,
+  watermark,
+};

@@ -1,0 +1,70 @@
+import { useMemo, useRef, useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { PagePicture } from '../../components/PagePicture';
+import { PageStepper } from '../../components/PageStepper';
+import { radius, shadows, space } from '../../constants/theme';
+import { themedStyles } from '../../hooks/useTheme';
+import { strings } from '../../locales';
+
+export function PagePager({ document }) {
+  const styles = useStyles();
+  const list = useRef(null);
+  const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
+  const [current, setCurrent] = useState(0);
+  // A locked PDF has no known count, and one picture says so.
+  const count = Math.max(document.pageCount, 1);
+  const indexes = useMemo(() => Array.from({ length: count }, (_, index) => index), [count]);
+
+  const show = (index) => {
+    setCurrent(index);
+    list.current?.scrollToIndex({ index, animated: false });
+  };
+  const follow = ({ nativeEvent }) => {
+    if (width) setCurrent(Math.min(Math.max(Math.round(nativeEvent.contentOffset.x / width), 0), count - 1));
+  };
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.stage} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+        <FlatList
+          ref={list}
+          horizontal
+          pagingEnabled
+          tabIndex={0}
+          showsHorizontalScrollIndicator={false}
+          data={indexes}
+          keyExtractor={String}
+          initialNumToRender={1}
+          windowSize={3}
+          getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
+          onScroll={follow}
+          scrollEventThrottle={50}
+          style={styles.pages}
+          renderItem={({ index }) => (
+            <View style={[styles.page, { width, height }]}>
+              <PagePicture
+                document={document}
+                index={index}
+                label={strings.library.document.page(index + 1, count)}
+              />
+            </View>
+          )}
+        />
+      </View>
+      <PageStepper index={current} count={count} onChange={show} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    ...shadows.section,
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: radius.section,
+    backgroundColor: colors.card,
+  },
+  stage: { flexGrow: 1, minHeight: 220, backgroundColor: colors.field },
+  pages: { position: 'absolute', inset: 0 },
+  page: { padding: space.md },
+}));

@@ -1,0 +1,36 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../components/Button';
+import { radius, shadows, space } from '../../constants/theme';
+import { themedStyles } from '../../hooks/useTheme';
+import { strings } from '../../locales';
+import { choose } from '../../stores/overlays';
+
+const { add } = strings.library.home;
+
+export function AddButton({ actions }) {
+  const styles = useStyles();
+  const bottom = useSafeAreaInsets().bottom + space.lg;
+  const open = async () => (await choose({ title: add, options: actions }))?.onPress();
+  return (
+    <IconButton
+      icon="add"
+      size={30}
+      tone="onAccent"
+      label={add}
+      onPress={open}
+      style={[styles.button, { bottom }]}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  button: {
+    ...shadows.raised,
+    position: 'absolute',
+    right: space.lg,
+    width: 58,
+    height: 58,
+    borderRadius: radius.round,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SearchField } from '../../components/Field';
+import { TabScreen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { space } from '../../constants/theme';
+import { strings } from '../../locales';
+import { folders } from '../../stores/library';
+import { RecordingList } from '../recording/RecordingList';
+import { useAddDocuments } from '../scan/useAddDocuments';
+import { AddButton } from './AddButton';
+import { DocumentList } from './DocumentList';
+import { FolderChips } from './FolderChips';
+
+const { home } = strings.library;
+
+export function HomeScreen() {
+  const [list, setList] = useState('documents');
+  const [typed, setTyped] = useState('');
+  const [chosenFolderId, setFolderId] = useState(null);
+  const query = useDeferredValue(typed);
+  const folderId = folders.useOne(chosenFolderId)?.id ?? null;
+  const { scan, importFiles, overlay } = useAddDocuments(folderId);
+
+  // Whatever is added has to be in view afterwards.
+  const inList = (name, add) => () => {
+    setList(name);
+    setTyped('');
+    add();
+  };
+  const actions = [
+    { label: home.actions.scan, icon: 'scan-outline', onPress: inList('documents', scan) },
+    {
+      label: home.actions.record,
+      icon: 'mic-outline',
+      onPress: inList('recordings', () => router.navigate('/recorder')),
+    },
+    { label: home.actions.import, icon: 'download-outline', onPress: inList('documents', importFiles) },
+    { label: home.actions.qr, icon: 'qr-code-outline', onPress: () => router.navigate('/qr') },
+    { label: home.actions.cleanup, icon: 'sparkles-outline', onPress: () => router.navigate('/cleanup') },
+  ];
+  const [scanAction, recordAction, importAction] = actions;
+
+  return (
+    <TabScreen title={home.title} scroll={false} overlay={overlay}>
+      <View style={styles.controls}>
+        <SearchField label={home.search} value={typed} onChangeText={setTyped} />
+        <Segments label={home.show} options={home.lists} value={list} onChange={setList} />
+      </View>
+      {list === 'documents' ? (
+        <>
+          <FolderChips folderId={folderId} onChange={setFolderId} />
+          <DocumentList
+            query={query}
+            folderId={folderId}
+            firstActions={[scanAction, importAction, recordAction]}
+            onLeaveFolder={() => setFolderId(null)}
+          />
+        </>
+      ) : (
+        <RecordingList query={query} />
+      )}
+      <AddButton actions={actions} />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
+});

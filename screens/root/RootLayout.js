@@ -1,0 +1,88 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { fonts, palettes } from '../../constants/theme';
+import { useColors } from '../../hooks/useTheme';
+import { launch, recoverAfterLaunch } from '../../jobs/launch';
+import { describeError } from '../../lib/errors';
+import { strings } from '../../locales';
+import { PdfRendererHost } from '../../services/PdfRendererHost';
+import { OverlayHost } from './OverlayHost';
+
+preventAutoHideAsync();
+
+const FONT_FILES = {
+  [fonts.regular]: Inter_400Regular,
+  [fonts.medium]: Inter_500Medium,
+  [fonts.semibold]: Inter_600SemiBold,
+  [fonts.bold]: Inter_700Bold,
+  ...Ionicons.font,
+};
+
+function useLaunch() {
+  const [outcome, setOutcome] = useState(null);
+  useEffect(() => {
+    if (!outcome)
+      launch().then(
+        () => setOutcome({}),
+        (error) => setOutcome({ error }),
+      );
+    else if (!outcome.error) recoverAfterLaunch();
+  }, [outcome]);
+  return { outcome, retry: () => setOutcome(null) };
+}
+
+function Screens() {
+  const colors = useColors();
+  const base = colors === palettes.dark ? DarkTheme : DefaultTheme;
+  return (
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, ...colors } }}>
+      <PdfRendererHost />
+      <OverlayHost>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+        </Stack>
+      </OverlayHost>
+    </ThemeProvider>
+  );
+}
+
+export function RootLayout() {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const { outcome, retry } = useLaunch();
+  const { background } = useColors();
+  const isReady = !!outcome && (fontsLoaded || !!fontError);
+
+  useEffect(() => {
+    if (isReady) hideSplash();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
+      <StatusBar style="auto" />
+      {outcome.error ? (
+        <EmptyState
+          icon="alert-circle-outline"
+          title={strings.common.errors.launch}
+          message={describeError(outcome.error)}
+        >
+          <Button label={strings.common.tryAgain} onPress={retry} />
+        </EmptyState>
+      ) : (
+        <Screens />
+      )}
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,44 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../../components/Icon';
+import { typography } from '../../constants/theme';
+import { useColors } from '../../hooks/useTheme';
+import { TABS } from './tabList';
+
+const BAR_HEIGHT = 58;
+
+export function TabsLayout() {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const height = BAR_HEIGHT + insets.bottom;
+  return (
+    <Tabs
+      // The bar lies over the screen, so it counts as an inset, as the native one does on iOS.
+      screenLayout={({ children }) => (
+        <SafeAreaInsetsContext value={{ ...insets, bottom: height }}>{children}</SafeAreaInsetsContext>
+      )}
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.tertiary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: typography.badge,
+        tabBarStyle: {
+          position: 'absolute',
+          height,
+          borderTopWidth: 0,
+          elevation: 0,
+          backgroundColor: `${colors.card}F2`,
+        },
+      }}
+    >
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{ title, tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} /> }}
+        />
+      ))}
+    </Tabs>
+  );
+}

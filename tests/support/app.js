@@ -1,0 +1,36 @@
+import path from 'node:path';
+import { act, cleanup, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot, router } from 'expo-router';
+import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+import { powerOn } from './device';
+
+// The router's own renderRouter forces fake timers, under which real files and images never finish.
+
+configure({ asyncUtilTimeout: 20_000 });
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+
+/** Launches the app, on Home. */
+export async function openApp() {
+  await render(<ExpoRoot context={getMockContext(path.join(__dirname, '../../app'))} location="/" />);
+  await screen.findByRole('heading', { name: 'Library' });
+}
+
+/** Kills the app and launches it again. */
+export async function restartApp() {
+  await cleanup();
+  powerOn();
+  await openApp();
+}
+
+/** Tabs are native on iOS and cannot be pressed here. */
+export const goTo = (href) => act(() => router.navigate(href));
+
+/** Waits for the control to be there and enabled, then presses it. Does not wait for what that starts. */
+export async function tap(name, role = 'button') {
+  const control = await waitFor(() => screen.getByRole(role, { name, disabled: false }));
+  await act(async () => control.props.onClick({ nativeEvent: {}, currentTarget: 1, target: 1 }));
+}
+
+export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export const see = (text) => screen.findByText(text);
