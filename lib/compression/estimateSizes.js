@@ -11,12 +11,13 @@ const OTHER_LEVELS = LEVEL_NAMES.filter((level) => level !== PROBE_LEVEL);
  * up to `maxProbed` pages at the cheapest level, then `maxExact` of those at the other levels too.
  *
  * `pages` and `carryOver` are as for createSizeModel. `measure(index, level)` gives a page's encoded size,
- * and `fixedBytes` is the rest of the file. `onEstimate(bytesByLevel, settled)` hears each refinement.
+ * and `sizeWith(bytesOfEachPage, level)` the file's, were its pages to encode to those sizes.
+ * `onEstimate(bytesByLevel, settled)` hears each refinement.
  */
 export async function estimateSizes(
   {
     pages,
-    fixedBytes,
+    sizeWith,
     measure,
     carryOver = { low: 1, medium: 1 },
     maxProbed = Infinity,
@@ -31,8 +32,8 @@ export async function estimateSizes(
 
   function report(settled) {
     throwIfCancelled(signal);
-    const totals = model.totals();
-    const estimates = byLevel((level) => fixedBytes + totals[level]);
+    const predictions = model.predictions();
+    const estimates = byLevel((level) => Math.round(sizeWith(predictions[level], level)));
     onEstimate(estimates, settled);
     return estimates;
   }

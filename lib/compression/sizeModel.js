@@ -17,7 +17,7 @@ const spreadOut = (items, count) =>
     : Array.from({ length: count }, (_, i) => items[Math.floor((i * items.length) / count)]);
 
 /**
- * Predicts a file's size at each level from the pages encoded so far.
+ * Predicts each page's size at each level from the pages encoded so far.
  *
  * Each page comes with its size as it stands and a rough guess for each level. A page that was not encoded
  * takes the error of the guess from the pages that were, most from those that resemble it. `carryOver` is
@@ -59,13 +59,13 @@ export function createSizeModel(pages, carryOver) {
       entries[index].measured[level] = bytes;
     },
 
-    /** The bytes of all pages at each level, where no page grows. */
-    totals() {
+    /** For each level, the encoded bytes of every page. */
+    predictions() {
       const probed = measuredAt(PROBE_LEVEL);
       for (const entry of entries) entry.probe = predict(entry, PROBE_LEVEL, probed);
       return byLevel((level) => {
         const known = measuredAt(level);
-        return Math.round(sum(entries.map((entry) => Math.min(entry.bytes, predict(entry, level, known)))));
+        return entries.map((entry) => predict(entry, level, known));
       });
     },
 
