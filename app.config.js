@@ -6,6 +6,13 @@ const CAMERA = 'Sheaf uses the camera to scan documents and codes.';
 const MICROPHONE = 'Sheaf uses the microphone to record voice notes.';
 const PHOTOS = 'Sheaf reads your photos on this device to import pages and to find duplicates.';
 
+const BLUE = '#006ADE';
+
+// Development builds load their JavaScript over the network and draw their errors over other apps.
+const DEVELOPMENT_PERMISSIONS = ['android.permission.INTERNET', 'android.permission.SYSTEM_ALERT_WINDOW'];
+// expo-network asks for this only to report the IP address.
+const UNUSED_PERMISSIONS = ['android.permission.ACCESS_WIFI_STATE'];
+
 module.exports = {
   name: 'Sheaf',
   slug: 'sheaf',
@@ -13,6 +20,7 @@ module.exports = {
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   ios: {
     bundleIdentifier: 'app.sheaf.scanner',
     deploymentTarget: '18.0',
@@ -22,14 +30,27 @@ module.exports = {
   android: {
     package: 'app.sheaf.scanner',
     allowBackup: false,
-    // Development builds load their JavaScript over the network.
-    blockedPermissions: isRelease ? ['android.permission.INTERNET'] : [],
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BLUE,
+    },
+    blockedPermissions: [...UNUSED_PERMISSIONS, ...(isRelease ? DEVELOPMENT_PERMISSIONS : [])],
   },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-font',
-    'expo-splash-screen',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 120,
+        backgroundColor: '#F9F9F9',
+        dark: { backgroundColor: '#000000' },
+      },
+    ],
+    ['./plugins/withAsyncStorageSize', { megabytes: 256 }],
     ['expo-camera', { cameraPermission: CAMERA, microphonePermission: MICROPHONE }],
     [
       'expo-image-picker',
