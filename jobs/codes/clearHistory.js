@@ -1,0 +1,5 @@
+import { codes } from '../../stores/codes';
+
+export async function clearHistory() {
+  for (const { id } of codes.all()) await codes.remove(id);
+}
