@@ -1,0 +1,15 @@
+export const GROUP_KINDS = ['duplicate', 'similar', 'largeVideo', 'screenshot'];
+
+export const LARGE_VIDEO_BYTES = 100_000_000;
+
+/** Similar photos differ in at most this many of their perceptual hash's 64 bits... */
+export const SIMILAR_MAX_DISTANCE = 6;
+
+/** ...and were taken at most this far apart. */
+export const SIMILAR_WINDOW_MS = 60_000;
+
+/** Long side of the copy whose pixels duplicates share. One changed digit on a page still shows in it. */
+export const CONTENT_HASH_SIDE = 512;
+
+/** Typical of phone cameras; used only where the system won't give a file's size. */
+export const ESTIMATED_BYTES = { photoPixel: 0.25, videoPixelSecond: 0.5 };

@@ -1,0 +1,56 @@
+import { LARGE_VIDEO_BYTES } from '../../config/cleanup';
+import { similarSets } from './similarSets';
+
+/**
+ * Sorts examined assets into the four cleanup groups, by kind. Each group has `assetIds`,
+ * `totalBytes`, `computedAt` and its `assets`; duplicates and similar photos also have `sets`.
+ */
+export function findGroups(assets, computedAt) {
+  const photos = assets.filter((asset) => !asset.isVideo);
+  const dated = photos.filter((photo) => photo.takenAt !== null).sort((a, b) => a.takenAt - b.takenAt);
+  const undated = photos.filter((photo) => photo.takenAt === null);
+  const oldestFirst = dated.concat(undated);
+
+  const group = (kind, members, sets = null) => ({
+    kind,
+    assetIds: members.map((asset) => asset.id),
+    totalBytes: totalBytes(members),
+    computedAt,
+    assets: members,
+    sets,
+  });
+  const groupOfSets = (kind, sets) => group(kind, sets.flat(), sets);
+  const largeVideos = assets.filter((asset) => asset.isVideo && asset.bytes >= LARGE_VIDEO_BYTES);
+
+  return {
+    duplicate: groupOfSets('duplicate', duplicateSets(oldestFirst).reverse()),
+    similar: groupOfSets('similar', similarSets(dated).map(withoutCopies).filter(hasMatch).reverse()),
+    largeVideo: group(
+      'largeVideo',
+      largeVideos.sort((a, b) => b.bytes - a.bytes),
+    ),
+    screenshot: group('screenshot', oldestFirst.filter((photo) => photo.isScreenshot).reverse()),
+  };
+}
+
+export const totalBytes = (assets) => assets.reduce((sum, asset) => sum + asset.bytes, 0);
+
+const hasMatch = (set) => set.length > 1;
+
+function duplicateSets(photos) {
+  const originals = new Map();
+  const sets = new Map();
+  for (const photo of photos) {
+    const original = originals.get(photo.digest);
+    if (!original) originals.set(photo.digest, photo);
+    else if (sets.has(original)) sets.get(original).push(photo);
+    else sets.set(original, [original, photo]);
+  }
+  return [...sets.values()];
+}
+
+// Exact copies are the business of Duplicates; listing them again would count their bytes twice.
+function withoutCopies(set) {
+  const seen = new Set();
+  return set.filter(({ digest }) => !seen.has(digest) && seen.add(digest));
+}

@@ -1,0 +1,19 @@
+// The rule that no set of matching photos is ever deleted whole. It spans groups: a screenshot can
+// also be a duplicate, and a duplicate can also be in a similar set.
+
+const allSets = (groups) => groups.duplicate.sets.concat(groups.similar.sets);
+
+/** Whether deleting `ids` would take the last photo of a set. Photos in `lostIds` cannot be the one kept. */
+export function emptiesASet(groups, ids, lostIds = new Set()) {
+  return allSets(groups).some(
+    (set) => set.some(({ id }) => ids.has(id)) && set.every(({ id }) => ids.has(id) || lostIds.has(id)),
+  );
+}
+
+/** Everything in a group except favourites and the first photo of each set that has no favourite. */
+export function spareIds(groups, kind) {
+  const keepers = allSets(groups).map((set) => set.find((photo) => photo.isFavorite) ?? set[0]);
+  const kept = new Set(keepers.map(({ id }) => id));
+  const spare = groups[kind].assets.filter(({ id, isFavorite }) => !isFavorite && !kept.has(id));
+  return new Set(spare.map(({ id }) => id));
+}
