@@ -1,3 +1,4 @@
+import { claimStorage } from '../services/storageClaim';
 import { codes } from '../stores/codes';
 import { documents, folders } from '../stores/library';
 import { premium } from '../stores/premium';
@@ -10,6 +11,7 @@ import { discardScratch } from './scratch';
 
 /** Reads every store, and finishes whatever a kill interrupted. */
 export async function launch() {
+  await claimStorage();
   const stores = [documents, folders, codes, settings, premium];
   await Promise.all([discardScratch(), loadRecordings(), ...stores.map((store) => store.load())]);
   await loadDrafts();

@@ -24,6 +24,7 @@ export const common = {
     deleted: 'This item has been deleted.',
     fileMissing: 'The file is no longer on this device.',
     launch: 'Your library could not be opened',
+    openElsewhere: 'Sheaf is open in another tab. Close that one and try again.',
     titleTooLong: (limit) => `A title can have up to ${limit} characters.`,
     unexpected: (cause) => `That did not work: ${cause}`,
   },
