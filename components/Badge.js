@@ -6,7 +6,7 @@ import { Text } from './Text';
 
 export function Badge({ label, icon, tone = 'secondary' }) {
   return (
-    <View style={[styles.badge, tint(useColors()[tone])]}>
+    <View style={[styles.badge, tint(useColors(), tone)]}>
       {icon && <Icon name={icon} size={12} tone={tone} />}
       <Text variant="badge" tone={tone} numberOfLines={1} style={styles.label}>
         {label}

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 /** `kind` is filled, tinted or plain. */
 export function Button({ label, icon, kind = 'filled', tone = 'primary', busy, disabled, style, ...props }) {
   const colors = useColors();
-  const ground = { filled: { backgroundColor: colors[tone] }, tinted: tint(colors[tone]) }[kind];
+  const ground = { filled: { backgroundColor: colors[tone] }, tinted: tint(colors, tone) }[kind];
   const ink = kind === 'filled' ? 'onAccent' : tone;
   return (
     <Touchable label={label} disabled={disabled || busy} style={[styles.button, ground, style]} {...props}>
@@ -35,7 +35,7 @@ export function IconButton({ icon, size = 24, tone, color, style, ...props }) {
 /** One of the equal-width actions in an ActionRow. */
 export function ActionButton({ label, icon, tone = 'primary', ...props }) {
   return (
-    <Touchable label={label} style={[styles.centered, styles.action, tint(useColors()[tone])]} {...props}>
+    <Touchable label={label} style={[styles.centered, styles.action, tint(useColors(), tone)]} {...props}>
       <Icon name={icon} tone={tone} />
       <Text variant="label" tone={tone} centered>
         {label}

@@ -17,7 +17,7 @@ export function IconDisc({ name, size = 40, tone = 'primary' }) {
     justifyContent: 'center',
   };
   return (
-    <View style={[disc, tint(useColors()[tone])]}>
+    <View style={[disc, tint(useColors(), tone)]}>
       <Icon name={name} size={size / 2} tone={tone} />
     </View>
   );

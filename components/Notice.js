@@ -14,7 +14,7 @@ export const TONE_ICONS = {
 /** A tinted message within a screen; its children are its buttons. */
 export function Notice({ message, tone = 'primary', children }) {
   return (
-    <View style={[styles.notice, tint(useColors()[tone])]}>
+    <View style={[styles.notice, tint(useColors(), tone)]}>
       <View style={styles.line}>
         <Icon name={TONE_ICONS[tone]} size={20} tone={tone} />
         <Text variant="detail" role={tone === 'error' ? 'alert' : undefined} style={styles.message}>

@@ -43,8 +43,19 @@ export const fixedColors = {
   crosshair: '#FFD60A',
 };
 
-/** An accent at 8 % for fills and at 19 % for their borders. */
-export const tint = (color) => ({ backgroundColor: `${color}14`, borderColor: `${color}30` });
+function blend(color, ground, share) {
+  const channel = (hex, at) => parseInt(hex.slice(at, at + 2), 16);
+  const mixed = [1, 3, 5].map((at) =>
+    Math.round(channel(color, at) * share + channel(ground, at) * (1 - share)),
+  );
+  return `rgb(${mixed.join(', ')})`;
+}
+
+/** One of a palette's colours as a pale fill and its border. Opaque, so that contrast holds on any ground. */
+export const tint = (colors, tone) => ({
+  backgroundColor: blend(colors[tone], colors.card, 0.08),
+  borderColor: blend(colors[tone], colors.card, 0.19),
+});
 
 export const fonts = {
   regular: 'Inter-Regular',
