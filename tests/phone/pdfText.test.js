@@ -1,0 +1,66 @@
+import fc from 'fast-check';
+import { PDFDocument } from 'pdf-lib';
+import { embedText, loadTypeface } from '../../jobs/pdfText';
+import { savePdf } from '../../lib/pdf/savePdf';
+import { readPdf, renderPdf } from '../support/readPdf';
+
+const SIZE = 20;
+
+/** A page for each line. */
+async function pdfOf(lines, layout) {
+  const pdf = await PDFDocument.create();
+  const text = await embedText(pdf);
+  for (const line of lines) {
+    await text.drawLine(pdf.addPage([400, 60]), line, { x: 20, y: 20, size: SIZE, width: 360, ...layout });
+  }
+  await text.finish();
+  return savePdf(pdf);
+}
+
+const inkOf = ({ pixels }) => pixels.filter((value) => value < 128).length / 3;
+
+test('text comes out as it went in, whatever its script', async () => {
+  const lines = ['Poufne – zażółć', 'Конфиденциально', '(a\\b) /Do %', '机密', 'سري', 'Total 合计 12 €'];
+  const { pages, warnings } = readPdf(await pdfOf(lines));
+  expect(warnings).toEqual([]);
+  expect(pages.map((page) => page.text.trim())).toEqual(lines);
+  expect(pages.map((page) => page.images.length)).toEqual([0, 0, 0, 1, 1, 1]);
+});
+
+test('characters whose codes are special in a PDF string survive', async () => {
+  const letters = Array.from({ length: 120 }, (_, index) => String.fromCharCode(0x100 + index)).join('');
+  const { pages } = readPdf(await pdfOf([letters], { size: 3 }));
+  expect(pages[0].text.trim()).toBe(letters);
+});
+
+test('every letter of a subset has its shape', async () => {
+  const letters = [...'CONFIDETALżółćКнфд'];
+  const renders = renderPdf(await pdfOf(letters));
+  expect(letters.filter((_, index) => inkOf(renders[index]) < 10)).toEqual([]);
+});
+
+test('a character that Inter lacks is drawn solid by the platform, in its place and colour', async () => {
+  const [page] = renderPdf(await pdfOf(['█'], { size: 40, color: '#0000FF', align: 'center' }));
+  expect(page.colorAt(0.5, 0.5)).toEqual([0, 0, 255]);
+  expect(page.colorAt(0.4, 0.5)).toEqual([255, 255, 255]);
+});
+
+test('right-to-left text starts at the right', async () => {
+  const [left, right] = readPdf(await pdfOf(['one', 'سري'])).pages.map((page) => page.lines[0].box);
+  expect(left[0]).toBeCloseTo(20, 0);
+  expect(right[2]).toBeCloseTo(380, 0);
+});
+
+test('wrapping loses nothing and no line is too wide', async () => {
+  const typeface = await loadTypeface('regular');
+  const { wrap } = await embedText(await PDFDocument.create());
+  const pieces = ['a', 'word', 'W'.repeat(30), 'żółć', ' ', ' ', '\n', '\t', '机密。', '「文', 'سري', '👍🏽'];
+  const texts = fc.array(fc.constantFrom(...pieces), { maxLength: 40 }).map((parts) => parts.join(''));
+  const keepsAndFits = async (text, width) => {
+    const lines = await wrap(text, 10, width);
+    expect(lines.join('').replace(/\s/g, '')).toBe(text.replace(/\s/g, ''));
+    expect(lines.length).toBeGreaterThanOrEqual(text.split('\n').length);
+    for (const line of lines) expect(typeface.widthOf(line) * 10).toBeLessThan(width + 1);
+  };
+  await fc.assert(fc.asyncProperty(texts, fc.integer({ min: 60, max: 300 }), keepsAndFits), { seed: 4 });
+});
