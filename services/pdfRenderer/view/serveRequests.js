@@ -1,0 +1,67 @@
+import { drawPage } from './drawPage';
+import { ReadError, openFile } from './openFile';
+import { losesContent } from './warnings';
+
+// A file locked to a certificate fails with the second message; to the user it is locked all the same.
+const isLocked = (error) => error.name === 'PasswordException' || /unknown encryption/.test(error.message);
+
+function failureOf(error) {
+  if (error instanceof ReadError) return 'read';
+  return isLocked(error) ? 'password' : 'damaged';
+}
+
+/**
+ * Answers the app's requests one at a time, for ever. `exchange(answer)` hands over the last answer
+ * and resolves with the next request; both are plain JSON, since they cross to a web view.
+ */
+export async function serveRequests(environment, { exchange, readRange }) {
+  const { warnings } = environment;
+  let file = null;
+  let lastPage = null;
+
+  function closeFile() {
+    file?.close();
+    file = lastPage = null;
+  }
+
+  async function describe(pdf) {
+    const [{ info }, signatures] = await Promise.all([
+      pdf.getMetadata(),
+      pdf.getSignatures(),
+      pdf.getPage(1),
+      pdf.getPage(pdf.numPages),
+    ]);
+    return {
+      pageCount: pdf.numPages,
+      encrypted: Boolean(info.EncryptFilterName),
+      signed: signatures?.length > 0,
+      repaired: warnings.some((warning) => warning.includes('Indexing all PDF objects')),
+    };
+  }
+
+  async function render(pdf, request) {
+    const page = await pdf.getPage(request.index + 1);
+    // The last page keeps its decoded images, because it is often drawn again at another size.
+    if (page !== lastPage) lastPage?.cleanup();
+    lastPage = page;
+    return drawPage(environment, page, request, () => !warnings.some(losesContent));
+  }
+
+  async function answer(request) {
+    // Opening is what tells whether a file had to be repaired.
+    if (request.task === 'describe' || !file?.serves(request.file)) closeFile();
+    warnings.length = 0;
+    try {
+      file ??= openFile(environment, readRange, request.file);
+      const result = await file.use((pdf) => ({ describe, render })[request.task](pdf, request));
+      // pdf.js warns of a broken font or image once, and from then on uses it silently.
+      if (result.whole === false) closeFile();
+      return { result };
+    } catch (error) {
+      closeFile();
+      return { failure: failureOf(error), message: error.message };
+    }
+  }
+
+  for (let last = null; ;) last = await answer(await exchange(last));
+}
