@@ -1,0 +1,29 @@
+// The dictionaries and the content stream that a re-rendered page needs beside its image.
+const PAGE_FRAME_BYTES = 290;
+
+/** For each page of `chosen`, the bytes that replacing them all would free; a shared part is split evenly. */
+export function freedBytes(parts, chosen) {
+  const freed = new Map([...chosen].map((index) => [index, 0]));
+  for (const { bytes, users } of parts) {
+    if (!users.every((index) => freed.has(index))) continue;
+    for (const index of users) freed.set(index, freed.get(index) + bytes / users.length);
+  }
+  return freed;
+}
+
+/**
+ * The pages to replace so that none grows, given a Map from page index to the bytes of its new image.
+ * A page that stays keeps the fonts and images that it shares, which can make others not worth replacing.
+ */
+export function choosePages(parts, imageBytes) {
+  let indexes = [...imageBytes.keys()];
+  for (;;) {
+    const freed = freedBytes(parts, indexes);
+    const gainOf = (index) => freed.get(index) - imageBytes.get(index) - PAGE_FRAME_BYTES;
+    const gaining = indexes.filter((index) => gainOf(index) > 0);
+    if (gaining.length === indexes.length) {
+      return { indexes, savedBytes: Math.round(indexes.reduce((total, index) => total + gainOf(index), 0)) };
+    }
+    indexes = gaining;
+  }
+}

@@ -1,0 +1,142 @@
+import fs from 'node:fs';
+import { PDFName, PDFString, degrees } from 'pdf-lib';
+import { compressImported } from '../../jobs/compression/compressImported';
+import { estimateImported } from '../../jobs/compression/estimateImported';
+import { Cancelled } from '../../lib/errors';
+import * as renderer from '../../services/pdfRenderer';
+import { diskPath, filesOnDisk } from '../support/device';
+import { addImportedDocument } from '../support/importedDocument';
+import { colorName } from '../support/pageImages';
+import { readPdf, renderPdf } from '../support/readPdf';
+import { restart } from '../support/restart';
+import { addAnnotation, encrypted, photo, samplePdf } from '../support/samplePdfs';
+
+const RESULT = 'cache/result.pdf';
+let red, green;
+
+async function compress(bytes, settings, options) {
+  const document = await addImportedDocument(bytes);
+  const choice = { level: 'medium', bilevel: false, ...settings };
+  const { renderedPages } = await compressImported(document, choice, RESULT, options);
+  return { document, renderedPages, bytes: fs.readFileSync(diskPath(RESULT)) };
+}
+
+const BLUE_NOTE = { Subtype: 'Square', Rect: [200, 20, 260, 80], IC: [0, 0, 1], C: [0, 0, 1] };
+
+function addExtras(pdf) {
+  const { context } = pdf;
+  const [scan, text] = pdf.getPages();
+  scan.setMediaBox(-20, -20, 340, 400);
+  scan.setCropBox(10, 10, 270, 345);
+  scan.setRotation(degrees(90));
+  addAnnotation(scan, { ...BLUE_NOTE, Contents: PDFString.of('Check this') });
+  addAnnotation(scan, { Subtype: 'Link', Rect: [20, 20, 80, 40], Dest: [text.ref, 'Fit'] });
+  const field = pdf.getForm().createTextField('tenant');
+  field.setText('Ada');
+  field.addToPage(scan, { x: 100, y: 100, width: 80, height: 20 });
+  const bookmark = context.register(context.obj({ Title: PDFString.of('Scan'), Dest: [scan.ref, 'Fit'] }));
+  const outlines = context.register(context.obj({ First: bookmark, Last: bookmark }));
+  context.lookup(bookmark).set(PDFName.Parent, outlines);
+  pdf.catalog.set(PDFName.of('Outlines'), outlines);
+  return pdf.attach(new Uint8Array([1, 2, 3]), 'figures.csv');
+}
+
+/** Adds to a page an image that cannot be decoded. */
+function addBrokenImage(pdf, index) {
+  const entries = { Subtype: 'Image', Width: 50, Height: 50, Filter: 'JPXDecode' };
+  const { node } = pdf.getPage(index);
+  node.setXObject(PDFName.of('Stamp'), pdf.context.register(pdf.context.stream('not an image', entries)));
+  node.addContentStream(pdf.context.register(pdf.context.stream('q 50 0 0 50 9 9 cm /Stamp Do Q')));
+}
+
+beforeAll(async () => ([red, green] = await Promise.all([photo('red'), photo('green', 2)])));
+beforeEach(restart);
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  [false, { filter: 'DCTDecode', width: 563, height: 719 }, 'red'],
+  [true, { filter: 'CCITTFaxDecode', width: 750, height: 958 }, 'black'],
+])(
+  'only the scanned page changes, and only its content (black and white: %s)',
+  async (bilevel, image, corner) => {
+    const original = await samplePdf([{ image: red }, { text: 'Terms' }], addExtras);
+    const { bytes, renderedPages } = await compress(original, { bilevel });
+    const [before, after] = [readPdf(original), readPdf(bytes)];
+
+    expect(renderedPages).toEqual([0]);
+    expect(bytes.length).toBeLessThan(original.length / 3);
+    expect(after.pages[0].images).toMatchObject([image]);
+    expect(after).toMatchObject({ attachments: ['figures.csv'], outline: [{ title: 'Scan' }], warnings: [] });
+    expect(after.pages[0]).toMatchObject({ rotation: 90, links: [{ page: 1 }], fields: [{ value: 'Ada' }] });
+    expect({ ...after.pages[0], images: [] }).toEqual({ ...before.pages[0], images: [] });
+    expect(after.pages[1]).toEqual(before.pages[1]);
+
+    const [content] = renderPdf(bytes, { pages: [0], annotations: false });
+    expect(colorName(content.colorAt(0.92, 0.08))).toBe(corner);
+    expect(colorName(content.colorAt(0.04, 0.8))).toBe('white');
+  },
+);
+
+test('pages of text are not even drawn', async () => {
+  const draw = jest.spyOn(renderer, 'renderPdfPage');
+  const pages = Array.from({ length: 40 }, (_, index) =>
+    index === 7 ? { image: red } : { text: `Page ${index}` },
+  );
+  expect((await compress(await samplePdf(pages))).renderedPages).toEqual([7]);
+  expect(draw).toHaveBeenCalledTimes(1);
+});
+
+test('a page that cannot be drawn whole stays as it is', async () => {
+  const original = await samplePdf([{ image: red }, { image: green }], (pdf) => addBrokenImage(pdf, 0));
+  const { bytes, renderedPages } = await compress(original);
+  expect(renderedPages).toEqual([1]);
+  expect(readPdf(bytes).pages[0].images[0].sizeBytes).toBe(red.length);
+});
+
+test('a photo saved at one pixel a point is not enlarged', async () => {
+  const original = await samplePdf([], async (pdf) =>
+    pdf.addPage([1200, 1500]).drawImage(await pdf.embedJpg(red)),
+  );
+  const [page] = readPdf((await compress(original)).bytes).pages;
+  expect(page).toMatchObject({ width: 1200, height: 1500, images: [{ width: 1200, height: 1500 }] });
+  expect(page.images[0].sizeBytes).toBeLessThan(red.length);
+});
+
+test('an encrypted PDF becomes an unprotected copy with its annotations drawn in', async () => {
+  const original = await samplePdf([{ image: red }, { image: green }], (pdf) =>
+    addAnnotation(pdf.getPage(1), BLUE_NOTE),
+  );
+  const { bytes } = await compress(encrypted(original));
+  expect(readPdf(bytes)).toMatchObject({
+    encrypted: false,
+    pages: [{ width: 288, height: 360 }, { annotations: [] }],
+  });
+  const [, second] = renderPdf(bytes);
+  expect([second.colorAt(0.05, 0.05), second.colorAt(0.8, 0.86)].map(colorName)).toEqual(['green', 'blue']);
+});
+
+test('an encrypted PDF with a page that cannot be drawn whole is refused', async () => {
+  const original = await samplePdf([{ text: 'One' }, { text: 'Two' }], (pdf) => addBrokenImage(pdf, 1));
+  await expect(compress(encrypted(original))).rejects.toThrow('Page 2 cannot be drawn in full');
+});
+
+test('cancelling leaves no result and no drawn page', async () => {
+  const controller = new AbortController();
+  const onProgress = (done) => done > 0 && controller.abort();
+  const original = await samplePdf([{ image: red }, { image: green }, { image: red }]);
+  await expect(compress(original, {}, { signal: controller.signal, onProgress })).rejects.toThrow(Cancelled);
+  expect(filesOnDisk('cache').filter((name) => !name.startsWith('DocumentPicker'))).toEqual([]);
+});
+
+test.each([
+  ['a mixed PDF', (bytes) => bytes],
+  ['an encrypted PDF', encrypted],
+])('the estimate for %s is within 2 %% of the result', async (_, protect) => {
+  const original = protect(await samplePdf([{ image: red }, { text: 'Terms' }, { image: green }]));
+  const { document, bytes } = await compress(original);
+  const onEstimate = jest.fn();
+  await estimateImported(document, { bilevel: false }, { onEstimate });
+  const [{ low, medium, strong }, settled] = onEstimate.mock.lastCall;
+  expect([settled, low > medium, medium > strong]).toEqual([true, true, true]);
+  expect(Math.abs(medium / bytes.length - 1)).toBeLessThan(0.02);
+});
