@@ -51,6 +51,7 @@ export function encrypted(bytes, password = '') {
   return execFileSync(process.execPath, run, {
     input: Buffer.from(bytes),
     cwd: __dirname,
+    stdio: 'pipe',
     maxBuffer: Infinity,
   });
 }

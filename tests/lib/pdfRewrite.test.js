@@ -1,0 +1,103 @@
+import fc from 'fast-check';
+import { PDFName, concatTransformationMatrix, degrees, rgb } from 'pdf-lib';
+import { fromBase64, toBase64 } from '../../lib/base64';
+import { loadPdf } from '../../lib/pdf/loadPdf';
+import { valueAt } from '../../lib/pdf/objects';
+import { pageGeometry } from '../../lib/pdf/pageGeometry';
+import { savePdf, savedSize } from '../../lib/pdf/savePdf';
+import { colorName } from '../support/pageImages';
+import { readPdf, renderPdf } from '../support/readPdf';
+import { encrypted, samplePdf, sign } from '../support/samplePdfs';
+
+const SEEDED = { seed: 3, numRuns: 200 };
+const latin1 = (bytes) => Buffer.from(bytes).toString('latin1');
+const resaved = async (bytes) => savePdf(await loadPdf(new Uint8Array(bytes)));
+
+/** A one-page file written by hand. Its catalog's /Data is object 4, the first of `objects`. */
+function fileWith(objects, trailer = 'trailer\n<< /Root 1 0 R >>') {
+  const bodies = [
+    '<< /Type /Catalog /Pages 2 0 R /Data 4 0 R >>',
+    '<< /Type /Pages /Kids [3 0 R] /Count 1 >>',
+    '<< /Type /Page /Parent 2 0 R /MediaBox [0 0 100 100] >>',
+    ...objects,
+  ];
+  const text = bodies.map((body, place) => `${place + 1} 0 obj\n${body}\nendobj\n`).join('');
+  return Buffer.from(`%PDF-1.7\n${text}${trailer}\n%%EOF`, 'latin1');
+}
+
+const dataAfterSaving = async (file) => valueAt((await loadPdf(await resaved(file))).catalog, 'Data');
+
+beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
+
+test('a stream with an indirect length keeps every byte', async () => {
+  const pieces = fc.constantFrom('\r', '\n', 'm', 'mainstream ', '\xff', '<< >>\nstream\nx\nendstream');
+  const data = fc.array(pieces, { maxLength: 8 }).map((list) => list.join(''));
+  await fc.assert(
+    fc.asyncProperty(data, fc.constantFrom('\n', '\r\n', ''), async (text, lineEnd) => {
+      const file = fileWith([`<< /Length 5 0 R >>\nstream\r\n${text}${lineEnd}endstream`, text.length]);
+      expect(latin1((await dataAfterSaving(file)).contents)).toBe(text);
+    }),
+    SEEDED,
+  );
+});
+
+test('a name with a lower-case escape keeps its meaning', async () => {
+  expect((await dataAfterSaving(fileWith(['/Caf#e9']))).decodeText()).toBe('Café');
+});
+
+test("the title outlives a linearised file's last cross-reference stream", async () => {
+  const index = (entries) => `<< /Type /XRef /Size 0 /W [1 1 1] /Length 0 ${entries} >>\nstream\n\nendstream`;
+  const file = fileWith(['<< /Title (Lease) >>', index('/Root 1 0 R /Info 4 0 R'), index('')], '');
+  expect(readPdf(await resaved(file)).title).toBe('Lease');
+});
+
+test('unused objects go, but not one that only an unparsed object refers to', async () => {
+  const saved = await loadPdf(await resaved(fileWith(['<< /Odd ? /Next 5 0 R >>', '(wanted)', '(unused)'])));
+  const texts = saved.context.enumerateIndirectObjects().map(([, object]) => object.value);
+  expect(texts.filter((text) => typeof text === 'string')).toEqual(['wanted']);
+});
+
+test.each([
+  [
+    'an unreadable object stream',
+    () => fileWith(['<< /Type /ObjStm /Filter /Odd /Length 1 >>\nstream\nx\nendstream']),
+  ],
+  ['encryption', () => encrypted(fileWith(['null']))],
+  ['no pages', () => Buffer.from('%PDF-1.7\n%%EOF')],
+])('a file with %s is not rewritten', async (_, make) => {
+  await expect(resaved(make())).rejects.toThrow('cannot be changed safely');
+});
+
+test('a rewritten file has the foretold size, and no broken signature', async () => {
+  const signed = await samplePdf([{ text: 'Lease' }], sign);
+  const bytes = await resaved(signed);
+  const form = valueAt((await loadPdf(bytes)).catalog, 'AcroForm');
+  expect(form.lookup(PDFName.of('Fields')).lookup(0).keys().map(String)).toEqual(['/FT', '/T']);
+  expect(await savedSize(await loadPdf(signed))).toBe(bytes.length);
+});
+
+test('the geometry of a page is that of the page as shown', async () => {
+  const rotations = [0, 90, 180, -90];
+  const sizes = [];
+  const bytes = await samplePdf(
+    rotations.map(() => ({})),
+    (pdf) =>
+      pdf.getPages().forEach((page, index) => {
+        page.setRotation(degrees(rotations[index]));
+        page.node.set(PDFName.CropBox, pdf.context.obj([400, 150, 88, 50]));
+        const { width, height, matrix } = pageGeometry(page);
+        sizes.push({ width, height });
+        page.pushOperators(concatTransformationMatrix(...matrix));
+        page.drawRectangle({ x: width - 20, y: 0, width: 20, height: 20, color: rgb(1, 0, 0) });
+      }),
+  );
+  const shown = renderPdf(bytes);
+  expect(shown).toMatchObject(sizes);
+  expect(shown.map((page) => colorName(page.colorAt(0.96, 0.96)))).toEqual(rotations.map(() => 'red'));
+});
+
+test('base64 agrees with Node, also past one chunk', () => {
+  const bytes = Uint8Array.from({ length: 20_001 }, (_, at) => at * 7);
+  expect(toBase64(bytes)).toBe(Buffer.from(bytes).toString('base64'));
+  expect(fromBase64(toBase64(bytes))).toEqual(bytes);
+});
