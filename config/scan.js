@@ -11,3 +11,6 @@ export const MAX_IMAGE_PIXELS = 100_000_000;
 export const PAGES_AT_ONCE = 2;
 
 export const PREVIEW_QUALITY = 0.8;
+
+/** The long side, in pixels, of the pictures in Page review. */
+export const REVIEW_PREVIEW = { tile: 560, sheet: 1600 };

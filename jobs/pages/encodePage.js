@@ -31,7 +31,8 @@ async function openPage({ imageUri, rotation = 0, size }) {
 }
 
 async function bilevelOf(source, dpi) {
-  const rows = await source.withImage(source.longSideAt(dpi, MAX_BILEVEL_ENLARGEMENT), toBitRows);
+  const longSide = source.longSideAt(dpi, MAX_BILEVEL_ENLARGEMENT);
+  const rows = await source.withImage(longSide, (skia, image) => toBitRows(skia, image));
   return { kind: 'bilevel', bytes: encodeGroup4(rows), width: rows.width, height: rows.height };
 }
 

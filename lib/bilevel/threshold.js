@@ -1,7 +1,7 @@
 // Black and white by a local threshold. Skia visits the pixels; JavaScript only sees packed bytes.
 import { pixelsOf, sizeOfImage, withDisposal } from '../images/drawing';
 import { shadeImage } from '../images/shading';
-import { BRIGHTNESS, thresholdMap } from './thresholdMap';
+import { BRIGHTNESS, thresholdMap, uniformMap } from './thresholdMap';
 
 // Red, green and blue carry eight pixels each. Alpha cannot: surfaces differ in how they premultiply.
 const PIXELS_PER_COLOUR = 24;
@@ -34,9 +34,9 @@ const PREVIEW = `${INPUTS}
     return half4(half3(1 - dot(step(shades, float4(thresholdAt(centre))), float4(0.25))), 1);
   }`;
 
-function shadeWithThresholds(skia, image, size, source) {
+function shadeWithThresholds(skia, image, size, source, fixedThreshold) {
   return withDisposal((keep) => {
-    const map = keep(thresholdMap(skia, image));
+    const map = keep(fixedThreshold ? uniformMap(skia, fixedThreshold) : thresholdMap(skia, image));
     const cellsPerPixel = [map.width() / image.width(), map.height() / image.height()];
     return shadeImage(skia, size, source, [{ image }, { image: map, smooth: true }], cellsPerPixel);
   });
@@ -52,12 +52,15 @@ function withoutAlpha(pixels) {
   return bits;
 }
 
-/** An opaque Skia image of a whole page as one-bit rows, in the form that `encodeGroup4` takes. */
-export function toBitRows(skia, image) {
+/**
+ * An opaque Skia image as one-bit rows, in the form that `encodeGroup4` takes. The local threshold suits a
+ * whole page; anything else gives a `fixedThreshold` between 0 and 1.
+ */
+export function toBitRows(skia, image, fixedThreshold) {
   const { width, height } = sizeOfImage(image);
   const packedSize = { width: Math.ceil(width / PIXELS_PER_COLOUR), height };
   const pixels = withDisposal((keep) =>
-    pixelsOf(skia, keep(shadeWithThresholds(skia, image, packedSize, PACK))),
+    pixelsOf(skia, keep(shadeWithThresholds(skia, image, packedSize, PACK, fixedThreshold))),
   );
   return { bits: withoutAlpha(pixels), width, height, stride: packedSize.width * 3 };
 }

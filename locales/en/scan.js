@@ -1,1 +1,70 @@
-export const scan = {};
+import { common } from './common';
+
+export const scan = {
+  filters: { original: 'Original', gray: 'Grayscale', bw: 'Black & white' },
+  undecodable: 'This device could not read the image. It may be damaged.',
+  partSuffix: (part, parts) => ` (${part} of ${parts})`,
+  split: (limit, count) => `A document holds up to ${limit} pages, so these become ${count} documents.`,
+  denied: {
+    title: 'Camera access is off',
+    message: 'Sheaf needs the camera to scan pages. Allow it in Settings, then scan again.',
+  },
+  unavailable: {
+    title: 'The scanner is not available',
+    message: 'This device could not start its document scanner. You can make the PDF from photos instead.',
+    confirmLabel: 'Import photos',
+  },
+  banner: {
+    message: (title, pages) => `${title ? `“${title}”` : 'A scan'} is not saved yet (${common.pages(pages)}).`,
+    resume: 'Resume',
+  },
+  discard: {
+    title: 'Discard this scan?',
+    message: (pages) => `Its ${common.pages(pages)} will be deleted.`,
+  },
+  leave: {
+    title: 'Leave without saving?',
+    keep: 'Keep for later',
+    keepDetail: 'Resume it from Home',
+    discard: 'Discard scan',
+    stay: 'Keep editing',
+  },
+  review: {
+    title: 'Review pages',
+    addPages: 'Add pages',
+    filterAll: 'Filter for all pages',
+    filterOne: 'Filter for this page',
+    dragHint: 'Hold a page and drag to reorder.',
+    page: (number) => `Page ${number}`,
+    pageOf: (number, count) => `Page ${number} of ${count}`,
+    preview: (number) => `Preview of page ${number}`,
+    rotate: 'Rotate',
+    rotatePage: (number) => `Rotate page ${number}`,
+    deletePage: (number) => `Delete page ${number}`,
+    deleteQuestion: (number) => `Delete page ${number}?`,
+    moves: { first: 'Move to start', earlier: 'Move earlier', later: 'Move later', last: 'Move to end' },
+    saving: (done, total) => `Saving page ${Math.min(done + 1, total)} of ${total}`,
+    unreadablePage: (number) => `Page ${number} could not be read. Delete it, then save again.`,
+  },
+  importing: {
+    from: 'Import from',
+    files: 'Files',
+    filesDetail: 'PDF, JPG, PNG or HEIC',
+    photos: 'Photos',
+    photosDetail: 'They become one PDF, in the order picked',
+    title: 'Importing',
+    progress: (done, total) => `File ${Math.min(done + 1, total)} of ${total}`,
+    done: (count) => `Imported ${common.documents(count)}`,
+    unnamed: (number) => `Photo ${number}`,
+  },
+  refused: {
+    title: (count) => (count === 1 ? '1 file was left out' : `${count} files were left out`),
+    line: (name, cause) => `${name}: ${cause}`,
+    empty: 'The file is empty.',
+    cutOff: 'The file is incomplete. It may have been cut off while it was copied.',
+    unknownType: 'It is not a PDF, JPG, PNG or HEIC file.',
+    notAnImage: 'It is not a JPG, PNG or HEIC image.',
+    tooLarge: (limit) => `The image is larger than ${limit} megapixels.`,
+    heic: 'This browser or device could not open the HEIC image. Save it as a JPG first.',
+  },
+};

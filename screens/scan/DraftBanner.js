@@ -1,1 +1,38 @@
-export const DraftBanner = () => null;
+import { StyleSheet, View } from 'react-native';
+import { ActionRow, Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { space } from '../../constants/theme';
+import { reportError } from '../../jobs/reportError';
+import { confirmDiscard, discardDraft } from '../../jobs/scan/editDraft';
+import { unsavedPages } from '../../jobs/scan/saveDraft';
+import { strings } from '../../locales';
+import { drafts } from '../../stores/drafts';
+import { documents } from '../../stores/library';
+import { openDraft } from './useAddDocuments';
+
+const { banner } = strings.scan;
+
+function DraftNotice({ draft }) {
+  const isPartlySaved = !!documents.useOne(draft.documentId);
+  const count = (isPartlySaved ? unsavedPages(draft) : draft.pages).length;
+  const discard = async () => (await confirmDiscard(draft)) && discardDraft(draft.id).catch(reportError);
+  if (count === 0) return null;
+  return (
+    <View style={styles.notice}>
+      <Notice message={banner.message(draft.title.trim(), count)}>
+        <ActionRow>
+          <Button kind="plain" label={strings.common.discard} onPress={discard} style={styles.button} />
+          <Button label={banner.resume} onPress={() => openDraft(draft)} style={styles.button} />
+        </ActionRow>
+      </Notice>
+    </View>
+  );
+}
+
+/** Offers to resume each scan that was left unsaved. */
+export const DraftBanner = () => drafts.useAll().map((draft) => <DraftNotice key={draft.id} draft={draft} />);
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: space.md },
+  button: { flex: 1, minHeight: 44 },
+});

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { operate } from '../support/device';
 import { FakeBitmap } from '../support/FakeBitmap';
 import { putFile } from '../support/libraryFiles';
 
@@ -13,7 +14,9 @@ class ImageRef extends FakeBitmap {
         : this.toSharp()
             .flatten()
             .jpeg({ quality: Math.trunc(compress * 100) });
-    const uri = putFile('cache', `ImageManipulator/${randomUUID()}.${format}`, await encoder.toBuffer());
+    const bytes = await encoder.toBuffer();
+    const save = () => putFile('cache', `ImageManipulator/${randomUUID()}.${format}`, bytes);
+    const uri = operate('save image', { grows: true }, save);
     return { uri, width: this.width, height: this.height };
   }
 }

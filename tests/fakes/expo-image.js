@@ -1,6 +1,7 @@
-import { File } from 'expo-file-system';
+import fs from 'node:fs';
 import { View } from 'react-native';
 import sharp from 'sharp';
+import { diskPath } from '../support/device';
 import { FakeBitmap } from '../support/FakeBitmap';
 
 /** The URIs of which the library holds a copy on disk. */
@@ -12,7 +13,7 @@ export const Image = (props) => <View {...props} />;
 Image.loadAsync = async (source, { maxWidth, maxHeight } = {}) => {
   const uri = source.uri ?? source;
   try {
-    const upright = sharp(await new File(uri).bytes()).autoOrient();
+    const upright = sharp(fs.readFileSync(diskPath(uri))).autoOrient();
     const image = await FakeBitmap.from(
       upright.resize(maxWidth, maxHeight, { fit: 'inside', withoutEnlargement: true }),
     );

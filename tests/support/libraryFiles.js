@@ -1,9 +1,12 @@
-import { File, Paths } from 'expo-file-system';
+import fs from 'node:fs';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { device } from './device';
 
 /** Leaves a file in the 'cache' or 'document' folder, as a native library does, and gives its URI. */
-export function putFile(root, path, bytes) {
-  const file = new File(Paths[root].uri + path);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  file.write(new Uint8Array(bytes));
-  return file.uri;
+export function putFile(root, name, bytes) {
+  const file = path.join(device.root, root, name);
+  fs.mkdirSync(path.dirname(file), { recursive: true });
+  fs.writeFileSync(file, bytes);
+  return pathToFileURL(file).href;
 }

@@ -1,0 +1,1 @@
+export { PageReviewScreen as default } from '../../screens/scan/PageReviewScreen';

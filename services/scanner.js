@@ -1,0 +1,36 @@
+import { strings } from '../locales';
+import { requestCamera } from './cameraPermission';
+import { listFolder, removeFile } from './files';
+
+const IOS_SCAN_NAME = /^DOCUMENT_SCAN_(\d+)_(\d{8}_\d{6})\.jpg$/;
+// Where the scanner on Android, the pickers and the manipulator put their copies.
+const LIBRARY_CACHES = ['mlkit_docscan_ui_client', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+
+const asFiles = (uris) => uris.map((uri, index) => ({ uri, name: strings.scan.review.page(index + 1) }));
+
+/**
+ * Opens the system's document camera. Gives `{ files }` as `pickFiles` does, or `{ obstacle }`, which is
+ * 'denied' or 'unavailable'.
+ */
+export async function scanPages() {
+  // The plugin never asks, and without the permission iOS shows a black camera.
+  if (!(await requestCamera())) return { obstacle: 'denied' };
+  try {
+    // Importing throws where the plugin is not linked.
+    const { default: scanner } = await import('react-native-document-scanner-plugin');
+    const { scannedImages = [] } = await scanner.scanDocument({ croppedImageQuality: 95 });
+    return { files: asFiles(scannedImages) };
+  } catch {
+    return { obstacle: 'unavailable' };
+  }
+}
+
+/** Pages that the iOS scanner left in the document folder and the app never took, in the order scanned. */
+export async function findLeftoverScans() {
+  const found = (await listFolder('')).map((name) => name.match(IOS_SCAN_NAME)).filter(Boolean);
+  found.sort(([, pageA, timeA], [, pageB, timeB]) => timeA.localeCompare(timeB) || pageA - pageB);
+  return asFiles(found.map(([name]) => name));
+}
+
+/** Removes the copies that a kill left in the libraries' own cache folders. */
+export const clearLibraryCaches = () => Promise.all(LIBRARY_CACHES.map((name) => removeFile(`cache/${name}`)));
