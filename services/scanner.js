@@ -33,4 +33,5 @@ export async function findLeftoverScans() {
 }
 
 /** Removes the copies that a kill left in the libraries' own cache folders. */
-export const clearLibraryCaches = () => Promise.all(LIBRARY_CACHES.map((name) => removeFile(`cache/${name}`)));
+export const clearLibraryCaches = () =>
+  Promise.all(LIBRARY_CACHES.map((name) => removeFile(`cache/${name}`)));

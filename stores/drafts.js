@@ -7,5 +7,6 @@ import { createCollection } from './createCollection';
 export const drafts = createCollection({
   name: 'draft',
   folder: 'drafts',
-  isValid: ({ title, pages }) => typeof title === 'string' && pages.every((page) => typeof page.imageUri === 'string'),
+  isValid: ({ title, pages }) =>
+    typeof title === 'string' && pages.every((page) => typeof page.imageUri === 'string'),
 });

@@ -28,7 +28,11 @@ export async function importFiles(files, { folderId = null, signal, onProgress }
     for (const [index, pages] of parts.entries()) {
       const fields = { title: partTitle(title, index, parts.length), source: 'import', folderId };
       const onUndecodable = ({ name }) => refusals.push({ name, cause: strings.scan.undecodable });
-      const document = await createPagesDocument(fields, pages, { signal, onProgress: report, onUndecodable });
+      const document = await createPagesDocument(fields, pages, {
+        signal,
+        onProgress: report,
+        onUndecodable,
+      });
       if (document) imageParts = documents.push(document);
       done += pages.length;
     }

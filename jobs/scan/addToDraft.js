@@ -7,7 +7,14 @@ import { discardPicked, sortFiles } from '../importing/sortFiles';
 
 export const fileNameOf = (uri) => uri.slice(uri.lastIndexOf('/') + 1);
 
-export const newDraft = (id, fields) => ({ id, title: '', folderId: null, documentId: newId(), partsSaved: 0, ...fields });
+export const newDraft = (id, fields) => ({
+  id,
+  title: '',
+  folderId: null,
+  documentId: newId(),
+  partsSaved: 0,
+  ...fields,
+});
 
 // The originals go only once the draft names its copies, so that a kill loses no page.
 async function takePages(id, files, filter, commit) {
@@ -30,11 +37,15 @@ async function takePages(id, files, filter, commit) {
 /** Puts scanned pages on disk as a new draft, and gives it. With no usable page there is none. */
 export function startDraft(files, folderId = null) {
   const id = newId();
-  return takePages(id, files, settings.get().scanFilter, (pages) => drafts.add(newDraft(id, { folderId, pages })));
+  return takePages(id, files, settings.get().scanFilter, (pages) =>
+    drafts.add(newDraft(id, { folderId, pages })),
+  );
 }
 
 /** Appends pages, which take the filter of the draft's last page. */
 export function addToDraft(id, files) {
   const { filter } = drafts.get(id).pages.slice(-1)[0];
-  return takePages(id, files, filter, (added) => drafts.update(id, ({ pages }) => ({ pages: [...pages, ...added] })));
+  return takePages(id, files, filter, (added) =>
+    drafts.update(id, ({ pages }) => ({ pages: [...pages, ...added] })),
+  );
 }

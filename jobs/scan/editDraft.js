@@ -12,11 +12,13 @@ export const setDraftTitle = (id, title) => drafts.update(id, { title });
 
 export const movePage = (id, pageId, index) => changePages(id, (pages) => movedTo(pages, pageId, index));
 
-export const rotatePage = (id, pageId) => changePage(id, pageId, ({ rotation }) => ({ rotation: (rotation + 90) % 360 }));
+export const rotatePage = (id, pageId) =>
+  changePage(id, pageId, ({ rotation }) => ({ rotation: (rotation + 90) % 360 }));
 
 export const filterPage = (id, pageId, filter) => changePage(id, pageId, () => ({ filter }));
 
-export const filterAllPages = (id, filter) => changePages(id, (pages) => pages.map((page) => ({ ...page, filter })));
+export const filterAllPages = (id, filter) =>
+  changePages(id, (pages) => pages.map((page) => ({ ...page, filter })));
 
 export const deletePage = (id, pageId) =>
   drafts.withFiles(id, () => changePages(id, (pages) => pages.filter((page) => page.id !== pageId)));

@@ -20,7 +20,9 @@ export async function dropSavedPages(id) {
   if (!documents.get(draft.documentId)) return;
   const pages = unsavedPages(draft);
   if (pages.length === 0) return drafts.remove(id);
-  await drafts.withFiles(id, () => drafts.update(id, { pages, documentId: newId(), partsSaved: draft.partsSaved + 1 }));
+  await drafts.withFiles(id, () =>
+    drafts.update(id, { pages, documentId: newId(), partsSaved: draft.partsSaved + 1 }),
+  );
 }
 
 /** Saves a draft as a Document, or as several when it has too many pages for one, and gives them. */

@@ -82,4 +82,6 @@ export function thresholdMap(skia, image) {
 }
 
 export const uniformMap = (skia, threshold) =>
-  drawImage(skia, { width: 1, height: 1 }, (canvas) => canvas.clear(Float32Array.of(threshold, threshold, threshold, 1)));
+  drawImage(skia, { width: 1, height: 1 }, (canvas) =>
+    canvas.clear(Float32Array.of(threshold, threshold, threshold, 1)),
+  );

@@ -15,7 +15,8 @@ export const scan = {
     confirmLabel: 'Import photos',
   },
   banner: {
-    message: (title, pages) => `${title ? `“${title}”` : 'A scan'} is not saved yet (${common.pages(pages)}).`,
+    message: (title, pages) =>
+      `${title ? `“${title}”` : 'A scan'} is not saved yet (${common.pages(pages)}).`,
     resume: 'Resume',
   },
   discard: {

@@ -26,7 +26,9 @@ function PageTile({ page, index, count, actions }) {
       <Touchable
         label={review.pageOf(number, count)}
         accessibilityActions={Array.from(moves.keys(), (name) => ({ name, label: review.moves[name] }))}
-        onAccessibilityAction={({ nativeEvent }) => actions.current.move(page.id, moves.get(nativeEvent.actionName))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          actions.current.move(page.id, moves.get(nativeEvent.actionName))
+        }
         onPress={() => actions.current.open(page.id)}
         style={styles.picture}
       >

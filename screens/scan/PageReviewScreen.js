@@ -15,7 +15,13 @@ import { useJob } from '../../hooks/useJob';
 import { reportError } from '../../jobs/reportError';
 import { addToDraft } from '../../jobs/scan/addToDraft';
 import { capturePages } from '../../jobs/scan/capturePages';
-import { confirmDiscard, deletePage, discardDraft, filterAllPages, setDraftTitle } from '../../jobs/scan/editDraft';
+import {
+  confirmDiscard,
+  deletePage,
+  discardDraft,
+  filterAllPages,
+  setDraftTitle,
+} from '../../jobs/scan/editDraft';
 import { saveDraft } from '../../jobs/scan/saveDraft';
 import { splitIntoParts } from '../../lib/scan/pageOrder';
 import { defaultTitle, typedTitle } from '../../lib/titles';
@@ -29,7 +35,8 @@ import { useLeaveQuestion } from './useLeaveQuestion';
 
 const { review, filters, split } = strings.scan;
 
-const sharedFilter = ([{ filter }, ...others]) => (others.every((page) => page.filter === filter) ? filter : null);
+const sharedFilter = ([{ filter }, ...others]) =>
+  others.every((page) => page.filter === filter) ? filter : null;
 
 function titleError(title) {
   try {
@@ -81,10 +88,16 @@ function Review({ draft }) {
     <Screen
       title={review.title}
       scroll={false}
-      action={<IconButton icon="add" tone="primary" label={review.addPages} disabled={busy} onPress={addPages} />}
+      action={
+        <IconButton icon="add" tone="primary" label={review.addPages} disabled={busy} onPress={addPages} />
+      }
       footer={
         progress ? (
-          <Progress label={review.saving(progress.done, progress.total)} progress={progress} onCancel={cancel} />
+          <Progress
+            label={review.saving(progress.done, progress.total)}
+            progress={progress}
+            onCancel={cancel}
+          />
         ) : (
           <Button label={strings.common.save} disabled={busy || !!error} onPress={save} />
         )
@@ -117,7 +130,13 @@ function Review({ draft }) {
             {strings.common.pages(pages.length)}
             {pages.length > 1 && `. ${review.dragHint}`}
           </Text>
-          <PageGrid draftId={id} pages={pages} scroller={scroller} onOpen={setOpenPageId} onDelete={askToDelete} />
+          <PageGrid
+            draftId={id}
+            pages={pages}
+            scroller={scroller}
+            onOpen={setOpenPageId}
+            onDelete={askToDelete}
+          />
         </View>
       </Animated.ScrollView>
     </Screen>

@@ -14,7 +14,12 @@ import { DraftPicture } from './DraftPicture';
 
 const { review, filters } = strings.scan;
 
-const MOVE_ICONS = { first: 'play-skip-back-outline', earlier: 'arrow-back', later: 'arrow-forward', last: 'play-skip-forward-outline' };
+const MOVE_ICONS = {
+  first: 'play-skip-back-outline',
+  earlier: 'arrow-back',
+  later: 'arrow-forward',
+  last: 'play-skip-forward-outline',
+};
 
 /** One page, large enough to check, with its own filter and the moves that need no dragging. */
 export function PageSheet({ draftId, pages, index, onClose }) {
@@ -23,7 +28,11 @@ export function PageSheet({ draftId, pages, index, onClose }) {
   const page = pages[index];
   const moves = new Map(movesFrom(index, pages.length));
   return (
-    <Sheet title={review.pageOf(index + 1, pages.length)} enableContentPanningGesture={false} onClose={onClose}>
+    <Sheet
+      title={review.pageOf(index + 1, pages.length)}
+      enableContentPanningGesture={false}
+      onClose={onClose}
+    >
       <View style={[styles.picture, { height: height * 0.52 }]}>
         <ZoomView>
           <DraftPicture page={page} longSide={REVIEW_PREVIEW.sheet} label={review.preview(index + 1)} />

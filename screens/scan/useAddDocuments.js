@@ -46,7 +46,11 @@ export function useAddDocuments(folderId) {
 
   const overlay = progress && (
     <Sheet title={importing.title} dismissible={false} onClose={cancel}>
-      <Progress label={importing.progress(progress.done, progress.total)} progress={progress} onCancel={cancel} />
+      <Progress
+        label={importing.progress(progress.done, progress.total)}
+        progress={progress}
+        onCancel={cancel}
+      />
     </Sheet>
   );
 

@@ -18,7 +18,9 @@ export function useLeaveQuestion(draftId, { onLeave }) {
   const isSettled = useRef(false);
 
   usePreventRemove(true, async ({ data }) => {
-    const answer = isSettled.current ? KEEP : await choose({ title: leave.title, options: [STAY, KEEP, DISCARD] });
+    const answer = isSettled.current
+      ? KEEP
+      : await choose({ title: leave.title, options: [STAY, KEEP, DISCARD] });
     if (answer !== KEEP && answer !== DISCARD) return;
     onLeave();
     navigation.dispatch(data.action);

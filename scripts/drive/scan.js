@@ -14,7 +14,8 @@ async function scanAndShare(page, images, filter, output) {
   const review = scanPage(page);
   await review.scan(images);
   const message = await takeRefusals(page);
-  if (message?.split('\n\n').length === images.length) return { output: null, outcome: 'refused', message, ms: 0 };
+  if (message?.split('\n\n').length === images.length)
+    return { output: null, outcome: 'refused', message, ms: 0 };
   await review.setFilter(filter);
   const start = performance.now();
   await review.save();

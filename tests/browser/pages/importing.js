@@ -13,7 +13,10 @@ export function importPage(page) {
       await homePage(page).add('import');
       const source = dialog(page).getByText(strings.scan.importing[from], { exact: true });
       await chooseFiles(page, () => source.click(), files);
-      await toast.or(page.getByRole('dialog', { name: /left out/ })).first().waitFor(LONG_JOB);
+      await toast
+        .or(page.getByRole('dialog', { name: /left out/ }))
+        .first()
+        .waitFor(LONG_JOB);
       return takeRefusals(page);
     },
   };

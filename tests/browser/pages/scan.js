@@ -33,7 +33,10 @@ export function scanPage(page) {
     /** From Home. Waits for Page review, or for the dialog that says why files were refused. */
     async scan(files) {
       await chooseFiles(page, () => homePage(page).add('scan'), files);
-      await saveButton.or(page.getByRole('dialog', { name: /left out/ })).first().waitFor(LONG_JOB);
+      await saveButton
+        .or(page.getByRole('dialog', { name: /left out/ }))
+        .first()
+        .waitFor(LONG_JOB);
     },
     addPages: (files) => chooseFiles(page, () => button(page, review.addPages).click(), files),
     setTitle: (title) => page.getByRole('textbox', { name: common.title }).fill(title),
