@@ -58,3 +58,19 @@ export async function drawPage({
 export const pageJpeg = async (options) => (await drawPage(options)).jpeg({ quality: 92 }).toBuffer();
 
 export const coloredPages = (...colors) => Promise.all(colors.map((color) => pageJpeg({ color })));
+
+/** A HEIF file branded as HEIC. Its picture is AV1, the only kind that sharp can write and read. */
+export async function pageHeic(options) {
+  const bytes = await (await drawPage(options)).avif({ effort: 0 }).toBuffer();
+  const brandsEnd = bytes.readUInt32BE(0);
+  bytes.write(bytes.toString('latin1', 0, brandsEnd).replaceAll('avif', 'heic'), 'latin1');
+  return bytes;
+}
+
+/** A small PNG whose header claims another size. */
+export async function pngClaiming(width, height) {
+  const bytes = await (await drawPage()).png().toBuffer();
+  bytes.writeUInt32BE(width, 16);
+  bytes.writeUInt32BE(height, 20);
+  return bytes;
+}

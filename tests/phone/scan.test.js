@@ -1,0 +1,130 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { cameraPermission } from 'expo-camera';
+import { imageDiskCache } from 'expo-image';
+import { photoPicks } from 'expo-image-picker';
+import { openSettings } from 'expo-linking';
+import scanner, { scans } from 'react-native-document-scanner-plugin';
+import { drafts } from '../../stores/drafts';
+import { documents } from '../../stores/library';
+import { openApp, restartApp, see, tap, type } from '../support/app';
+import { device, filesOnDisk, injectFault, powerOn } from '../support/device';
+import { coloredPages } from '../support/pageImages';
+import { cornerMarks } from '../support/pdfPages';
+import { readPdf } from '../support/readPdf';
+
+async function scan(...colors) {
+  scans.push(await coloredPages(...colors));
+  await openApp();
+  await tap('Scan');
+  await screen.findByRole('button', { name: `Page 1 of ${colors.length}` });
+}
+
+async function saveAndShare() {
+  await tap('Save');
+  await tap('Share');
+  await waitFor(() => expect(device.shared).toHaveLength(1));
+  return device.shared[0];
+}
+
+const moveWithScreenReader = (name, actionName) =>
+  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', { nativeEvent: { actionName } });
+
+test('acceptance 2: three scanned pages are saved with the third moved first', async () => {
+  await scan('red', 'green', 'blue');
+  await moveWithScreenReader('Page 3 of 3', 'first');
+  const { name, bytes } = await saveAndShare();
+
+  expect(name).toMatch(/^Scan \d{4}-\d\d-\d\d \d\d-\d\d\.pdf$/);
+  expect(cornerMarks(bytes)).toEqual(['blue top left', 'red top left', 'green top left']);
+  expect(readPdf(bytes)).toMatchObject({ repaired: false, warnings: [] });
+  const [document] = documents.all();
+  expect(document).toMatchObject({ pageCount: 3, source: 'scan', sizeBytes: bytes.length });
+  expect(filesOnDisk()).toEqual([document.fileUri, ...document.pages.map((page) => page.imageUri)].sort());
+  await waitFor(() => expect(imageDiskCache.size).toBe(0));
+});
+
+test('acceptance 3: with the camera denied, Scan offers Open Settings and makes nothing', async () => {
+  cameraPermission.answer = 'denied';
+  await openApp();
+  await tap('Scan');
+  await see('Camera access is off');
+  await tap('Open Settings');
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
+  expect(scanner.scanDocument).not.toHaveBeenCalled();
+  await see('No documents yet');
+});
+
+test('a cancelled scanner leaves nothing, and an unavailable one offers photos', async () => {
+  await openApp();
+  await tap('Scan');
+  await waitFor(() => expect(scanner.scanDocument).toHaveBeenCalledTimes(1));
+  expect([drafts.all(), filesOnDisk()]).toEqual([[], []]);
+
+  scans.push(new Error('Document scanning is not supported on this device'));
+  photoPicks.push([{ name: 'IMG_1.jpg', bytes: (await coloredPages('green'))[0] }]);
+  await tap('Scan');
+  await see('The scanner is not available');
+  await tap('Import photos');
+  expect(cornerMarks((await saveAndShare()).bytes)).toEqual(['green top left']);
+});
+
+test('added, deleted, rotated and filtered pages and the title all survive a kill', async () => {
+  await scan('red', 'green');
+  scans.push(await coloredPages('blue'));
+  await tap('Add pages');
+  await screen.findByRole('button', { name: 'Page 3 of 3' });
+  await type('Title', '  Lease ');
+  await tap('Delete page 1');
+  await tap('Delete');
+  await screen.findByRole('button', { name: 'Page 2 of 2' });
+  await tap('Rotate page 1');
+  await tap('Page 2 of 2');
+  await tap('Grayscale', 'radio');
+  await screen.findByRole('radio', { name: 'Grayscale', checked: true });
+
+  await restartApp();
+  await see('“Lease” is not saved yet (2 pages).');
+  await tap('Resume');
+  const { name, bytes } = await saveAndShare();
+  expect(name).toBe('Lease.pdf');
+  expect(cornerMarks(bytes)).toEqual(['green top right', expect.stringMatching(/top left$/)]);
+  expect(documents.all()[0].pages).toMatchObject([
+    { index: 0, rotation: 90, filter: 'original', width: 420 },
+    { index: 1, rotation: 0, filter: 'gray', width: 420 },
+  ]);
+});
+
+test('leaving asks first, and only Discard deletes the pages', async () => {
+  await scan('red');
+  await tap('Back');
+  await tap('Keep editing');
+  await tap('Back');
+  await tap(/Keep for later/);
+  await tap('Resume');
+  await tap('Back');
+  await tap('Discard scan');
+  await see('No documents yet');
+  await waitFor(() => expect(filesOnDisk()).toEqual([]));
+  expect(drafts.all()).toEqual([]);
+});
+
+test('a long title, Cancel and a full disk each keep the scan', async () => {
+  await scan('red', 'green', 'blue');
+  await type('Title', 'x'.repeat(81));
+  await see('A title can have up to 80 characters.');
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  await type('Title', 'Deed');
+
+  await tap('Save');
+  await tap('Cancel');
+  await screen.findByRole('button', { name: 'Save' });
+  injectFault('full');
+  await tap('Save');
+  await see(/not enough free space/);
+  expect(documents.all()).toEqual([]);
+
+  await act(async () => powerOn());
+  expect(cornerMarks((await saveAndShare()).bytes)).toHaveLength(3);
+  expect(documents.all()).toHaveLength(1);
+});
