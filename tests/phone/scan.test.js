@@ -21,7 +21,7 @@ async function scan(...colors) {
 
 async function saveAndShare() {
   await tap('Save');
-  await tap('Share');
+  await tap('Share / Export');
   await waitFor(() => expect(device.shared).toHaveLength(1));
   return device.shared[0];
 }
