@@ -25,7 +25,9 @@ test('acceptance 2: three scanned pages are saved with the third dragged first',
   expect(cornerMarks(bytes)).toEqual(['blue top left', 'red top left', 'green top left']);
 });
 
-test('acceptance 3: with the camera denied, Scan offers Open Settings and makes nothing', async ({ launch }) => {
+test('acceptance 3: with the camera denied, Scan offers Open Settings and makes nothing', async ({
+  launch,
+}) => {
   const { page } = await launch({ permissions: [] });
   await button(page, 'Scan').click();
   await expect(page.getByText('Camera access is off')).toBeVisible();
@@ -47,7 +49,9 @@ test('a draft outlives a reload, and is saved turned and at one bit a pixel', as
   await button(page, 'Resume').click();
   await review.save();
   const { bytes } = await documentDetailPage(page).share();
-  expect(readPdf(bytes).pages[0].images).toMatchObject([{ filter: 'CCITTFaxDecode', width: 2376, height: 1680 }]);
+  expect(readPdf(bytes).pages[0].images).toMatchObject([
+    { filter: 'CCITTFaxDecode', width: 2376, height: 1680 },
+  ]);
   expect(cornerMarks(bytes)).toEqual(['black top right']);
 });
 

@@ -3,7 +3,10 @@ import { readFileHeader } from '../../lib/images/fileHeader';
 import { drawPage, pageHeic, pageJpeg } from '../support/pageImages';
 
 const headerOf = (bytes) =>
-  readFileHeader({ size: bytes.length, read: async (start, length) => bytes.subarray(start, start + length) });
+  readFileHeader({
+    size: bytes.length,
+    read: async (start, length) => bytes.subarray(start, start + length),
+  });
 
 const segment = (marker, content) => {
   const length = content.length + 2;
@@ -18,9 +21,21 @@ async function jpegWith(...inserted) {
 const SAMPLES = [
   ['a JPEG', 'jpeg', pageJpeg],
   ['a progressive JPEG', 'jpeg', async () => (await drawPage()).jpeg({ progressive: true }).toBuffer()],
-  ['a JPEG with a thumbnail', 'jpeg', async () => jpegWith(segment(0xe1, await pageJpeg({ width: 40, height: 30 })))],
-  ['a JPEG with long metadata', 'jpeg', () => jpegWith(...Array(3).fill(segment(0xe2, Buffer.alloc(65_000, 0xff))))],
-  ['a JPEG with padding', 'jpeg', () => jpegWith(segment(0xfe, Buffer.from('%PDF-')), Buffer.of(0, 0, 0xff, 0xff))],
+  [
+    'a JPEG with a thumbnail',
+    'jpeg',
+    async () => jpegWith(segment(0xe1, await pageJpeg({ width: 40, height: 30 }))),
+  ],
+  [
+    'a JPEG with long metadata',
+    'jpeg',
+    () => jpegWith(...Array(3).fill(segment(0xe2, Buffer.alloc(65_000, 0xff)))),
+  ],
+  [
+    'a JPEG with padding',
+    'jpeg',
+    () => jpegWith(segment(0xfe, Buffer.from('%PDF-')), Buffer.of(0, 0, 0xff, 0xff)),
+  ],
   ['a PNG', 'png', async () => (await drawPage()).png().toBuffer()],
   ['a HEIC', 'heic', pageHeic],
 ];

@@ -26,12 +26,20 @@ async function roundTrip(pictures) {
   const file = Buffer.concat(parts);
   expect(readPdf(file)).toMatchObject({ pageCount: pictures.length, repaired: false, warnings: [] });
   return renderPdf(file).map(({ width, height, pixels }) => {
-    const all = pixels.filter((_, at) => at % 3 === 0).map((gray) => (gray < 128 ? 1 : 0)).join('');
+    const all = pixels
+      .filter((_, at) => at % 3 === 0)
+      .map((gray) => (gray < 128 ? 1 : 0))
+      .join('');
     return Array.from({ length: height }, (_, y) => all.slice(y * width, (y + 1) * width));
   });
 }
 
-const rowOf = (runs, width) => runs.map((run, at) => String(at % 2).repeat(run)).join('').padEnd(width, String(runs.length % 2)).slice(0, width);
+const rowOf = (runs, width) =>
+  runs
+    .map((run, at) => String(at % 2).repeat(run))
+    .join('')
+    .padEnd(width, String(runs.length % 2))
+    .slice(0, width);
 
 test('random pictures survive an independent decoder', async () => {
   const runs = fc.array(fc.oneof(fc.nat(3), fc.nat(12), fc.nat(90)), { maxLength: 60, size: 'max' });
@@ -42,7 +50,12 @@ test('random pictures survive an independent decoder', async () => {
     .map(([width, bands, spareBytes]) => ({
       spareBytes,
       rows: bands.flatMap(([base, nudges]) =>
-        [[], ...nudges].map((nudge) => rowOf(base.map((run, at) => Math.max(0, run + (nudge[at] ?? 0))), width)),
+        [[], ...nudges].map((nudge) =>
+          rowOf(
+            base.map((run, at) => Math.max(0, run + (nudge[at] ?? 0))),
+            width,
+          ),
+        ),
       ),
     }));
   const pictures = fc.sample(picture, { seed: 4, numRuns: 300 });

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { pageSize, scaleForDpi } from '../../lib/pdf/pageSize';
 
-const inMillimetres = ({ width, height }) => [width, height].map((points) => Math.round((points / 72) * 25.4));
+const inMillimetres = ({ width, height }) =>
+  [width, height].map((points) => Math.round((points / 72) * 25.4));
 
 test.each([
   ['an A4 scan', 2480, 3508, [210, 297]],

@@ -46,7 +46,9 @@ test('a kill before the scanner’s files are removed does not make a second dra
 });
 
 test('102 pages become two Documents, also when Save is cancelled between them', async () => {
-  const [red, blue] = await Promise.all(['red', 'blue'].map((color) => pageJpeg({ color, width: 42, height: 59 })));
+  const [red, blue] = await Promise.all(
+    ['red', 'blue'].map((color) => pageJpeg({ color, width: 42, height: 59 })),
+  );
   const { id } = await startDraft(asScanned([...Array(100).fill(red), blue, red]));
   const controller = new AbortController();
   const stop = documents.useStore.subscribe(() => controller.abort());

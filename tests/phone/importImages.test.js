@@ -12,7 +12,10 @@ import { cornerMarks } from '../support/pdfPages';
 const pickerCopies = () => filesOnDisk('cache').filter((path) => path.includes('Picker/'));
 
 test('photos of every ordinary kind become one upright PDF with no location in it', async () => {
-  const photos = [{ name: 'IMG_1.HEIC', bytes: await pageHeic({ color: 'blue' }) }, ...(await awkwardImages())];
+  const photos = [
+    { name: 'IMG_1.HEIC', bytes: await pageHeic({ color: 'blue' }) },
+    ...(await awkwardImages()),
+  ];
   expect(photos[1].bytes.includes(GPS_MARK)).toBe(true);
   photoPicks.push(photos);
   await openApp();

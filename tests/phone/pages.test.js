@@ -16,10 +16,16 @@ afterEach(() => {
 });
 
 test('a page is stored at 300 dpi at most, never enlarged, and goes into the PDF as stored', async () => {
-  const large = await sharp(await pageJpeg()).resize(2800, 3960).toBuffer();
+  const large = await sharp(await pageJpeg())
+    .resize(2800, 3960)
+    .toBuffer();
   const { fileUri, pages } = await addScannedDocument([large, await pageJpeg()]);
   expect(readPdf(diskPath(fileUri)).pages).toMatchObject([
-    { width: expect.closeTo(595.28), height: expect.closeTo(841.89), images: [{ width: 2480, height: 3508 }] },
+    {
+      width: expect.closeTo(595.28),
+      height: expect.closeTo(841.89),
+      images: [{ width: 2480, height: 3508 }],
+    },
     { width: expect.closeTo(595.28), images: [{ width: 420, height: 594 }] },
   ]);
   const stored = fs.readFileSync(diskPath(pages[0].imageUri));
@@ -40,12 +46,23 @@ test('black and white whitens a hard shadow, keeps pencil in and out of it, and 
     <rect x="600" width="400" height="1500" opacity="0.5"/>`;
   const image = await pageJpeg({ color: 'blue', width: 297, height: 420, grain: 3, drawing });
   const { fileUri, pages } = await addScannedDocument([image], { filter: 'bw' });
-  expect(readPdf(diskPath(fileUri)).pages[0].images).toMatchObject([{ filter: 'CCITTFaxDecode', bitsPerComponent: 1 }]);
+  expect(readPdf(diskPath(fileUri)).pages[0].images).toMatchObject([
+    { filter: 'CCITTFaxDecode', bitsPerComponent: 1 },
+  ]);
 
-  const { data, info } = await sharp(diskPath(await pagePreview(pages[0], 420))).raw().toBuffer({ resolveWithObject: true });
-  const inPreview = (x, y) => data[(Math.floor(y * info.height) * info.width + Math.floor(x * info.width)) * 3];
+  const { data, info } = await sharp(diskPath(await pagePreview(pages[0], 420)))
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const inPreview = (x, y) =>
+    data[(Math.floor(y * info.height) * info.width + Math.floor(x * info.width)) * 3];
   const [page] = renderPdf(diskPath(fileUri));
-  const pencilAndPaper = [[0.45, 0.017], [0.8, 0.017], [0.45, 0.1], [0.6, 0.1], [0.8, 0.1]];
+  const pencilAndPaper = [
+    [0.45, 0.017],
+    [0.8, 0.017],
+    [0.45, 0.1],
+    [0.6, 0.1],
+    [0.8, 0.1],
+  ];
   for (const shadeAt of [inPreview, (x, y) => page.colorAt(x, y)[0]]) {
     expect(pencilAndPaper.map((at) => Math.round(shadeAt(...at) / 255))).toEqual([0, 0, 1, 1, 1]);
   }

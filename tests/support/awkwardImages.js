@@ -2,14 +2,31 @@ import sharp from 'sharp';
 import { drawPage } from './pageImages';
 
 // How the pixels lie in a file of each EXIF orientation, as [mirrored, then turned clockwise by].
-const STORED_AS = [[false, 0], [true, 0], [false, 180], [true, 180], [true, 270], [false, 270], [true, 90], [false, 90]];
+const STORED_AS = [
+  [false, 0],
+  [true, 0],
+  [false, 180],
+  [true, 180],
+  [true, 270],
+  [false, 270],
+  [true, 90],
+  [false, 90],
+];
 
 export const GPS_MARK = 'Secret-datum';
 
 async function oriented([mirrored, turn], index) {
   const flat = await (await drawPage()).flop(mirrored).png().toBuffer();
-  const located = sharp(flat).rotate(turn).withExif({ IFD3: { GPSMapDatum: GPS_MARK } });
-  return { name: `exif-${index + 1}.JPG`, bytes: await located.withMetadata({ orientation: index + 1 }).jpeg().toBuffer() };
+  const located = sharp(flat)
+    .rotate(turn)
+    .withExif({ IFD3: { GPSMapDatum: GPS_MARK } });
+  return {
+    name: `exif-${index + 1}.JPG`,
+    bytes: await located
+      .withMetadata({ orientation: index + 1 })
+      .jpeg()
+      .toBuffer(),
+  };
 }
 
 const TRANSPARENT = '<svg width="420" height="594"><rect width="84" height="84" fill="#dc1e1e"/></svg>';

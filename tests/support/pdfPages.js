@@ -1,7 +1,12 @@
 import { colorName } from './pageImages';
 import { renderPdf } from './readPdf';
 
-const CORNERS = { 'top left': [0.05, 0.05], 'top right': [0.95, 0.05], 'bottom right': [0.95, 0.95], 'bottom left': [0.05, 0.95] };
+const CORNERS = {
+  'top left': [0.05, 0.05],
+  'top right': [0.95, 0.05],
+  'bottom right': [0.95, 0.95],
+  'bottom left': [0.05, 0.95],
+};
 
 /** For each page made by `drawPage`, its colour and the corner that it is in, such as 'red top left'. */
 export const cornerMarks = (pdf) =>
