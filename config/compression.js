@@ -12,3 +12,9 @@ export const MIN_SAVING_PERCENT = 5;
 
 /** The largest PDF that Compress and Watermark load whole. */
 export const MAX_EDITABLE_BYTES = 100e6;
+
+/** How many pages of a scan an estimate encodes at every level. The others are encoded at Strong alone. */
+export const EXACT_ESTIMATE_PAGES = 6;
+
+/** Pages being compressed at one time. Their bitmaps are less than half the size of those that Save holds. */
+export const SMALL_PAGES_AT_ONCE = 3;

@@ -15,15 +15,7 @@ const OTHER_LEVELS = LEVEL_NAMES.filter((level) => level !== PROBE_LEVEL);
  * `onEstimate(bytesByLevel, settled)` hears each refinement.
  */
 export async function estimateSizes(
-  {
-    pages,
-    sizeWith,
-    measure,
-    carryOver = { low: 1, medium: 1 },
-    maxProbed = Infinity,
-    maxExact,
-    atOnce = 1,
-  },
+  { pages, sizeWith, measure, carryOver = { low: 1, medium: 1 }, maxProbed = Infinity, maxExact, atOnce = 1 },
   { signal, onEstimate },
 ) {
   const model = createSizeModel(pages, carryOver);

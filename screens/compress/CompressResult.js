@@ -1,0 +1,120 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { ActionRow, Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { space } from '../../constants/theme';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useJob } from '../../hooks/useJob';
+import { discardResult } from '../../jobs/compression/compressDocument';
+import { keepCopy, replaceOriginal } from '../../jobs/compression/keepResult';
+import { percentSaved } from '../../lib/compression/levels';
+import { lossesOf } from '../../lib/compression/losses';
+import { formatSize } from '../../lib/format';
+import { editRulesOf } from '../../lib/protection';
+import { strings } from '../../locales';
+import { haptics } from '../../services/haptics';
+import { confirm, showToast } from '../../stores/overlays';
+import { PageComparison } from './PageComparison';
+
+const { common } = strings;
+const text = strings.compression.result;
+
+const confirmReplacing = (result) =>
+  confirm({
+    title: text.replaceTitle,
+    message: text.replaceMessage(lossesOf(result)),
+    confirmLabel: text.replaceConfirm,
+    destructive: true,
+  });
+
+/** Takes the whole screen, since judging a page needs the room. `onBack` returns to the levels. */
+export function CompressResult({ result, onBack, onDone }) {
+  const job = useJob();
+  const { original, compressed, renderedPages } = result;
+  const [before, after] = [original, compressed].map(({ sizeBytes }) => formatSize(sizeBytes));
+  const saved = strings.compression.saved(percentSaved(original.sizeBytes, compressed.sizeBytes));
+  const back = () => !job.busy && onBack();
+  useBackButton(back);
+  useEffect(() => () => void discardResult(result), [result]);
+
+  function finish(title) {
+    haptics.success();
+    showToast({ title, detail: text.sizes(before, after) });
+    onDone();
+  }
+  const keep = () =>
+    job.run(async () => {
+      const { id } = await keepCopy(result);
+      finish(text.kept);
+      router.replace(`/document/${id}`);
+    });
+  const replace = () =>
+    job.run(async () => {
+      if (!(await confirmReplacing(result))) return;
+      await replaceOriginal(result);
+      finish(text.replaced);
+    });
+
+  const footer = (
+    <ActionRow>
+      {!editRulesOf(original, 'compress').copyOnly && (
+        <Button
+          kind="tinted"
+          label={text.replace}
+          disabled={job.busy}
+          onPress={replace}
+          style={styles.choice}
+        />
+      )}
+      <Button label={text.keepCopy} disabled={job.busy} onPress={keep} style={styles.choice} />
+    </ActionRow>
+  );
+  const discard = (
+    <Button
+      kind="plain"
+      tone="error"
+      label={common.discard}
+      disabled={job.busy}
+      onPress={onDone}
+      style={styles.discard}
+    />
+  );
+
+  return (
+    <View role="dialog" aria-modal aria-label={text.title} style={StyleSheet.absoluteFill}>
+      <Screen
+        title={text.title}
+        onBack={back}
+        footer={
+          <>
+            {footer}
+            {discard}
+          </>
+        }
+      >
+        <View style={styles.summary}>
+          <View style={styles.sizes}>
+            <Text variant="heading" aria-label={text.sizes(before, after)}>
+              {`${before} → ${after}`}
+            </Text>
+            <Badge tone="success" label={saved} />
+          </View>
+          <Text variant="detail" tone="secondary">
+            {text.rendered(renderedPages.length, common.pages(original.pageCount))}
+          </Text>
+        </View>
+        <PageComparison result={result} />
+      </Screen>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 2 },
+  sizes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  choice: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
+  discard: { minHeight: 44 },
+});

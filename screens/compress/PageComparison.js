@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PagePicture } from '../../components/PagePicture';
+import { PageStepper } from '../../components/PageStepper';
+import { Segments } from '../../components/Segments';
+import { Text } from '../../components/Text';
+import { ZoomView } from '../../components/ZoomView';
+import { radius, space } from '../../constants/theme';
+import { themedStyles } from '../../hooks/useTheme';
+import { strings } from '../../locales';
+
+const text = strings.compression.result;
+
+const VERSIONS = { original: text.before, compressed: text.after };
+
+/** One page before and after. Both lie in the same zoomed view, so that switching compares the same spot. */
+export function PageComparison({ result }) {
+  const styles = useStyles();
+  const [index, setIndex] = useState(result.renderedPages[0] ?? 0);
+  const [shown, setShown] = useState('compressed');
+  return (
+    <View style={styles.comparison}>
+      <Segments label={text.version} options={VERSIONS} value={shown} onChange={setShown} />
+      <ZoomView key={index} style={styles.stage}>
+        {['compressed', 'original'].map((version) => (
+          <View
+            key={version}
+            aria-hidden={version !== shown}
+            style={[StyleSheet.absoluteFill, version !== shown && styles.hidden]}
+          >
+            <PagePicture
+              document={result[version]}
+              index={index}
+              size="zoom"
+              allowDownscaling={false}
+              label={text.picture(index + 1, VERSIONS[version])}
+            />
+          </View>
+        ))}
+      </ZoomView>
+      <Text variant="caption" tone="secondary" centered>
+        {result.renderedPages.includes(index) ? text.zoomHint : text.unchangedPage}
+      </Text>
+      <PageStepper index={index} count={result.original.pageCount} onChange={setIndex} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  comparison: { flexGrow: 1, gap: space.xs },
+  stage: { minHeight: 200, marginTop: space.xs, borderRadius: radius.control, backgroundColor: colors.field },
+  hidden: { opacity: 0 },
+}));
