@@ -38,7 +38,8 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/phone/**/*.test.js'],
   resolver: 'react-native-worklets/jest/resolver',
-  moduleNameMapper: fakes,
+  // The sheet's source, as Metro takes it: the worklets of its CommonJS build capture all of React Native.
+  moduleNameMapper: { ...fakes, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPhone.js'],
 });
