@@ -4,6 +4,6 @@ const { installWhatIsMissing } = require('./support/install');
 main(async () => {
   installWhatIsMissing();
   await require('./release/nativeProjects').checkNativeProjects();
-  require('./release/bundles').checkBundles();
+  await require('./release/bundles').checkBundles();
   console.error('\nThe release checks passed.');
 });

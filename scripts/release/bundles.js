@@ -5,6 +5,7 @@ const path = require('node:path');
 const { ROOT, runExpo } = require('../support/commands');
 const { sourcesOf } = require('../support/sourceMaps');
 const { buildWeb } = require('../support/webBuild');
+const { checkPhoneRenderer } = require('./phoneRenderer');
 
 const PHONE_EXPORT = 'build/phones';
 const NOT_SHIPPED = /^(tests|bench|scripts)\//;
@@ -26,7 +27,7 @@ function assertHoldsNone(folder, pattern, what) {
   assert.ok(found.length === 0, `${folder} holds ${what}: ${found.join(', ')}`);
 }
 
-function checkBundles() {
+async function checkBundles() {
   // Hermes's compiler also rejects syntax that a phone cannot run, but has no build for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
   const platforms = ['--platform', 'ios', '--platform', 'android'];
@@ -40,6 +41,7 @@ function checkBundles() {
     assertHoldsNone(folder, /^services\/.*\.web\.js$/, "the browser's services");
   }
   assertHoldsNone(buildWeb(), NOT_SHIPPED, 'test code');
+  await checkPhoneRenderer(path.join(ROOT, PHONE_EXPORT));
 }
 
 module.exports = { checkBundles };
