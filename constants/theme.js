@@ -34,12 +34,14 @@ const dark = {
   paper: '#FFFFFF',
 };
 
-export const palettes = { light, dark };
+const paywall = { ...dark, primary: '#2ECC71', selected: '#0C2416' };
+
+export const palettes = { light, dark, paywall };
 
 /** Colours that stay the same in light and dark. */
 export const fixedColors = {
-  paywall: { ground: ['#121212', '#000000'], accent: '#2ECC71', button: ['#2ECC71', '#27AE60'] },
-  upgradeBanner: ['#516CE7', '#764BA2'],
+  paywall: { ground: ['#121212', '#000000'], button: ['#2ECC71', '#27AE60'] },
+  upgradeBanner: { ground: ['#516CE7', '#764BA2'], ink: '#FFFFFF' },
   crosshair: '#FFD60A',
 };
 
