@@ -59,6 +59,12 @@ export async function writeInPieces(path, produce) {
 export const appendFile = async (path, bytes) =>
   withHandle(fileAt(path), FileMode.Append, (handle) => handle.writeBytes(bytes));
 
+export const overwriteRange = async (path, start, bytes) =>
+  withHandle(fileAt(path), FileMode.ReadWrite, (handle) => {
+    handle.offset = start;
+    handle.writeBytes(bytes);
+  });
+
 export const copyFile = async (from, toPath) => fileAt(from).copy(fileToWrite(toPath), { overwrite: true });
 
 export const moveFile = async (from, toPath) => fileAt(from).move(fileToWrite(toPath), { overwrite: true });

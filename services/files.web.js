@@ -70,10 +70,10 @@ async function withStream(path, options, work) {
 export const writeInPieces = (path, produce) =>
   withStream(path, {}, (stream) => produce((content) => stream.write(content)));
 
-export const appendFile = (path, data) =>
-  withStream(path, { keepExistingData: true }, async (stream) =>
-    stream.write({ type: 'write', position: await sizeOf(path), data }),
-  );
+export const overwriteRange = (path, position, data) =>
+  withStream(path, { keepExistingData: true }, (stream) => stream.write({ type: 'write', position, data }));
+
+export const appendFile = async (path, data) => overwriteRange(path, await sizeOf(path), data);
 
 export const writeFile = (path, content) => writeInPieces(path, (write) => write(content));
 

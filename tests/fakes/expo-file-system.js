@@ -55,7 +55,8 @@ class FileHandle {
     if (!ArrayBuffer.isView(bytes)) throw new Error('writeBytes takes a Uint8Array');
     const put = (part) =>
       void (this.offset += fs.writeSync(this.descriptor, part, 0, part.length, this.offset));
-    operate('write', { grows: true, halfDone: () => put(firstHalf(bytes)) }, () => put(bytes));
+    const grows = this.offset + bytes.length > this.size;
+    operate('write', { grows, halfDone: () => put(firstHalf(bytes)) }, () => put(bytes));
   }
 
   close() {
