@@ -4,6 +4,7 @@ import { documents, folders } from '../stores/library';
 import { premium } from '../stores/premium';
 import { settings } from '../stores/settings';
 import { recoverDocuments } from './documents/recoverDocuments';
+import { refreshEntitlement } from './premium/subscription';
 import { loadRecordings, recoverRecordings } from './recording/loadRecordings';
 import { reportError } from './reportError';
 import { loadDrafts } from './scan/loadDrafts';
@@ -17,6 +18,8 @@ export async function launch() {
   await loadDrafts();
 }
 
-/** Repairs that can be slow or need the PDF renderer, and so wait until the screens are up. */
+/** Work that can be slow or needs the PDF renderer, and so waits until the screens are up. */
 export const recoverAfterLaunch = () =>
-  Promise.all([recoverDocuments, recoverRecordings].map((recover) => recover().catch(reportError)));
+  Promise.all(
+    [recoverDocuments, recoverRecordings, refreshEntitlement].map((recover) => recover().catch(reportError)),
+  );

@@ -1,4 +1,4 @@
-const counted = (one, many) => (count) => `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+export const counted = (one, many) => (count) => `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
 
 export const common = {
   back: 'Back',
