@@ -1,1 +1,61 @@
-export const RecordingList = () => null;
+import { router } from 'expo-router';
+import { memo, useMemo } from 'react';
+import { Button, IconButton } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { CardList } from '../../components/CardList';
+import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import { formatDate } from '../../lib/format';
+import { newestFirst } from '../../lib/ordering';
+import { searchByTitle } from '../../lib/titles';
+import { strings } from '../../locales';
+import { recordings } from '../../stores/recordings';
+import { askForRecordingTitle } from './askForRecordingTitle';
+import { RecordingBadges } from './RecordingBadges';
+
+const { home } = strings.library;
+const text = strings.recording.list;
+
+const RecordingCard = memo(function RecordingCard({ recording }) {
+  return (
+    <ListCard
+      title={recording.title}
+      leading={<Icon name="mic" size={28} tone="primary" />}
+      badges={<RecordingBadges recording={recording} />}
+      caption={formatDate(recording.createdAt)}
+      trailing={
+        <IconButton
+          icon="pencil-outline"
+          size={20}
+          tone="secondary"
+          label={text.rename(recording.title)}
+          onPress={() => askForRecordingTitle(recording)}
+        />
+      }
+      onPress={() => router.navigate(`/recording/${recording.id}`)}
+    />
+  );
+});
+
+function NothingListed({ query }) {
+  if (query.trim())
+    return <EmptyState icon="search-outline" title={home.noMatches} message={home.noMatchesHint} />;
+  return (
+    <EmptyState icon="mic-outline" title={text.empty} message={text.emptyHint}>
+      <Button icon="mic-outline" label={home.actions.record} onPress={() => router.navigate('/recorder')} />
+    </EmptyState>
+  );
+}
+
+export function RecordingList({ query }) {
+  const all = recordings.useAll();
+  const sorted = useMemo(() => newestFirst(all, 'createdAt'), [all]);
+  const found = useMemo(() => searchByTitle(sorted, query), [sorted, query]);
+  return (
+    <CardList
+      items={found}
+      renderCard={(recording) => <RecordingCard recording={recording} />}
+      empty={<NothingListed query={query} />}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { TRANSCRIPT_SAVE_DELAY_MS } from '../config/recording';
+import { reportError } from '../jobs/reportError';
+import { readTranscript, saveDraft, typeTranscript } from '../jobs/recording/transcriptText';
+import { useTranscripts } from '../stores/recordings';
+
+/** A Recording's editable text, which saves itself. `text` is null until it has been read. */
+export function useTranscript({ id, transcriptUri }) {
+  const draft = useTranscripts((state) => state.drafts[id]);
+  const [stored, setStored] = useState({ text: null });
+  const [saveError, setSaveError] = useState(null);
+  const save = useCallback(() => saveDraft(id).then(() => setSaveError(null), setSaveError), [id]);
+
+  useEffect(() => {
+    readTranscript(id).then(
+      (text) => setStored({ text }),
+      (error) => setStored({ text: null, error }),
+    );
+  }, [id, transcriptUri]);
+
+  useEffect(() => {
+    if (!draft || draft.isSaved) return undefined;
+    const timer = setTimeout(save, TRANSCRIPT_SAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [draft, save]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', save);
+    return () => {
+      subscription.remove();
+      saveDraft(id).catch(reportError);
+    };
+  }, [id, save]);
+
+  return {
+    text: draft?.text ?? stored.text,
+    isEdited: !!draft,
+    readError: stored.error,
+    saveError,
+    type: (text) => typeTranscript(id, text),
+    save,
+  };
+}

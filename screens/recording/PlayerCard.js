@@ -1,0 +1,92 @@
+import Slider from '@react-native-community/slider';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { TOUCH_TARGET, space } from '../../constants/theme';
+import { useFileUri } from '../../hooks/useFileUri';
+import { useColors } from '../../hooks/useTheme';
+import { existingAudio } from '../../jobs/recording/audioFiles';
+import { reportError } from '../../jobs/reportError';
+import { describeError } from '../../lib/errors';
+import { formatDuration } from '../../lib/format';
+import { strings } from '../../locales';
+import { usePlayer } from '../../services/player';
+import { RoundControl } from './RoundControl';
+
+const text = strings.recording.detail;
+
+function Player({ uri, durationSec }) {
+  const colors = useColors();
+  const { playing, position, duration, play, pause, seekTo } = usePlayer(uri);
+  const [heldAt, setHeldAt] = useState(null);
+  const isHeld = useRef(false);
+  const length = duration || durationSec;
+  const [elapsed, total] = [Math.round(heldAt ?? position), durationSec].map(formatDuration);
+
+  async function letGo(seconds) {
+    isHeld.current = false;
+    await seekTo(seconds).catch(reportError);
+    setHeldAt(null);
+  }
+  // A screen reader moves the slider without holding it.
+  const move = (seconds) => (isHeld.current ? setHeldAt(seconds) : letGo(seconds));
+
+  return (
+    <View style={styles.player}>
+      <RoundControl
+        icon={playing ? 'pause' : 'play'}
+        label={playing ? text.pause : text.play}
+        size={56}
+        showsLabel={false}
+        disabled={!uri}
+        onPress={() => (playing ? pause() : play().catch(reportError))}
+      />
+      <View style={styles.scrubber}>
+        <Slider
+          aria-label={text.position}
+          aria-valuemin={0}
+          aria-valuemax={durationSec}
+          aria-valuenow={Math.round(position)}
+          aria-valuetext={text.positionValue(elapsed, total)}
+          maximumValue={length}
+          value={heldAt ?? position}
+          tapToSeek
+          onSlidingStart={() => (isHeld.current = true)}
+          onValueChange={move}
+          onSlidingComplete={letGo}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.border}
+          thumbTintColor={colors.primary}
+          style={styles.slider}
+        />
+        <View style={styles.times}>
+          {[elapsed, total].map((time, index) => (
+            <Text key={index} variant="caption" tone="secondary" style={styles.time}>
+              {time}
+            </Text>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+export function PlayerCard({ recording: { audioUri, durationSec } }) {
+  const { uri, error } = useFileUri(audioUri, () => existingAudio(audioUri));
+  if (error) return <Notice tone="error" message={describeError(error)} />;
+  return (
+    <Card>
+      <Player uri={uri} durationSec={durationSec} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  scrubber: { flex: 1 },
+  slider: { height: TOUCH_TARGET },
+  times: { flexDirection: 'row', justifyContent: 'space-between' },
+  time: { fontVariant: ['tabular-nums'] },
+});
