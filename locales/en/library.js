@@ -47,6 +47,7 @@ export const library = {
     deleteMessage: 'The PDF and its pages are removed from this device. This cannot be undone.',
     gone: 'This document has been deleted',
     page: (number, count) => `Page ${number} of ${count}`,
+    enlargePage: (number) => `Enlarge page ${number}`,
     previousPage: 'Previous page',
     nextPage: 'Next page',
     locked: 'This PDF needs a password, so it has no preview. You can still share it.',

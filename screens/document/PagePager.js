@@ -1,10 +1,14 @@
+import { router } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { PagePicture } from '../../components/PagePicture';
 import { PageStepper } from '../../components/PageStepper';
+import { Touchable } from '../../components/Touchable';
 import { radius, shadows, space } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { strings } from '../../locales';
+
+const { page, enlargePage } = strings.library.document;
 
 export function PagePager({ document }) {
   const styles = useStyles();
@@ -30,7 +34,6 @@ export function PagePager({ document }) {
           ref={list}
           horizontal
           pagingEnabled
-          tabIndex={0}
           showsHorizontalScrollIndicator={false}
           data={indexes}
           keyExtractor={String}
@@ -41,13 +44,13 @@ export function PagePager({ document }) {
           scrollEventThrottle={50}
           style={styles.pages}
           renderItem={({ index }) => (
-            <View style={[styles.page, { width, height }]}>
-              <PagePicture
-                document={document}
-                index={index}
-                label={strings.library.document.page(index + 1, count)}
-              />
-            </View>
+            <Touchable
+              label={enlargePage(index + 1)}
+              onPress={() => router.navigate({ pathname: '/page', params: { id: document.id, index } })}
+              style={[styles.page, { width, height }]}
+            >
+              <PagePicture document={document} index={index} label={page(index + 1, count)} />
+            </Touchable>
           )}
         />
       </View>

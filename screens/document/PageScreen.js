@@ -1,0 +1,34 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { PagePicture } from '../../components/PagePicture';
+import { PageStepper } from '../../components/PageStepper';
+import { Screen } from '../../components/Screen';
+import { ZoomView } from '../../components/ZoomView';
+import { strings } from '../../locales';
+import { documents } from '../../stores/library';
+
+/** One page at full size, to be read. */
+export function PageScreen() {
+  const params = useLocalSearchParams();
+  const document = documents.useOne(params.id);
+  const [index, setIndex] = useState(Number(params.index) || 0);
+  if (!document) return <Redirect href="/" />;
+  const count = Math.max(document.pageCount, 1);
+  return (
+    <Screen
+      title={document.title}
+      scroll={false}
+      footer={count > 1 && <PageStepper index={index} count={count} onChange={setIndex} />}
+    >
+      <ZoomView key={index}>
+        <PagePicture
+          document={document}
+          index={index}
+          size="zoom"
+          allowDownscaling={false}
+          label={strings.library.document.page(index + 1, count)}
+        />
+      </ZoomView>
+    </Screen>
+  );
+}
