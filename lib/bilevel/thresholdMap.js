@@ -3,11 +3,11 @@ import { drawImage, shrinkImage, sizeOfImage, withDisposal } from '../images/dra
 import { LUMA } from '../images/grayscale';
 import { shadeImage } from '../images/shading';
 
-// A cell is about half a millimetre of an A4 page. Radii are in cells.
-const CELLS = 240_000;
-const WIDEST_STROKE_RADIUS = 4;
+// A cell is under a millimetre of an A4 page. Radii are in cells.
+const CELLS = 100_000;
+const WIDEST_STROKE_RADIUS = 3;
 const INK_RADIUS = 1;
-const SURROUNDINGS_SHRINK = 12;
+const SURROUNDINGS_SHRINK = 16;
 const SURROUNDINGS_RADIUS = 4;
 
 export const BRIGHTNESS = `float brightness(half4 colour) { return dot(colour.rgb, half3(${LUMA})); }`;
@@ -19,12 +19,12 @@ const THRESHOLD = `
   ${BRIGHTNESS}
 
   // Faint pencil is this much darker than its paper; grain and show-through are not.
-  const float FAINTEST_INK = 0.12;
+  const float FAINTEST_INK = 0.13;
   const float SENSOR_NOISE = 0.035;
   // Beside strong ink the cut moves towards the ink, which keeps small letters open.
-  const float TOWARDS_INK = 0.5;
+  const float TOWARDS_INK = 0.55;
   // A wide area this dark beside the paper around it is print. Shadows are lighter.
-  const float SOLID_INK = 0.3;
+  const float SOLID_INK = 0.22;
 
   half4 main(float2 cell) {
     float paper = brightness(paperImage.eval(cell));

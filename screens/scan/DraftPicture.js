@@ -1,12 +1,21 @@
+import { useState } from 'react';
 import { StoredImage } from '../../components/StoredImage';
 import { pagePreview } from '../../jobs/pages/pagePreview';
 
-/** A draft's page as it will be saved, with its rotation and filter. */
-export const DraftPicture = ({ page, longSide, ...props }) => (
-  <StoredImage
-    imageKey={`${page.id} ${page.rotation} ${page.filter}`}
-    locate={() => pagePreview(page, longSide)}
-    errorIcon="alert-circle-outline"
-    {...props}
-  />
-);
+/** A draft's page as it will be saved. A new picture is made only while `isInView`. */
+export function DraftPicture({ page, longSide, isInView = true, ...props }) {
+  const imageKey = `${page.id} ${page.rotation} ${page.filter}`;
+  const [seenKey, setSeenKey] = useState(null);
+  if (isInView && seenKey !== imageKey) setSeenKey(imageKey);
+  if (seenKey !== imageKey) return null;
+  return (
+    <StoredImage
+      imageKey={imageKey}
+      locate={() => pagePreview(page, longSide)}
+      errorIcon="alert-circle-outline"
+      // A browser would start dragging the image instead of its tile.
+      draggable={false}
+      {...props}
+    />
+  );
+}

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { createContext, use, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { IconButton } from '../../components/Button';
@@ -16,6 +16,19 @@ import { DraftPicture } from './DraftPicture';
 
 const { review } = strings.scan;
 const MIN_TILE_WIDTH = 170;
+// How many rows above and below the top of the screen get their pictures.
+const ROWS_IN_VIEW = { above: 2, below: 6 };
+
+const IsInView = createContext(null);
+
+const TilePicture = ({ page, index }) => (
+  <DraftPicture
+    page={page}
+    longSide={REVIEW_PREVIEW.tile}
+    isInView={use(IsInView)(index)}
+    label={review.preview(index + 1)}
+  />
+);
 
 function PageTile({ page, index, count, actions }) {
   const styles = useStyles();
@@ -32,7 +45,7 @@ function PageTile({ page, index, count, actions }) {
         onPress={() => actions.current.open(page.id)}
         style={styles.picture}
       >
-        <DraftPicture page={page} longSide={REVIEW_PREVIEW.tile} label={review.preview(number)} />
+        <TilePicture page={page} index={index} />
       </Touchable>
       <View style={styles.bar}>
         <Text variant="cardTitle" aria-hidden style={styles.number}>
@@ -57,7 +70,8 @@ function PageTile({ page, index, count, actions }) {
   );
 }
 
-export function PageGrid({ draftId, pages, scroller, onOpen, onDelete }) {
+/** `topIndex` is about the page at the top of the screen. */
+export function PageGrid({ draftId, pages, scroller, topIndex, onOpen, onDelete }) {
   const columns = Math.max(2, Math.floor(useWindowDimensions().width / MIN_TILE_WIDTH));
   const [failedMoves, setFailedMoves] = useState(0);
   const isDragging = useRef(false);
@@ -87,28 +101,36 @@ export function PageGrid({ draftId, pages, scroller, onOpen, onDelete }) {
     [count],
   );
 
+  const isInView = useCallback(
+    (index) =>
+      index >= topIndex - ROWS_IN_VIEW.above * columns && index < topIndex + ROWS_IN_VIEW.below * columns,
+    [topIndex, columns],
+  );
+
   return (
-    <Sortable.Grid
-      key={failedMoves}
-      data={pages}
-      columns={columns}
-      rowGap={space.md}
-      columnGap={space.md}
-      activeItemScale={1.05}
-      dragActivationDelay={300}
-      scrollableRef={scroller}
-      renderItem={renderItem}
-      onDragStart={() => {
-        isDragging.current = true;
-        haptics.selection();
-      }}
-      onDragEnd={({ key, fromIndex, toIndex }) => {
-        if (fromIndex !== toIndex) move(key, toIndex);
-      }}
-      onActiveItemDropped={() => {
-        isDragging.current = false;
-      }}
-    />
+    <IsInView value={isInView}>
+      <Sortable.Grid
+        key={failedMoves}
+        data={pages}
+        columns={columns}
+        rowGap={space.md}
+        columnGap={space.md}
+        activeItemScale={1.05}
+        dragActivationDelay={300}
+        scrollableRef={scroller}
+        renderItem={renderItem}
+        onDragStart={() => {
+          isDragging.current = true;
+          haptics.selection();
+        }}
+        onDragEnd={({ key, fromIndex, toIndex }) => {
+          if (fromIndex !== toIndex) move(key, toIndex);
+        }}
+        onActiveItemDropped={() => {
+          isDragging.current = false;
+        }}
+      />
+    </IsInView>
   );
 }
 

@@ -51,6 +51,7 @@ function Review({ draft }) {
   const { id, pages } = draft;
   const [title, setTitle] = useState(draft.title);
   const [openPageId, setOpenPageId] = useState(null);
+  const [topIndex, setTopIndex] = useState(0);
   const scroller = useAnimatedRef();
   const { run, busy, progress, cancel } = useJob();
   const leaveBy = useLeaveQuestion(id, { onLeave: cancel });
@@ -62,6 +63,9 @@ function Review({ draft }) {
     setTitle(text);
     setDraftTitle(id, text).catch(reportError);
   }
+
+  const noteScroll = ({ nativeEvent: { contentOffset, contentSize } }) =>
+    setTopIndex(Math.floor((pages.length * contentOffset.y) / contentSize.height));
 
   const addPages = () => run(async () => addToDraft(id, await capturePages()));
 
@@ -108,7 +112,13 @@ function Review({ draft }) {
         )
       }
     >
-      <Animated.ScrollView ref={scroller} keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+      <Animated.ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        scrollEventThrottle={16}
+        onScroll={noteScroll}
+      >
         <View inert={busy} aria-hidden={busy} style={[styles.content, busy && styles.waiting]}>
           <Field
             label={strings.common.title}
@@ -134,6 +144,7 @@ function Review({ draft }) {
             draftId={id}
             pages={pages}
             scroller={scroller}
+            topIndex={topIndex}
             onOpen={setOpenPageId}
             onDelete={askToDelete}
           />

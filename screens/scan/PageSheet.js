@@ -35,7 +35,12 @@ export function PageSheet({ draftId, pages, index, onClose }) {
     >
       <View style={[styles.picture, { height: height * 0.52 }]}>
         <ZoomView>
-          <DraftPicture page={page} longSide={REVIEW_PREVIEW.sheet} label={review.preview(index + 1)} />
+          <DraftPicture
+            page={page}
+            longSide={REVIEW_PREVIEW.sheet}
+            allowDownscaling={false}
+            label={review.preview(index + 1)}
+          />
         </ZoomView>
       </View>
       <Segments

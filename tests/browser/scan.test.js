@@ -1,7 +1,7 @@
 import { awkwardImages, GPS_MARK } from '../support/awkwardImages';
-import { coloredPages, pageHeic } from '../support/pageImages';
+import { coloredPages, colorName, pageHeic, pageJpeg } from '../support/pageImages';
 import { cornerMarks } from '../support/pdfPages';
-import { readPdf } from '../support/readPdf';
+import { readPdf, renderPdf } from '../support/readPdf';
 import { button } from './pages/controls';
 import { documentDetailPage } from './pages/documentDetail';
 import { homePage } from './pages/home';
@@ -38,7 +38,8 @@ test('acceptance 3: with the camera denied, Scan offers Open Settings and makes 
 
 test('a draft outlives a reload, and is saved turned and at one bit a pixel', async ({ page, app }) => {
   const review = scanPage(page);
-  await review.scan(await pageFiles('blue'));
+  const drawing = '<rect x="400" y="50" width="200" height="100"/>';
+  await review.scan([asFile({ name: 'page.jpg', bytes: await pageJpeg({ drawing }) })]);
   await review.rotate(1);
   await review.setFilter('bw');
   await review.tile(1).click();
@@ -52,7 +53,9 @@ test('a draft outlives a reload, and is saved turned and at one bit a pixel', as
   expect(readPdf(bytes).pages[0].images).toMatchObject([
     { filter: 'CCITTFaxDecode', width: 2376, height: 1680 },
   ]);
-  expect(cornerMarks(bytes)).toEqual(['black top right']);
+  // The black box was at the top.
+  const [{ colorAt }] = renderPdf(bytes);
+  expect([colorAt(0.93, 0.5), colorAt(0.93, 0.3)].map(colorName)).toEqual(['black', 'white']);
 });
 
 test('images of every ordinary kind import upright, and HEIC is refused by name', async ({ page }) => {

@@ -52,7 +52,7 @@ test('a mixed pick imports what it can into the folder on show, and names each b
   await tap('Back');
   await tap('Work', 'radio');
   await tap('Add');
-  await tap('Import');
+  await tap(/Import/);
   await tap(/Files/);
 
   await see('5 files were left out');

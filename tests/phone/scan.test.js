@@ -98,12 +98,12 @@ test('added, deleted, rotated and filtered pages and the title all survive a kil
 test('leaving asks first, and only Discard deletes the pages', async () => {
   await scan('red');
   await tap('Back');
-  await tap('Keep editing');
+  await tap(/Keep editing/);
   await tap('Back');
   await tap(/Keep for later/);
   await tap('Resume');
   await tap('Back');
-  await tap('Discard scan');
+  await tap(/Discard scan/);
   await see('No documents yet');
   await waitFor(() => expect(filesOnDisk()).toEqual([]));
   expect(drafts.all()).toEqual([]);

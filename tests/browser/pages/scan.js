@@ -45,6 +45,9 @@ export function scanPage(page) {
       await page.getByRole('radio', { name }).click();
       await page.getByRole('radio', { name, checked: true }).waitFor();
     },
+    // A tile holds a spinner until its picture is ready.
+    previewsDone: () =>
+      page.waitForFunction(() => !document.querySelector('[role=progressbar]'), null, LONG_JOB),
     rotate: (number) => button(page, review.rotatePage(number)).click(),
     async drag(number, onto) {
       const [from, to] = [await centreOf(tile(number)), await centreOf(tile(onto))];
