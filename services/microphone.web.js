@@ -13,6 +13,9 @@ const CHUNKS_PER_SAVE = 10;
 // A browser can only rewrite a file whole, so each is kept short.
 const CHUNKS_PER_FILE = 1200;
 
+// The filters meant for calls would remove every voice but the nearest.
+const UNFILTERED = { echoCancellation: false, noiseSuppression: false, autoGainControl: false };
+
 const TAP_SOURCE = `registerProcessor('tap', class extends AudioWorkletProcessor {
   chunk = [];
   process([[samples = []]]) {
@@ -36,7 +39,7 @@ export async function requestMicrophone() {
 export async function openMicrophone({ maxSeconds, onReading, onEnd }) {
   const context = new AudioContext({ sampleRate: SAMPLE_RATE });
   await context.audioWorklet.addModule(`data:text/javascript,${encodeURIComponent(TAP_SOURCE)}`);
-  const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
+  const stream = await navigator.mediaDevices.getUserMedia({ audio: UNFILTERED });
   const [input] = stream.getAudioTracks();
   const tap = new AudioWorkletNode(context, 'tap', {
     numberOfOutputs: 0,
