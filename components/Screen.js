@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
+import { useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, TOUCH_TARGET } from '../constants/theme';
@@ -23,11 +24,20 @@ function Frame({ overlay, children }) {
   );
 }
 
-function Body({ scroll, bottomInset, children }) {
+function Body({ scroll, endsInField, bottomInset, children }) {
   const styles = useStyles();
+  const scroller = useRef(null);
+  const lastHeight = useRef(0);
+  // iOS does not scroll to a multiline field when the keyboard takes the room.
+  const showEndIfShrunk = ({ nativeEvent: { layout } }) => {
+    if (layout.height < lastHeight.current) scroller.current.scrollToEnd();
+    lastHeight.current = layout.height;
+  };
   if (!scroll) return <View style={styles.fill}>{children}</View>;
   return (
     <ScrollView
+      ref={scroller}
+      onLayout={endsInField ? showEndIfShrunk : undefined}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={[styles.content, { paddingBottom: space.lg + bottomInset }]}
@@ -40,8 +50,18 @@ function Body({ scroll, bottomInset, children }) {
 /**
  * A pushed screen. `action` sits at the header's right, `footer` is pinned below, and `overlay` is an
  * open Sheet. With `scroll={false}` and no footer, the content keeps clear of the bottom inset itself.
+ * `endsInField` keeps the end of the content above the keyboard.
  */
-export function Screen({ title, onBack = goBack, action, footer, overlay, scroll = true, children }) {
+export function Screen({
+  title,
+  onBack = goBack,
+  action,
+  footer,
+  overlay,
+  scroll = true,
+  endsInField,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -53,7 +73,7 @@ export function Screen({ title, onBack = goBack, action, footer, overlay, scroll
         </Text>
         <View style={styles.action}>{action}</View>
       </View>
-      <Body scroll={scroll} bottomInset={footer ? 0 : insets.bottom}>
+      <Body scroll={scroll} endsInField={endsInField} bottomInset={footer ? 0 : insets.bottom}>
         {children}
       </Body>
       {footer && <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{footer}</View>}

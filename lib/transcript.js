@@ -12,12 +12,13 @@ export function appendPhrase(text, phrase, { startsPiece }) {
 }
 
 /** "Partial transcript: the first 3:00 of 12:40.", or null when the whole Recording was heard. */
-export const partialLabelOf = ({ resumeAt, durationSec }) =>
-  resumeAt &&
-  strings.recording.transcript.partial(
-    formatDuration(Math.round(resumeAt.seconds)),
-    formatDuration(durationSec),
-  );
+export function partialLabelOf({ resumeAt, transcriptState, durationSec }) {
+  const { states, partial } = strings.recording.transcript;
+  if (!resumeAt) return null;
+  // One that broke off ends somewhere inside a piece.
+  if (transcriptState !== 'done') return states.partial;
+  return partial(formatDuration(Math.round(resumeAt.seconds)), formatDuration(durationSec));
+}
 
 /** The text blocks of an exported transcript. */
 export function transcriptBlocks(recording, text) {

@@ -1,5 +1,6 @@
 import Slider from '@react-native-community/slider';
-import { useRef, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
@@ -24,6 +25,11 @@ function Player({ uri, durationSec }) {
   const isHeld = useRef(false);
   const length = duration || durationSec;
   const [elapsed, total] = [Math.round(heldAt ?? position), durationSec].map(formatDuration);
+
+  const isInFront = useIsFocused();
+  useEffect(() => {
+    if (playing && !isInFront) pause();
+  });
 
   async function letGo(seconds) {
     isHeld.current = false;

@@ -28,7 +28,7 @@ const { detail: text, transcript: transcriptText } = strings.recording;
 
 function Heading({ recording }) {
   return (
-    <View>
+    <View style={styles.heading}>
       <View style={styles.titleRow}>
         <Text role="heading" variant="header" style={styles.title}>
           {recording.title}
@@ -72,6 +72,7 @@ function RecordingDetail({ recording }) {
 
   return (
     <Screen
+      endsInField
       title={text.title}
       action={<IconButton icon="trash-outline" tone="error" label={common.delete} onPress={remove} />}
     >
@@ -126,6 +127,7 @@ export function RecordingScreen() {
 }
 
 const styles = StyleSheet.create({
+  heading: { gap: space.xs },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
