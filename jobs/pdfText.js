@@ -1,6 +1,10 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { createTypeface } from '../lib/pdfText/typeface';
-import { readPdfFont } from '../services/pdfFonts';
+import { readBundledFile } from '../services/bundledFiles';
 import { loadPlatformFont } from '../services/platformFont';
+
+const FONT_FILES = { regular: Inter_400Regular, bold: Inter_700Bold };
 
 const typefaces = new Map();
 
@@ -9,7 +13,7 @@ export async function loadTypeface(weight) {
   if (!typefaces.has(weight)) {
     const [{ default: fontkit }, bytes] = await Promise.all([
       import('@pdf-lib/fontkit'),
-      readPdfFont(weight),
+      readBundledFile(FONT_FILES[weight]),
     ]);
     typefaces.set(
       weight,
