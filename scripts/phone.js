@@ -14,7 +14,7 @@ main(() => {
   const stamp = `${platform}/.stamp.json`;
   const inputs = `${release} ${fingerprint(['app.config.js', 'assets', 'plugins', 'package.json'])}`;
   if (readStamp(stamp) !== inputs) {
-    runExpo(['prebuild', '--clean', '--platform', platform], env);
+    runExpo(['prebuild', '--clean', '--platform', platform], { ...env, EXPO_NO_GIT_STATUS: '1' });
     writeStamp(stamp, inputs);
   }
 
