@@ -24,5 +24,4 @@ export const premium = {
   nothingToRestore: 'No subscription was found to restore.',
   storeUnavailable: 'Store unavailable, try again.',
   actionsLeft: (count) => `${count} of ${actionsPerDay} free actions left today`,
-  freeLimits: `${actionsPerDay} watermark or compress actions a day, and ${minutes} minutes of each transcript.`,
 };

@@ -1,1 +1,21 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  premium: 'Premium',
+  upgrade: 'Get Premium',
+  upgradeDetail: 'No daily or transcript limits',
+  free: 'Free plan',
+  activeUntil: (plan, date) => `${plan} plan, until ${date}`,
+  restore: 'Restore purchases',
+  defaults: 'Defaults',
+  scanFilter: 'Scan filter',
+  compressionLevel: 'Compression level',
+  language: 'Transcription language',
+  history: 'History',
+  clearHistory: 'Clear history',
+  historyDetail: (count) =>
+    count === 0 ? 'No saved QR codes or barcodes' : `${count} saved ${count === 1 ? 'code' : 'codes'}`,
+  clearTitle: 'Clear the QR history?',
+  clearMessage: 'Every saved QR code and barcode is deleted. Your documents and recordings stay.',
+  clear: 'Clear',
+  cleared: 'History cleared',
+};

@@ -1,1 +1,64 @@
-export const SettingsScreen = () => null;
+import { Card } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { TabScreen } from '../../components/Screen';
+import { LANGUAGES } from '../../config/languages';
+import { useJob } from '../../hooks/useJob';
+import { clearHistory } from '../../jobs/codes/clearHistory';
+import { strings } from '../../locales';
+import { codes } from '../../stores/codes';
+import { choose, confirm, showToast } from '../../stores/overlays';
+import { settings } from '../../stores/settings';
+import { PremiumSection } from './PremiumSection';
+
+const text = strings.settings;
+
+const CHOICES = {
+  scanFilter: Object.entries(strings.scan.filters).map(([value, label]) => ({ value, label })),
+  compressionLevel: Object.entries(strings.compression.levels).map(([value, { name, use }]) => ({
+    value,
+    label: name,
+    detail: use,
+  })),
+  language: LANGUAGES.map(({ tag, name }) => ({ value: tag, label: name })),
+};
+
+function SettingRow({ name }) {
+  const current = settings.useStore((state) => state[name]);
+  const { run } = useJob();
+  const options = CHOICES[name].map((option) => ({ ...option, selected: option.value === current }));
+  const change = () =>
+    run(async () => {
+      const chosen = await choose({ title: text[name], options });
+      if (chosen) await settings.update({ [name]: chosen.value });
+    });
+  return <Row label={text[name]} value={options.find(({ selected }) => selected)?.label} onPress={change} />;
+}
+
+function ClearHistoryRow() {
+  const count = codes.useStore((state) => state.records.length);
+  const { run } = useJob();
+  const clear = () =>
+    run(async () => {
+      const question = { title: text.clearTitle, message: text.clearMessage, confirmLabel: text.clear };
+      if (!(await confirm({ ...question, destructive: true }))) return;
+      await clearHistory();
+      showToast({ title: text.cleared });
+    });
+  return <Row label={text.clearHistory} detail={text.historyDetail(count)} tone="error" onPress={clear} />;
+}
+
+export function SettingsScreen() {
+  return (
+    <TabScreen title={text.title}>
+      <PremiumSection />
+      <Card title={text.defaults}>
+        {Object.keys(CHOICES).map((name) => (
+          <SettingRow key={name} name={name} />
+        ))}
+      </Card>
+      <Card title={text.history}>
+        <ClearHistoryRow />
+      </Card>
+    </TabScreen>
+  );
+}

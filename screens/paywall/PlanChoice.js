@@ -1,0 +1,73 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { RadioCard } from '../../components/RadioCard';
+import { fixedColors, radius, space } from '../../constants/theme';
+import { useStoreCall } from '../../hooks/useStoreCall';
+import { listPlans } from '../../jobs/premium/subscription';
+import { describeError } from '../../lib/errors';
+import { strings } from '../../locales';
+
+const text = strings.premium;
+
+export function PlanChoice({ onActive }) {
+  const [{ plans = [], error }, setOffer] = useState({});
+  const [planId, setPlanId] = useState('yearly');
+  const store = useStoreCall(onActive);
+  const problem = store.problem ?? (error && describeError(error));
+
+  useEffect(() => {
+    listPlans().then(
+      (found) => setOffer({ plans: found }),
+      (cause) => setOffer({ error: cause }),
+    );
+  }, []);
+
+  return (
+    <View style={styles.choice}>
+      <View role="radiogroup" aria-label={text.plan} style={styles.plans}>
+        {plans.map(({ id, price }) => (
+          <RadioCard
+            key={id}
+            title={text.plans[id]}
+            detail={text.prices[id](price)}
+            selected={id === planId}
+            onPress={() => setPlanId(id)}
+          />
+        ))}
+      </View>
+      <Notice message={text.noStore} />
+      {problem && <Notice tone="error" message={problem} />}
+      <LinearGradient
+        colors={fixedColors.paywall.button}
+        end={{ x: 1, y: 0.5 }}
+        start={{ x: 0, y: 0.5 }}
+        style={styles.gradient}
+      >
+        <Button
+          kind="plain"
+          tone="onAccent"
+          label={text.subscribe}
+          busy={store.busy}
+          disabled={plans.length === 0}
+          onPress={() => store.subscribe(planId)}
+        />
+      </LinearGradient>
+      <Button
+        kind="plain"
+        tone="secondary"
+        label={text.restore}
+        disabled={store.busy}
+        onPress={store.restore}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { gap: space.md, marginTop: space.md },
+  plans: { gap: space.sm },
+  gradient: { borderRadius: radius.chip },
+});
