@@ -1,7 +1,6 @@
 export const watermark = {
   title: 'Watermark',
-  preview: (text) => `Preview of the page with “${text}”`,
-  page: 'First page',
+  preview: 'Preview of the first page',
   presets: 'Presets',
   text: 'Watermark text',
   opacity: 'Opacity',

@@ -1,1 +1,70 @@
-export const WatermarkSheet = () => null;
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { ActionsLeft } from '../../components/ActionsLeft';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Progress } from '../../components/Progress';
+import { Segments } from '../../components/Segments';
+import { Sheet } from '../../components/Sheet';
+import { DEFAULT_MARK, MARK_PRESETS } from '../../config/watermark';
+import { useJob } from '../../hooks/useJob';
+import { applyWatermark, unmarkedVersionOf } from '../../jobs/watermark/applyWatermark';
+import { editRulesOf } from '../../lib/protection';
+import { markTextProblem } from '../../lib/watermark/markText';
+import { strings } from '../../locales';
+import { haptics } from '../../services/haptics';
+import { showToast } from '../../stores/overlays';
+import { MarkForm } from './MarkForm';
+import { MarkPreview } from './MarkPreview';
+
+const text = strings.watermark;
+
+export function WatermarkSheet({ document: current, onClose }) {
+  // Held, so that the sheet does not show the new mark twice in the moment before it closes.
+  const [document] = useState(current);
+  const [mark, setMark] = useState(DEFAULT_MARK);
+  const [version, setVersion] = useState('marked');
+  const job = useJob();
+  const { warning } = editRulesOf(document, 'watermark');
+  const base = version === 'unmarked' ? unmarkedVersionOf(document) : document;
+
+  const apply = () =>
+    job.run(async (options) => {
+      Keyboard.dismiss();
+      const marked = await applyWatermark(base, mark, options);
+      const isCopy = marked.id !== document.id;
+      haptics.success();
+      showToast({ title: isCopy ? text.appliedToCopy : text.applied });
+      onClose();
+      if (isCopy) router.replace(`/document/${marked.id}`);
+    });
+
+  return (
+    <Sheet
+      title={text.title}
+      onClose={onClose}
+      // A stray tap or swipe must not lose typed text or a job under way.
+      dismissible={!job.busy && MARK_PRESETS.includes(mark.text)}
+      // It would take the sliders' drags.
+      enableContentPanningGesture={false}
+    >
+      {warning && <Notice tone="warning" message={warning} />}
+      {document.watermark && (
+        <Notice message={text.alreadyMarked(document.watermark)}>
+          {document.unmarkedUri && (
+            <Segments label={text.startFrom} options={text.versions} value={version} onChange={setVersion} />
+          )}
+        </Notice>
+      )}
+      <MarkPreview document={base} mark={mark} />
+      <MarkForm mark={mark} onChange={setMark} />
+      {job.busy ? (
+        <Progress label={text.applying} progress={job.progress} onCancel={job.cancel} />
+      ) : (
+        <Button label={text.apply} disabled={!!markTextProblem(mark.text)} onPress={apply} />
+      )}
+      <ActionsLeft />
+    </Sheet>
+  );
+}
