@@ -1,0 +1,99 @@
+import { strings } from '../../../locales';
+import { compressPage } from '../../../tests/browser/pages/compress';
+import { answerDialog, button, dialog } from '../../../tests/browser/pages/controls';
+import { documentDetailPage } from '../../../tests/browser/pages/documentDetail';
+import { homePage } from '../../../tests/browser/pages/home';
+import { importPage } from '../../../tests/browser/pages/importing';
+import { scanPage, takeRefusals } from '../../../tests/browser/pages/scan';
+
+const { common, compression } = strings;
+
+const SETTLED = '[role=radio][aria-busy=false]';
+const FIRST_FIGURE = `[data-estimate], ${SETTLED}`;
+const OUTCOME = `[role=dialog][aria-label=${compression.result.title}], [role=alert]`;
+
+/** Milliseconds from the click that `tap` makes until each selector matches, by the page's own clock. */
+async function timeFromTap(page, tap, selectors) {
+  const watch = await page.evaluateHandle((wanted) => {
+    const timeOf = (selector, { timeStamp }) =>
+      new Promise((resolve) => {
+        const observer = new MutationObserver(() => {
+          if (!document.querySelector(selector)) return;
+          observer.disconnect();
+          resolve(Math.round(performance.now() - timeStamp));
+        });
+        observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+      });
+    const clicked = new Promise((resolve) =>
+      addEventListener('click', resolve, { capture: true, once: true }),
+    );
+    return { times: clicked.then((click) => Promise.all(wanted.map((selector) => timeOf(selector, click)))) };
+  }, selectors);
+  await tap();
+  return watch.evaluate(({ times }) => times);
+}
+
+/** From Home to the Document of a PDF. Gives `{ added, message }`, the message naming what was refused. */
+export async function addPdf(page, file) {
+  const message = await importPage(page).importFiles([file]);
+  if (message) return { added: false, message };
+  await button(page, common.dismiss).click();
+  await homePage(page).documents.first().click();
+  await documentDetailPage(page).shareButton.waitFor();
+  return { added: true, message };
+}
+
+/** The same for a scan of images. */
+export async function addScan(page, images) {
+  const review = scanPage(page);
+  await review.scan(images);
+  const message = await takeRefusals(page);
+  const added = message?.split('\n\n').length !== images.length;
+  if (added) await review.save();
+  return { added, message };
+}
+
+/** Opens the sheet and waits for its estimates. Gives their timings, or why the Document is `refused`. */
+export async function openSheet(page, { bilevel }) {
+  const compress = compressPage(page);
+  const refusal = '[role=dialog]:not(:has([role=radio]))';
+  const either = (selector) => `${selector}, ${refusal}`;
+  const open = () => documentDetailPage(page).openCompress();
+  const awaited = bilevel ? ['[role=dialog]'] : [FIRST_FIGURE, SETTLED].map(either);
+  let times = await timeFromTap(page, open, awaited);
+  if (!(await compress.sheet.count())) {
+    const refused = await dialog(page).getByText(/\.$/).innerText();
+    await answerDialog(page, common.ok);
+    return { refused };
+  }
+  if (bilevel) {
+    const switchedOn = (selector) => `[role=dialog]:has([role=switch][aria-checked=true]) :is(${selector})`;
+    times = await timeFromTap(
+      page,
+      () => compress.bilevelSwitch.click(),
+      [FIRST_FIGURE, SETTLED].map(switchedOn),
+    );
+  }
+  return { firstFigureMs: times[0], estimateMs: times[1] };
+}
+
+/** Compresses at a level from the open sheet. `outcome` is compressed, already-optimized or refused. */
+export async function runLevel(page, level) {
+  const compress = compressPage(page);
+  await compress.card(level).click();
+  const estimate = await compress.estimate(level);
+  // A failed estimate is an alert too, and is not the outcome.
+  await page
+    .getByRole('alert')
+    .evaluateAll((alerts) => alerts.forEach((alert) => alert.removeAttribute('role')));
+  const [ms] = await timeFromTap(page, () => compress.startButton(level).click(), [OUTCOME]);
+  if (await compress.keepButton.isVisible()) return { outcome: 'compressed', estimate, ms };
+  if (await compress.tooLittleSaved.isVisible()) {
+    return { outcome: 'already-optimized', message: compression.alreadyOptimized, estimate, ms };
+  }
+  const message = await page.getByRole('alert').innerText();
+  await button(page, common.dismiss).click();
+  return { outcome: 'refused', message, estimate, ms };
+}
+
+export const closeSheet = (page) => button(dialog(page), common.close).click();

@@ -1,0 +1,39 @@
+import { strings } from '../../../locales';
+import { answerDialog, button } from './controls';
+import { LONG_JOB } from './scan';
+
+const text = strings.compression;
+
+export function compressPage(page) {
+  const card = (level) => page.getByRole('radio', { name: new RegExp(`^${text.levels[level].name}`) });
+  const keepButton = button(page, text.result.keepCopy);
+  const tooLittleSaved = page.getByText(/would save less than/);
+  const dismissToast = () => button(page, strings.common.dismiss).click();
+  return {
+    card,
+    keepButton,
+    tooLittleSaved,
+    sheet: page.getByRole('radiogroup', { name: text.level }),
+    bilevelSwitch: page.getByRole('switch', { name: text.bilevel }),
+    startButton: (level) => button(page, text.start(text.levels[level].name)),
+    picture: (number, version) => page.getByRole('img', { name: text.result.picture(number, version) }),
+    showVersion: (version) => page.getByRole('radio', { name: version, exact: true }).click(),
+    /** The settled estimate on a card, in bytes; null where none could be made. */
+    async estimate(level) {
+      const settled = card(level).and(page.locator('[aria-busy=false]'));
+      return Number(await settled.getAttribute('data-estimate', LONG_JOB)) || null;
+    },
+    /** Ends on the copy's Document detail. */
+    async keepCopy() {
+      await keepButton.click();
+      await page.getByText(text.result.kept).waitFor(LONG_JOB);
+      await dismissToast();
+    },
+    async replaceOriginal() {
+      await button(page, text.result.replace).click();
+      await answerDialog(page, text.result.replaceConfirm);
+      await page.getByText(text.result.replaced).waitFor(LONG_JOB);
+      await dismissToast();
+    },
+  };
+}
