@@ -21,7 +21,7 @@ export async function compressStoredPages(document, { level, bilevel }, folder, 
     const image = canShrink(page, encoding) && (await encodePage(page, encoding));
     if (!image || image.bytes.length >= page.encodedBytes) return savedPageImage(page);
     renderedPages.push(index);
-    if (!bilevel) pages[index] = await storedAs(page, image, `${folder}/${index}.jpg`);
+    if (!bilevel) pages[index] = await storedAs(page, image, `${folder}/${index}.jpg`, encoding);
     return image;
   }
 
@@ -36,7 +36,7 @@ export async function compressStoredPages(document, { level, bilevel }, folder, 
   return { renderedPages: renderedPages.sort((a, b) => a - b), fileUri, ...sources };
 }
 
-async function storedAs(page, { bytes, width, height, size }, imageUri) {
+async function storedAs(page, { bytes, width, height, size }, imageUri, { dpi }) {
   await writeFile(imageUri, bytes);
   return {
     ...page,
@@ -47,5 +47,6 @@ async function storedAs(page, { bytes, width, height, size }, imageUri) {
     height,
     size,
     encodedBytes: bytes.length,
+    compressedDpi: dpi,
   };
 }

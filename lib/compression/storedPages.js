@@ -8,9 +8,12 @@ const JPEG_SCALE_POWER = 1.4;
 const JPEG_CARRY_OVER = { low: 0.45, medium: 0.87 };
 const BILEVEL_SHARE = 0.12;
 
-/** A one-bit page is smaller than any JPEG of it, so only fewer dots can shrink it. */
-export const canShrink = (page, { dpi, bilevel }) =>
-  page.filter !== 'bw' || (bilevel && dpi < STORED_PAGE.dpi);
+export function canShrink(page, { dpi, bilevel }) {
+  // A one-bit page is smaller than any JPEG of it, so only fewer dots can shrink it.
+  if (page.filter === 'bw') return bilevel && dpi < STORED_PAGE.dpi;
+  // A second pass at the same level would save a little, and only by blurring the page.
+  return bilevel || dpi < (page.compressedDpi ?? Infinity);
+}
 
 function guessBytes(page, level, bilevel) {
   const { dpi } = encodingOf(level, bilevel);
