@@ -1,3 +1,4 @@
+import fs from 'node:fs/promises';
 import { strings } from '../../../locales';
 import { compressPage } from '../../../tests/browser/pages/compress';
 import { answerDialog, button, dialog } from '../../../tests/browser/pages/controls';
@@ -44,11 +45,12 @@ export async function addPdf(page, file) {
 }
 
 /** The same for a scan of images. */
-export async function addScan(page, images) {
+export async function addScan(page, images, title) {
   const review = scanPage(page);
   await review.scan(images);
   const message = await takeRefusals(page);
   const added = message?.split('\n\n').length !== images.length;
+  if (added && title) await review.setTitle(title);
   if (added) await review.save();
   return { added, message };
 }
@@ -96,4 +98,22 @@ export async function runLevel(page, level) {
   return { outcome: 'refused', message, estimate, ms };
 }
 
-export const closeSheet = (page) => button(dialog(page), common.close).click();
+/** Saves what Share delivers, and gives its size. */
+export async function shareTo(page, output) {
+  const { bytes } = await documentDetailPage(page).share();
+  await fs.writeFile(output, bytes);
+  return bytes.length;
+}
+
+/** From Document detail to the kept copy's, or back to the same one when there is nothing to keep. */
+export async function compressAndShare(page, { level, bilevel }, output) {
+  const { refused, ...times } = await openSheet(page, { bilevel });
+  if (refused) return { outcome: 'refused', message: refused };
+  const figures = { ...times, ...(await runLevel(page, level)) };
+  if (figures.outcome !== 'compressed') {
+    await answerDialog(page, common.close);
+    return figures;
+  }
+  await compressPage(page).keepCopy();
+  return { ...figures, outcome: 'kept', bytesAfter: await shareTo(page, output) };
+}
