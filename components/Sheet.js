@@ -1,4 +1,5 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, use } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../constants/theme';
@@ -12,11 +13,25 @@ import { Text } from './Text';
 const Background = ({ style }) => <View style={[style, useStyles().background]} />;
 const Handle = () => <View style={useStyles().handle} />;
 
+// The library takes a component, and a new one on each render would drop a press that is under way.
+const FooterContent = createContext(null);
+
+function Footer(props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <BottomSheetFooter {...props}>
+      <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{use(FooterContent)}</View>
+    </BottomSheetFooter>
+  );
+}
+
 /**
  * A bottom sheet, open while it is mounted; give it to a screen as its `overlay`. With
  * `dismissible={false}` a swipe or a tap outside does nothing, and only Close and Back call `onClose`.
+ * `footer` stays in view below whatever scrolls.
  */
-export function Sheet({ title, onClose, dismissible = true, children, ...props }) {
+export function Sheet({ title, onClose, dismissible = true, footer, children, ...props }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const topInset = insets.top + space.lg;
@@ -24,36 +39,39 @@ export function Sheet({ title, onClose, dismissible = true, children, ...props }
   return (
     <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
       <Pressable aria-hidden tabIndex={-1} onPress={() => dismissible && onClose()} style={styles.scrim} />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        topInset={topInset}
-        maxDynamicContentSize={useWindowDimensions().height - topInset}
-        enablePanDownToClose={dismissible}
-        keyboardBlurBehavior="restore"
-        onClose={() => onClose()}
-        backgroundComponent={Background}
-        handleComponent={Handle}
-        {...props}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
-            <View style={styles.header}>
-              <Text role="heading" variant="header" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton
-                icon="close"
-                tone="secondary"
-                label={strings.common.close}
-                onPress={() => onClose()}
-              />
+      <FooterContent value={footer}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          topInset={topInset}
+          maxDynamicContentSize={useWindowDimensions().height - topInset}
+          enablePanDownToClose={dismissible}
+          keyboardBlurBehavior="restore"
+          onClose={() => onClose()}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          footerComponent={footer && Footer}
+          {...props}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" enableFooterMarginAdjustment={!!footer}>
+            <View style={[styles.content, { paddingBottom: footer ? space.sm : insets.bottom + space.lg }]}>
+              <View style={styles.header}>
+                <Text role="heading" variant="header" style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton
+                  icon="close"
+                  tone="secondary"
+                  label={strings.common.close}
+                  onPress={() => onClose()}
+                />
+              </View>
+              {children}
             </View>
-            {children}
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </FooterContent>
     </View>
   );
 }
@@ -76,4 +94,5 @@ const useStyles = themedStyles((colors) => ({
   content: { gap: space.md, paddingHorizontal: space.lg },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
   title: { flex: 1 },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, backgroundColor: colors.card },
 }));

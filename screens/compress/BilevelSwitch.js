@@ -25,7 +25,7 @@ export function BilevelSwitch({ value, onChange, disabled }) {
       <View aria-hidden inert pointerEvents="none">
         <Switch
           value={value}
-          trackColor={{ true: colors.primary }}
+          trackColor={{ true: colors.primary, false: colors.tertiary }}
           thumbColor={colors.paper}
           activeThumbColor={colors.paper}
         />

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../components/Badge';
-import { ActionRow, Button } from '../../components/Button';
+import { Badge, BadgeRow } from '../../components/Badge';
+import { ActionButton, ActionRow } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { space } from '../../constants/theme';
@@ -60,51 +60,37 @@ export function CompressResult({ result, onBack, onDone }) {
 
   const footer = (
     <ActionRow>
+      <ActionButton
+        icon="trash-outline"
+        tone="secondary"
+        label={common.discard}
+        disabled={job.busy}
+        onPress={onDone}
+      />
       {!editRulesOf(original, 'compress').copyOnly && (
-        <Button
-          kind="tinted"
+        <ActionButton
+          icon="swap-horizontal"
+          tone="warning"
           label={text.replace}
           disabled={job.busy}
           onPress={replace}
-          style={styles.choice}
         />
       )}
-      <Button label={text.keepCopy} disabled={job.busy} onPress={keep} style={styles.choice} />
+      <ActionButton icon="copy-outline" label={text.keepCopy} disabled={job.busy} onPress={keep} />
     </ActionRow>
-  );
-  const discard = (
-    <Button
-      kind="plain"
-      tone="error"
-      label={common.discard}
-      disabled={job.busy}
-      onPress={onDone}
-      style={styles.discard}
-    />
   );
 
   return (
     <View role="dialog" aria-modal aria-label={text.title} style={StyleSheet.absoluteFill}>
-      <Screen
-        title={text.title}
-        onBack={back}
-        footer={
-          <>
-            {footer}
-            {discard}
-          </>
-        }
-      >
+      <Screen title={text.title} onBack={back} footer={footer}>
         <View style={styles.summary}>
-          <View style={styles.sizes}>
-            <Text variant="heading" aria-label={text.sizes(before, after)}>
-              {`${before} → ${after}`}
-            </Text>
-            <Badge tone="success" label={saved} />
-          </View>
-          <Text variant="detail" tone="secondary">
-            {text.rendered(renderedPages.length, common.pages(original.pageCount))}
+          <Text role="heading" variant="heading" aria-label={text.sizes(before, after)}>
+            {`${before} → ${after}`}
           </Text>
+          <BadgeRow>
+            <Badge tone="success" label={saved} />
+            <Badge label={text.rendered(renderedPages.length, common.pages(original.pageCount))} />
+          </BadgeRow>
         </View>
         <PageComparison result={result} />
       </Screen>
@@ -112,9 +98,4 @@ export function CompressResult({ result, onBack, onDone }) {
   );
 }
 
-const styles = StyleSheet.create({
-  summary: { gap: 2 },
-  sizes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  choice: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
-  discard: { minHeight: 44 },
-});
+const styles = StyleSheet.create({ summary: { gap: space.xs } });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActionsLeft } from '../../components/ActionsLeft';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Progress } from '../../components/Progress';
@@ -77,7 +78,12 @@ export function CompressSheet({ document, onClose }) {
       );
     }
     if (choice !== fruitlessChoice) {
-      return <Button label={text.start(text.levels[level].name)} onPress={() => start(choice)} />;
+      return (
+        <>
+          <Button label={text.start(text.levels[level].name)} onPress={() => start(choice)} />
+          <ActionsLeft />
+        </>
+      );
     }
     return (
       <AlreadyOptimized
@@ -90,7 +96,7 @@ export function CompressSheet({ document, onClose }) {
   }
 
   return (
-    <Sheet title={text.title} onClose={onClose} dismissible={!job.busy}>
+    <Sheet title={text.title} onClose={onClose} dismissible={!job.busy} footer={footer()}>
       <Summary document={document} isRefining={!job.busy && !estimates.settled && !estimates.error} />
       <Warnings document={document} estimateError={estimates.error} />
       <View role="radiogroup" aria-label={text.level} style={styles.levels}>
@@ -112,7 +118,6 @@ export function CompressSheet({ document, onClose }) {
         disabled={job.busy}
         onChange={(isOn) => setChoice({ level, bilevel: isOn })}
       />
-      {footer()}
     </Sheet>
   );
 }
