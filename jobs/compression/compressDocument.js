@@ -1,10 +1,13 @@
-import { isWorthKeeping } from '../../lib/compression/levels';
+import { encodingOf, isWorthKeeping } from '../../lib/compression/levels';
+import { canShrink } from '../../lib/compression/storedPages';
 import { throwIfCancelled, UserError } from '../../lib/errors';
 import { throwIfRefused } from '../../lib/protection';
 import { strings } from '../../locales';
 import { sizeOf } from '../../services/files';
 import { documents } from '../../stores/library';
 import { discardScratch, newScratchFolder } from '../scratch';
+import { unmarkedVersionOf } from '../watermark/applyWatermark';
+import { drawMarks, drawMarksOnAnyPdf } from '../watermark/drawMarks';
 import { compressImported } from './compressImported';
 import { compressStoredPages } from './compressStoredPages';
 import { estimateImported } from './estimateImported';
@@ -25,9 +28,21 @@ export async function estimateDocument(document, { bilevel }, options) {
   return (hasStoredPages(document) ? estimateStoredPages : estimateImported)(document, { bilevel }, options);
 }
 
-async function compressFile(document, choice, folder, options) {
-  const fileUri = `${folder}/compressed.pdf`;
-  return { ...(await compressImported(document, choice, fileUri, options)), fileUri };
+// Marks are drawn afresh where they can be: as part of a page they blur, and in black and white may vanish.
+async function writeCompressed(original, choice, folder, options) {
+  const [compress, draw] = hasStoredPages(original)
+    ? [compressStoredPages, drawMarks]
+    : [compressImported, drawMarksOnAnyPdf];
+  const [plainUri, markedUri] = [`${folder}/plain.pdf`, `${folder}/marked.pdf`];
+  const fields = await compress(
+    original.unmarkedUri ? unmarkedVersionOf(original) : original,
+    choice,
+    plainUri,
+    options,
+  );
+  if (!original.unmarkedUri) return { ...fields, fileUri: plainUri };
+  await draw(plainUri, markedUri, original.marks);
+  return { ...fields, fileUri: markedUri, unmarkedUri: plainUri };
 }
 
 /**
@@ -37,16 +52,17 @@ async function compressFile(document, choice, folder, options) {
  */
 export async function compressDocument(original, choice, options = {}) {
   throwIfRefused(original, 'compress');
+  const encoding = encodingOf(choice.level, choice.bilevel);
+  if (hasStoredPages(original) && !original.pages.some((page) => canShrink(page, encoding))) return null;
   const folder = newScratchFolder(original.id);
   let result = null;
   try {
-    const compress = hasStoredPages(original) ? compressStoredPages : compressFile;
-    const { renderedPages, ...fields } = await compress(original, choice, folder, options);
+    const { renderedPages, ...fields } = await writeCompressed(original, choice, folder, options);
     const sizeBytes = await sizeOf(fields.fileUri);
     throwIfCancelled(options.signal);
     currentRecordOf(original);
     if (isWorthKeeping(original.sizeBytes, sizeBytes)) {
-      const compressed = { ...original, protection: null, unmarkedUri: null, ...fields, sizeBytes };
+      const compressed = { ...original, protection: null, ...fields, sizeBytes };
       result = { ...choice, original, compressed, renderedPages, folder };
     }
     return result;

@@ -4,7 +4,6 @@ const LOSSES = {
   detail: 'fine detail',
   colour: 'colour',
   text: 'selectable text',
-  unmarked: 'the version without a watermark',
 };
 
 export const compression = {
@@ -21,6 +20,8 @@ export const compression = {
   bilevelDetail: 'Much smaller for text. Colours and photos are lost.',
   rasterizeWarning:
     'Pages are turned into pictures where that makes them smaller. Their text will no longer be selectable.',
+  fixedMarkWarning:
+    'Black and white may remove this document’s watermark. Check the pages before you keep it.',
   estimating: 'Estimating…',
   refining: 'Refining the estimates…',
   noEstimate: 'No estimate',

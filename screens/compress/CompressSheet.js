@@ -11,7 +11,7 @@ import { space } from '../../constants/theme';
 import { useJob } from '../../hooks/useJob';
 import { useColors } from '../../hooks/useTheme';
 import { compressDocument } from '../../jobs/compression/compressDocument';
-import { mayHaveText } from '../../lib/compression/losses';
+import { hasFixedMarks, mayHaveText } from '../../lib/compression/losses';
 import { describeError } from '../../lib/errors';
 import { formatSize } from '../../lib/format';
 import { editRulesOf } from '../../lib/protection';
@@ -118,6 +118,7 @@ export function CompressSheet({ document, onClose }) {
         disabled={job.busy}
         onChange={(isOn) => setChoice({ level, bilevel: isOn })}
       />
+      {bilevel && hasFixedMarks(document) && <Notice tone="warning" message={text.fixedMarkWarning} />}
     </Sheet>
   );
 }

@@ -1,0 +1,80 @@
+import fc from 'fast-check';
+import { estimateSizes } from '../../lib/compression/estimateSizes';
+import {
+  byLevel,
+  isWorthKeeping,
+  percentSaved,
+  strongerLevelWorthTrying,
+} from '../../lib/compression/levels';
+import { Cancelled } from '../../lib/errors';
+import { editRulesOf } from '../../lib/protection';
+
+const sum = (values) => values.reduce((total, value) => total + value, 0);
+
+test('a saving of 5.0 % is kept, and one of 4.9 % or a byte under 5 % is not', () => {
+  const verdicts = [950_000, 950_001, 951_000].map((after) => isWorthKeeping(1_000_000, after));
+  expect(verdicts).toEqual([true, false, false]);
+  expect(percentSaved(1000, 951)).toBe(4);
+});
+
+test('the level suggested is the gentlest stronger one that would pass', () => {
+  expect(strongerLevelWorthTrying('low', 1000, { low: 900, medium: 950, strong: 500 })).toBe('medium');
+  expect(strongerLevelWorthTrying('low', 1000, { low: 990, medium: 951, strong: 500 })).toBe('strong');
+  expect(strongerLevelWorthTrying('strong', 1000, { low: 1, medium: 1, strong: 1 })).toBeUndefined();
+});
+
+test('only a file that has to be loaded whole is refused past 100 MB', () => {
+  const refusalOf = (sizeBytes, pages) =>
+    editRulesOf({ sizeBytes, pages, protection: null }, 'compress').refusal;
+  expect(refusalOf(100e6, [])).toBeNull();
+  expect(refusalOf(100e6 + 1, [])).toMatch('over 100 MB');
+  expect(refusalOf(200e6, [{}])).toBeNull();
+});
+
+describe('estimates', () => {
+  const GUESSED_SHARE = { low: 0.5, medium: 0.2, strong: 0.1 };
+  const pagesOf = (sizes) =>
+    sizes.map((bytes) => ({ bytes, guess: byLevel((level) => bytes * GUESSED_SHARE[level]) }));
+  const estimate = (sizes, measure, options) =>
+    estimateSizes(
+      { pages: pagesOf(sizes), measure, sizeWith: sum, maxExact: 6 },
+      { onEstimate() {}, ...options },
+    );
+  const size = fc.integer({ min: 10_000, max: 2_000_000 });
+
+  test('a short document is estimated exactly, however wrong the guesses', async () => {
+    const page = fc.record({ bytes: size, low: size, medium: size, strong: size });
+    const isExact = async (pages) => {
+      const sizes = pages.map(({ bytes }) => bytes);
+      const estimates = await estimate(sizes, async (index, level) => pages[index][level]);
+      expect(estimates).toEqual(byLevel((level) => sum(pages.map((each) => each[level]))));
+    };
+    await fc.assert(fc.asyncProperty(fc.array(page, { maxLength: 6 }), isExact), { seed: 3, numRuns: 40 });
+  });
+
+  test('a long document learns its encoder, and text and photos apart, from a few pages', async () => {
+    const sizes = Array.from({ length: 100 }, (_, index) => (index % 10 ? 200_000 : 1_500_000) + index * 300);
+    const shares = {
+      text: { low: 0.9, medium: 0.5, strong: 0.3 },
+      photo: { low: 0.4, medium: 0.1, strong: 0.04 },
+    };
+    const realSize = (index, level) => sizes[index] * shares[index % 10 ? 'text' : 'photo'][level];
+    const measure = jest.fn(async (index, level) => realSize(index, level));
+    const onEstimate = jest.fn();
+    const estimates = await estimate(sizes, measure, { onEstimate });
+
+    for (const [level, bytes] of Object.entries(estimates)) {
+      expect(Math.abs(bytes / sum(sizes.map((_, index) => realSize(index, level))) - 1)).toBeLessThan(0.01);
+    }
+    expect(measure).toHaveBeenCalledTimes(100 + 6 * 2);
+    expect(onEstimate.mock.invocationCallOrder[0]).toBeLessThan(measure.mock.invocationCallOrder[1]);
+    expect(onEstimate.mock.calls.filter(([, settled]) => settled)).toEqual([[estimates, true]]);
+  });
+
+  test('no page is encoded after a cancel', async () => {
+    const controller = new AbortController();
+    const measure = jest.fn(async () => controller.abort() ?? 1);
+    await expect(estimate([1, 2, 3], measure, { signal: controller.signal })).rejects.toThrow(Cancelled);
+    expect(measure).toHaveBeenCalledTimes(1);
+  });
+});

@@ -1,0 +1,124 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { compressDocument } from '../../jobs/compression/compressDocument';
+import { replaceOriginal } from '../../jobs/compression/keepResult';
+import { createFolder } from '../../jobs/folders';
+import { documents } from '../../stores/library';
+import { premium } from '../../stores/premium';
+import { settings } from '../../stores/settings';
+import { goTo, openApp, see, tap } from '../support/app';
+import { device, diskPath, filesOnDisk, injectFault } from '../support/device';
+import { addImportedDocument } from '../support/importedDocument';
+import { pageJpeg } from '../support/pageImages';
+import { cornerMarks } from '../support/pdfPages';
+import { readPdf } from '../support/readPdf';
+import { restart } from '../support/restart';
+import { photo, samplePdf, sign } from '../support/samplePdfs';
+import { addScannedDocument } from '../support/scannedDocument';
+
+const smallScan = async () => addScannedDocument([await pageJpeg({ grain: 12 })]);
+const actionsUsed = () => premium.get().usage.count;
+const scratchFiles = () => filesOnDisk('cache').filter((file) => file.startsWith('scratch/'));
+
+async function openSheet({ id }) {
+  await openApp();
+  await goTo(`/document/${id}`);
+  await tap('Compress');
+  await screen.findByRole('radio', { name: /^Strong/, busy: false });
+}
+
+beforeEach(restart);
+
+test('acceptance 4: a 5 MB scan compressed at Medium is kept as a smaller copy', async () => {
+  const colors = ['red', 'green', 'blue'];
+  const pages = colors.map((color) => pageJpeg({ color, width: 2000, height: 2829, grain: 14 }));
+  const { id: folderId } = await createFolder('Leases');
+  const original = await addScannedDocument(await Promise.all(pages), { title: 'Lease', folderId });
+  expect(original.sizeBytes).toBeGreaterThan(5e6);
+
+  await openSheet(original);
+  expect(screen.getByRole('radio', { name: /^Medium/ })).toHaveTextContent(/About .*B\d+% smaller/);
+  await tap(/^Medium/, 'radio');
+  await tap('Compress Medium');
+  await see('3 of 3 pages re-rendered');
+  await tap('Keep copy');
+  await screen.findByRole('heading', { name: 'Lease (compressed)' });
+  await tap(/^Share/);
+  await waitFor(() => expect(device.shared).toHaveLength(1));
+
+  const copy = documents.all().find(({ id }) => id !== original.id);
+  expect(copy).toMatchObject({
+    compressedFrom: original.id,
+    folderId,
+    sizeBytes: device.shared[0].bytes.length,
+  });
+  expect(copy.sizeBytes).toBeLessThan(original.sizeBytes / 2);
+  expect(cornerMarks(device.shared[0].bytes)).toEqual(colors.map((color) => `${color} top left`));
+  expect(documents.get(original.id)).toEqual(original);
+  expect(actionsUsed()).toBe(1);
+});
+
+test('the sheet starts on the default level, and Discard leaves nothing and costs nothing', async () => {
+  await settings.update({ compressionLevel: 'strong' });
+  const original = await smallScan();
+  await openSheet(original);
+  await tap('Compress Strong');
+  await screen.findByLabelText('Page 1, after');
+  await tap('Before', 'radio');
+  await screen.findByLabelText('Page 1, before');
+  await tap('Discard');
+  await waitFor(() => expect(scratchFiles()).toEqual([]));
+  expect(documents.all()).toEqual([original]);
+  expect(actionsUsed()).toBe(0);
+});
+
+test('“Already optimized” keeps the original and points to a stronger level', async () => {
+  const original = await replaceOriginal(await compressDocument(await smallScan(), { level: 'medium' }));
+  await openSheet(original);
+  expect(screen.getByRole('radio', { name: /^Medium/ })).toHaveTextContent(/Already optimized/);
+  await tap('Compress Medium');
+  await see('Medium would save less than 5%, so your original is unchanged.');
+  expect(documents.all()).toEqual([original]);
+  expect(actionsUsed()).toBe(1);
+  await tap(/^Try Strong, about/);
+  await see('1 of 1 page re-rendered');
+});
+
+test('an import warns about its text, and Replace asks first, naming what goes', async () => {
+  const original = await addImportedDocument(await samplePdf([{ text: 'Terms' }, { image: await photo() }]));
+  await openSheet(original);
+  await see(/text will no longer be selectable/);
+  await tap(/^Black and white/, 'switch');
+  await tap('Compress Medium');
+  await see('1 of 2 pages re-rendered');
+  await tap('Replace original');
+  await see('You will lose fine detail, colour and selectable text for good.');
+  await tap('Cancel');
+  expect(documents.all()).toEqual([original]);
+
+  await tap('Replace original');
+  await tap('Replace');
+  await see('Original replaced');
+  const { pages } = readPdf(diskPath(documents.get(original.id).fileUri));
+  expect(pages).toMatchObject([
+    { text: expect.stringContaining('Terms') },
+    { images: [{ bitsPerComponent: 1 }] },
+  ]);
+  expect(actionsUsed()).toBe(1);
+});
+
+test('a signed PDF says that its signature goes, and can only be copied', async () => {
+  await openSheet(await addImportedDocument(await samplePdf([{ image: await photo() }], sign)));
+  await see(/signature won’t carry over/);
+  await tap('Compress Medium');
+  await screen.findByRole('button', { name: 'Keep copy' });
+  expect(screen.queryByRole('button', { name: 'Replace original' })).toBeNull();
+});
+
+test('a full disk is named, and the sheet is ready for another try', async () => {
+  await openSheet(await smallScan());
+  injectFault('full');
+  await tap('Compress Medium');
+  await see(/not enough free space/);
+  expect(await screen.findByRole('button', { name: 'Compress Medium' })).toBeEnabled();
+  expect(scratchFiles()).toEqual([]);
+});
