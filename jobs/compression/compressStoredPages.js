@@ -1,11 +1,10 @@
-import { SMALL_PAGES_AT_ONCE } from '../../config/compression';
 import { encodingOf } from '../../lib/compression/levels';
-import { canShrink } from '../../lib/compression/storedPages';
+import { canShrink, paceOf } from '../../lib/compression/storedPages';
 import { parentOf } from '../../lib/locations';
 import { writeFile } from '../../services/files';
-import { encodePage } from '../pages/encodePage';
 import { savedPageImage } from '../pages/savedPageImage';
 import { writePagesPdf } from '../pages/writePagesPdf';
+import { encodeStoredPage } from './encodeStoredPage';
 
 /**
  * Rebuilds a Document from its stored pages, without its marks and with no page larger than before. Gives
@@ -17,14 +16,14 @@ export async function compressStoredPages(document, { level, bilevel }, toPath, 
   const renderedPages = [];
 
   async function smallerImage(page, index) {
-    const image = canShrink(page, encoding) && (await encodePage(page, encoding));
+    const image = canShrink(page, encoding) && (await encodeStoredPage(page, encoding));
     if (!image || image.bytes.length >= page.encodedBytes) return savedPageImage(page);
     renderedPages.push(index);
     if (!bilevel) pages[index] = await storedAs(page, image, `${parentOf(toPath)}/${index}.jpg`, encoding);
     return image;
   }
 
-  await writePagesPdf(toPath, document.pages, smallerImage, { ...options, atOnce: SMALL_PAGES_AT_ONCE });
+  await writePagesPdf(toPath, document.pages, smallerImage, { ...options, atOnce: paceOf(bilevel).atOnce });
   // No image file is as small as a one-bit page, so the PDF is then the only copy of its pages.
   return { renderedPages: renderedPages.sort((a, b) => a - b), pages: bilevel ? [] : pages };
 }

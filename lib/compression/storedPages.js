@@ -1,3 +1,4 @@
+import { SCAN_PACE } from '../../config/compression';
 import { STORED_PAGE } from '../../config/scan';
 import { scaleForDpi } from '../pdf/pageSize';
 import { byLevel, encodingOf } from './levels';
@@ -7,6 +8,8 @@ const JPEG_SHARE = { low: 0.85, medium: 0.58, strong: 0.45 };
 const JPEG_SCALE_POWER = 1.4;
 const JPEG_CARRY_OVER = { low: 0.45, medium: 0.87 };
 const BILEVEL_SHARE = 0.12;
+
+export const paceOf = (bilevel) => SCAN_PACE[bilevel ? 'bilevel' : 'colour'];
 
 export function canShrink(page, { dpi, bilevel }) {
   // A one-bit page is smaller than any JPEG of it, so only fewer dots can shrink it.

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import sharp from 'sharp';
 import { estimateSizes } from '../../lib/compression/estimateSizes';
 import {
   byLevel,
@@ -6,6 +7,7 @@ import {
   percentSaved,
   strongerLevelWorthTrying,
 } from '../../lib/compression/levels';
+import { withoutMetadata } from '../../lib/compression/withoutMetadata';
 import { Cancelled } from '../../lib/errors';
 import { editRulesOf } from '../../lib/protection';
 
@@ -29,6 +31,19 @@ test('only a file that has to be loaded whole is refused past 100 MB', () => {
   expect(refusalOf(100e6, [])).toBeNull();
   expect(refusalOf(100e6 + 1, [])).toMatch('over 100 MB');
   expect(refusalOf(200e6, [{}])).toBeNull();
+});
+
+test('a JPEG loses its profile and notes, and no pixel', async () => {
+  const picture = sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } });
+  const jpeg = await picture
+    .withIccProfile('srgb')
+    .withExif({ IFD0: { Make: 'Phone' } })
+    .jpeg()
+    .toBuffer();
+  const bare = withoutMetadata(jpeg);
+  const { icc, exif } = await sharp(bare).metadata();
+  expect([icc, exif]).toEqual([undefined, undefined]);
+  expect(await sharp(bare).raw().toBuffer()).toEqual(await sharp(jpeg, { ignoreIcc: true }).raw().toBuffer());
 });
 
 describe('estimates', () => {
