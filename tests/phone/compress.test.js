@@ -24,6 +24,12 @@ async function openSheet({ id }) {
   await screen.findByRole('radio', { name: /Strong/, busy: false });
 }
 
+async function compare(page) {
+  await screen.findByLabelText(`Page ${page}, after`);
+  await tap('Before', 'radio');
+  await screen.findByLabelText(`Page ${page}, before`);
+}
+
 beforeEach(openApp);
 
 test('acceptance 4: a 5 MB scan compressed at Medium is kept as a smaller copy', async () => {
@@ -60,9 +66,7 @@ test('the sheet starts on the default level, and Discard leaves nothing and cost
   const original = await smallScan();
   await openSheet(original);
   await tap('Compress Strong');
-  await screen.findByLabelText('Page 1, after');
-  await tap('Before', 'radio');
-  await screen.findByLabelText('Page 1, before');
+  await compare(1);
   await tap('Discard');
   await waitFor(() => expect(scratchFiles()).toEqual([]));
   expect(documents.all()).toEqual([original]);
@@ -88,6 +92,7 @@ test('an import warns about its text, and Replace asks first, naming what goes',
   await tap(/Black and white/, 'switch');
   await tap('Compress Medium');
   await see('1 of 2 pages re-rendered');
+  await compare(2);
   await tap('Replace original');
   await see('You will lose fine detail, colour and selectable text for good.');
   await tap('Cancel');
@@ -108,7 +113,8 @@ test('a signed PDF says that its signature goes, and can only be copied', async 
   await openSheet(await addImportedDocument(await samplePdf([{ image: await photo() }], sign)));
   await see(/signature won’t carry over/);
   await tap('Compress Medium');
-  await screen.findByRole('button', { name: 'Keep copy' });
+  await compare(1);
+  expect(screen.getByRole('button', { name: 'Keep copy' })).toBeEnabled();
   expect(screen.queryByRole('button', { name: 'Replace original' })).toBeNull();
 });
 

@@ -9,6 +9,9 @@ export function compressPage(page) {
   const keepButton = button(page, text.result.keepCopy);
   const tooLittleSaved = page.getByText(/would save less than/);
   const dismissToast = () => button(page, strings.common.dismiss).click();
+  const spinners = page.getByRole('dialog', { name: text.result.title }).locator('[role=progressbar]');
+  const lookAtResult = () =>
+    keepButton.waitFor(LONG_JOB).then(() => spinners.first().waitFor({ state: 'detached', ...LONG_JOB }));
   return {
     card,
     keepButton,
@@ -25,11 +28,13 @@ export function compressPage(page) {
     },
     /** Ends on the copy's Document detail. */
     async keepCopy() {
+      await lookAtResult();
       await keepButton.click();
       await page.getByText(text.result.kept).waitFor(LONG_JOB);
       await dismissToast();
     },
     async replaceOriginal() {
+      await lookAtResult();
       await button(page, text.result.replace).click();
       await answerDialog(page, text.result.replaceConfirm);
       await page.getByText(text.result.replaced).waitFor(LONG_JOB);
