@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, use } from 'react';
+import { createContext, use, useState } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../constants/theme';
@@ -16,15 +16,7 @@ const Handle = () => <View style={useStyles().handle} />;
 // The library takes a component, and a new one on each render would drop a press that is under way.
 const FooterContent = createContext(null);
 
-function Footer(props) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  return (
-    <BottomSheetFooter {...props}>
-      <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{use(FooterContent)}</View>
-    </BottomSheetFooter>
-  );
-}
+const Footer = (props) => <BottomSheetFooter {...props}>{use(FooterContent)}</BottomSheetFooter>;
 
 /**
  * A bottom sheet, open while it is mounted; give it to a screen as its `overlay`. With
@@ -36,10 +28,20 @@ export function Sheet({ title, onClose, dismissible = true, footer, children, ..
   const insets = useSafeAreaInsets();
   const topInset = insets.top + space.lg;
   useBackButton(() => onClose());
+  // The library's own allowance for a footer is left out of the sheet's height in a browser.
+  const [footerHeight, setFooterHeight] = useState(0);
+  const pinned = (
+    <View
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}
+    >
+      {footer}
+    </View>
+  );
   return (
     <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
       <Pressable aria-hidden tabIndex={-1} onPress={() => dismissible && onClose()} style={styles.scrim} />
-      <FooterContent value={footer}>
+      <FooterContent value={pinned}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
@@ -54,8 +56,13 @@ export function Sheet({ title, onClose, dismissible = true, footer, children, ..
           footerComponent={footer && Footer}
           {...props}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled" enableFooterMarginAdjustment={!!footer}>
-            <View style={[styles.content, { paddingBottom: footer ? space.sm : insets.bottom + space.lg }]}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              style={[
+                styles.content,
+                { paddingBottom: footer ? footerHeight + space.md : insets.bottom + space.lg },
+              ]}
+            >
               <View style={styles.header}>
                 <Text role="heading" variant="header" style={styles.title}>
                   {title}
@@ -94,5 +101,12 @@ const useStyles = themedStyles((colors) => ({
   content: { gap: space.md, paddingHorizontal: space.lg },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
   title: { flex: 1 },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, backgroundColor: colors.card },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
 }));
