@@ -1,26 +1,33 @@
 import { PAGES_AT_ONCE } from '../../config/scan';
-import { choosePages, freedBytes } from '../../lib/compression/choosePages';
+import { choosePages } from '../../lib/compression/choosePages';
 import { encodingOf } from '../../lib/compression/levels';
-import { pagesWorthDrawing } from '../../lib/compression/planPages';
+import { leastSizes } from '../../lib/compression/planPages';
 import { throwIfCancelled } from '../../lib/errors';
 import { writeFile } from '../../services/files';
 import { pageIndexesOf, writeRenderedCopy } from '../pdfs/writeRenderedCopy';
 import { openImported } from './openImported';
 
-/** Encodes the pages that could gain, and gives a Map of those that still might, by index. */
-async function encodeCandidates({ weights, encode }, encoding, { signal, onProgress }) {
+/** Gives a Map from page index to new image, for the pages that get smaller. */
+async function encodeGainingPages({ weights, encode }, encoding, { signal, onProgress }) {
   const total = weights.pages.length;
-  const waiting = pagesWorthDrawing(weights, encoding);
-  const mostFreed = freedBytes(weights.parts, waiting);
+  const sizes = leastSizes(weights.pages, encoding);
   const images = new Map();
+  let hopeful = new Set(choosePages(weights.parts, sizes).indexes);
+  let next = 0;
 
   async function work() {
-    while (waiting.length > 0) {
+    while (next < total) {
+      const index = next++;
+      if (!hopeful.has(index)) continue;
       throwIfCancelled(signal);
-      const index = waiting.shift();
       onProgress?.(index, total);
       const image = await encode(index, encoding);
-      if (image && image.bytes.length < mostFreed.get(index)) images.set(index, image);
+      images.set(index, image);
+      sizes.set(index, image?.bytes.length ?? Infinity);
+      // A page that stays keeps the fonts that it shares, which often rules out pages not yet drawn.
+      const left = new Map([...hopeful].map((page) => [page, sizes.get(page)]));
+      hopeful = new Set(choosePages(weights.parts, left).indexes);
+      for (const drawn of images.keys()) if (!hopeful.has(drawn)) images.delete(drawn);
     }
   }
 
@@ -29,7 +36,7 @@ async function encodeCandidates({ weights, encode }, encoding, { signal, onProgr
     await Promise.all(workers);
   } finally {
     // The caller tidies up next, and nothing may write after that.
-    waiting.length = 0;
+    next = total;
     await Promise.allSettled(workers);
   }
   onProgress?.(total, total);
@@ -45,15 +52,12 @@ export async function compressImported(document, { level, bilevel }, toPath, opt
   }
 
   const imported = await openImported(document, options.signal);
-  const images = await encodeCandidates(imported, encoding, options);
-  const sizes = new Map([...images].map(([index, image]) => [index, image.bytes.length]));
-  const renderedPages = choosePages(imported.weights.parts, sizes).indexes.sort((a, b) => a - b);
-
+  const images = await encodeGainingPages(imported, encoding, options);
   const { replacePages } = await import('../../lib/compression/replacePages');
   const { savePdf } = await import('../../lib/pdf/savePdf');
-  await replacePages(imported.pdf, new Map(renderedPages.map((index) => [index, images.get(index)])));
+  await replacePages(imported.pdf, images);
   const bytes = await savePdf(imported.pdf);
   throwIfCancelled(options.signal);
   await writeFile(toPath, bytes);
-  return { renderedPages };
+  return { renderedPages: [...images.keys()].sort((a, b) => a - b) };
 }

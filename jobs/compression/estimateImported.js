@@ -2,7 +2,7 @@ import { PAGES_AT_ONCE } from '../../config/scan';
 import { choosePages, freedBytes } from '../../lib/compression/choosePages';
 import { estimateSizes } from '../../lib/compression/estimateSizes';
 import { byLevel, encodingOf } from '../../lib/compression/levels';
-import { dpiFor, pagesWorthDrawing, pixelsOf } from '../../lib/compression/planPages';
+import { dpiFor, leastSizes, pixelsOf } from '../../lib/compression/planPages';
 import { encodeShownPage, pageIndexesOf } from '../pdfs/writeRenderedCopy';
 import { openImported } from './openImported';
 
@@ -33,7 +33,9 @@ async function inPlaceProblem(document, encodings, signal) {
   const { pdf, weights, encode } = await openImported(document, signal);
   const { savedSize } = await import('../../lib/pdf/savePdf');
   const unchangedBytes = await savedSize(pdf);
-  const worthDrawing = byLevel((level) => new Set(pagesWorthDrawing(weights, encodings[level])));
+  const worthDrawing = byLevel(
+    (level) => new Set(choosePages(weights.parts, leastSizes(weights.pages, encodings[level])).indexes),
+  );
   const indexes = [...new Set(Object.values(worthDrawing).flatMap((set) => [...set]))].sort((a, b) => a - b);
   const mostFreed = freedBytes(weights.parts, indexes);
   const pages = indexes.map((index) => ({

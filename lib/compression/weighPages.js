@@ -34,23 +34,35 @@ function neededElsewhere(pdf) {
   });
 }
 
-/** The resolution of a page that is nothing but one picture filling it, or else null. */
-function pictureDpiOf({ node }, size, objects) {
-  const images = objects.filter(isImage);
-  const drawings = [
-    ...listOf(valueAt(node, 'Contents')),
-    ...objects.filter((object) => valueAt(object, 'BBox')),
-  ];
-  const hasFonts = dictAt(node, 'Resources', 'Font')?.keys().length > 0;
-  if (images.length !== 1 || hasFonts || sum(drawings.map(bytesOf)) > MAX_PLACING_BYTES) return null;
-  const [pixels, points] = [sidesOf(images[0]), [size.width, size.height]];
-  const fills = Math.abs(shapeOf(pixels) / shapeOf(points) - 1) <= SHAPE_TOLERANCE;
-  return fills ? (72 * Math.max(...pixels)) / Math.max(...points) : null;
+/** The resolution of the image that has the page's own shape, and so is taken to fill it, or else null. */
+function pictureDpiOf(size, images) {
+  const points = [size.width, size.height];
+  const longSides = images
+    .map(sidesOf)
+    .filter((pixels) => Math.abs(shapeOf(pixels) / shapeOf(points) - 1) <= SHAPE_TOLERANCE)
+    .map((pixels) => Math.max(...pixels));
+  const longest = longSides.reduce((most, side) => Math.max(most, side), 0);
+  return longest > 0 ? (72 * longest) / Math.max(...points) : null;
+}
+
+function describePage(page, streams) {
+  const { width, height, userUnit } = pageGeometry(page);
+  const size = { width: width * userUnit, height: height * userUnit };
+  const images = streams.filter(isImage);
+  const forms = streams.filter((stream) => valueAt(stream, 'BBox'));
+  const drawingBytes = sum([...listOf(valueAt(page.node, 'Contents')), ...forms].map(bytesOf));
+  const hasFonts = [page.node, ...forms].some((owner) => dictAt(owner, 'Resources', 'Font')?.keys().length);
+  return {
+    size,
+    drawingBytes,
+    pictureDpi: pictureDpiOf(size, images),
+    isPictureAlone: images.length === 1 && !hasFonts && drawingBytes <= MAX_PLACING_BYTES,
+  };
 }
 
 /**
- * Finds which bytes of a file belong to which pages. Gives `pages`, each `{ size, imageBytes, pictureDpi }`,
- * and `parts`, each `{ bytes, users }`: bytes that go only when all the pages in `users` are replaced.
+ * Finds which bytes of a file belong to which pages. Gives `pages`, as `describePage` has them, and
+ * `parts`, each `{ bytes, users }`: bytes that go only when all the pages in `users` are replaced.
  */
 export function weighPages(pdf) {
   const { context } = pdf;
@@ -66,11 +78,8 @@ export function weighPages(pdf) {
       ...reachable(onlyContent(refsUnder(page.node, (key) => CONTENT_KEYS.includes(key))), childrenOf),
     ];
     for (const ref of refs) (usersOf.has(ref) ? usersOf : usersOf.set(ref, [])).get(ref).push(index);
-    const { width, height, userUnit } = pageGeometry(page);
-    const size = { width: width * userUnit, height: height * userUnit };
     const streams = refs.map((ref) => context.lookup(ref)).filter((object) => object instanceof PDFRawStream);
-    const imageBytes = sum(streams.filter(isImage).map((image) => image.contents.length));
-    return { size, imageBytes, pictureDpi: pictureDpiOf(page, size, streams) };
+    return describePage(page, streams);
   });
 
   const parts = new Map();

@@ -112,6 +112,6 @@ test.each([
   ['A0', { width: 2384, height: 3370 }, null, null],
   ['a 48-megapixel photo', { width: 8000, height: 6000 }, 72, 43],
 ])('the dpi for %s at Medium', (_, size, pictureDpi, expected) => {
-  const dpi = dpiFor({ size, pictureDpi }, encodingOf('medium', false));
+  const dpi = dpiFor({ size, pictureDpi, isPictureAlone: pictureDpi !== null }, encodingOf('medium', false));
   expect(dpi && Math.round(dpi)).toBe(expected);
 });
