@@ -33,6 +33,14 @@ function workerWithDecoders() {
   return source.replace(importByUrl, () => `({${table}})[this._noWasmFilename]()`);
 }
 
+/** Closing a file that is still loading makes the worker throw where nothing can catch it. */
+function closingQuietly(source) {
+  const throwsWhenClosed =
+    /(loadDocument\(false\)\.then\(onSuccess, function \(reason\) \{\s*)ensureNotTerminated\(\);/;
+  if (!throwsWhenClosed.test(source)) throw new Error('pdf.js no longer handles a closed file as expected');
+  return source.replace(throwsWhenClosed, '$1if (terminated) return;');
+}
+
 const filesIn = (folder) =>
   fs
     .readdirSync(path.join(PDFJS, folder))
@@ -53,7 +61,7 @@ fs.writeFileSync(
       'window.requestAnimationFrame': 'pdfjsHost.soon',
       'window.cancelAnimationFrame': 'pdfjsHost.ignore',
     }),
-    worker: classicScript(workerWithDecoders()),
+    worker: classicScript(closingQuietly(workerWithDecoders())),
     files: Object.fromEntries(data.map((file) => [path.basename(file), read(file, 'base64')])),
   }),
 );

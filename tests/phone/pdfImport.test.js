@@ -97,6 +97,13 @@ test('of a long file, only what a page needs is read', async () => {
   expect(lengths.reduce((sum, length) => sum + length)).toBeLessThan(200_000);
 });
 
+test('a read that fails while a file is opening is reported, and the next file opens', async () => {
+  const { fileUri } = await addImportedDocument(await twoPages());
+  jest.spyOn(files, 'readRange').mockRejectedValueOnce(new Error('The file has gone'));
+  await expect(renderedPreview(fileUri, 0, 100)).rejects.toThrow('The file has gone');
+  expect((await addImportedDocument(await twoPages())).pageCount).toBe(2);
+});
+
 test('a preview is upright and shows annotations', async () => {
   const bytes = await samplePdf([{ text: 'Cover' }, { image: await photo('green') }], (pdf) => {
     pdf.getPage(1).setRotation(degrees(90));
