@@ -6,8 +6,8 @@ import { dpiFor, leastSizes, pixelsOf } from '../../lib/compression/planPages';
 import { encodeShownPage, pageIndexesOf } from '../pdfs/writeRenderedCopy';
 import { openImported } from './openImported';
 
-// Each measured page has to be drawn, so a long file is sampled.
-const SAMPLE = { maxProbed: 30, maxExact: 6, atOnce: PAGES_AT_ONCE };
+// Each measured page has to be drawn, so a long file is sampled; a one-bit page takes several times longer.
+const SAMPLES = { jpeg: { maxProbed: 30, maxExact: 6 }, bilevel: { maxProbed: 10, maxExact: 2 } };
 const A4 = { size: { width: 595, height: 842 } };
 // What a file made of page pictures needs beside them.
 const COPY_BYTES = { file: 400, page: 480 };
@@ -66,5 +66,9 @@ async function inPlaceProblem(document, encodings, signal) {
 export async function estimateImported(document, { bilevel }, options) {
   const encodings = byLevel((level) => encodingOf(level, bilevel));
   const problemOf = document.protection === 'encrypted' ? renderedCopyProblem : inPlaceProblem;
-  return estimateSizes({ ...SAMPLE, ...(await problemOf(document, encodings, options.signal)) }, options);
+  const problem = await problemOf(document, encodings, options.signal);
+  return estimateSizes(
+    { ...problem, ...SAMPLES[bilevel ? 'bilevel' : 'jpeg'], atOnce: PAGES_AT_ONCE },
+    options,
+  );
 }
