@@ -1,0 +1,2 @@
+/** A phone's decoder is built in. */
+export const prepareDecoder = async () => {};
