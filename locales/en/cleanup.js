@@ -1,1 +1,60 @@
-export const cleanup = {};
+import { counted } from './common';
+
+const items = counted('item', 'items');
+
+export const cleanup = {
+  title: 'Cleanup',
+  unavailable: 'Cleanup needs the phone app',
+  unavailableWhy: 'A browser has no access to your photo library.',
+  intro: 'Free up space',
+  introWhy: 'Find duplicate and similar photos, large videos and screenshots. You choose what to delete.',
+  scan: 'Scan photos',
+  scanAgain: 'Scan again',
+  denied: 'Photo access is off',
+  deniedWhy: 'Allow Sheaf to see your photos in Settings. They never leave this phone.',
+  limited: 'Only the photos that you selected are scanned. To include more, choose them and scan again.',
+  choosePhotos: 'Choose photos',
+  stages: {
+    listing: 'Reading your library',
+    videos: 'Measuring videos',
+    screenshots: 'Finding screenshots',
+    photos: 'Comparing photos',
+  },
+  stageProgress: (stage, done, total) =>
+    `${stage}: ${done.toLocaleString('en')} of ${total.toLocaleString('en')}`,
+  stopped: 'The scan stopped early, so there may be more to find.',
+  skippedInCloud: (count) => `Skipped ${items(count)} stored only in iCloud. Nothing was downloaded.`,
+  skippedUnreadable: (count) => `Skipped ${items(count)} that could not be read.`,
+  groups: {
+    duplicate: 'Duplicates',
+    similar: 'Similar',
+    largeVideo: 'Large videos',
+    screenshot: 'Screenshots',
+  },
+  summary: (count, size) => `${items(count)} · ${size}`,
+  about: (size) => `About ${size}`,
+  noneFound: 'None found',
+  noneYet: 'None so far',
+  groupEmpty: 'Nothing to review here',
+  backToCleanup: 'Back to Cleanup',
+  setHeading: {
+    duplicate: (count) => `${count} identical photos`,
+    similar: (count) => `${count} similar photos`,
+  },
+  favorite: 'Favourite',
+  view: (name) => `View ${name}`,
+  selectAll: 'Select all',
+  selectExtras: 'Select extras',
+  selectNone: 'Deselect all',
+  nothingSpare: 'Everything here is a favourite, or the photo that its set keeps.',
+  keepOne: 'One photo of each set is always kept.',
+  deleteSelected: (count, size) => `Delete ${items(count)} (${size})`,
+  confirmTitle: (count) => `Delete ${items(count)}?`,
+  confirmWhy: 'They are removed from this phone for good.',
+  libraryChanged: 'Nothing was deleted: some of these photos were removed or edited after the scan.',
+  nothingDeleted: 'Nothing was deleted: the system did not allow it.',
+  freed: (size) => `${size} freed`,
+  deleted: (count) => `Deleted ${items(count)}.`,
+  notDeleted: (count) => `Left ${items(count)} in place.`,
+  recentlyDeleted: 'The space returns when you empty Recently Deleted in Photos.',
+};

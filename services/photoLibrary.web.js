@@ -1,0 +1,2 @@
+/** Cleanup looks at this first, and calls nothing else. */
+export const hasPhotoLibrary = false;
