@@ -21,7 +21,7 @@ const { ground, ink } = fixedColors.upgradeBanner;
 function UpgradeBanner() {
   const openPaywall = usePaywall();
   return (
-    <Touchable label={text.upgrade} onPress={() => openPaywall()}>
+    <Touchable onPress={() => openPaywall()}>
       <LinearGradient colors={ground} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.banner}>
         <Icon name="diamond-outline" size={28} color={ink} />
         <View style={styles.bannerTexts}>

@@ -44,7 +44,8 @@ function OpacitySlider({ value, onChange }) {
   );
 }
 
-export function MarkForm({ mark, onChange }) {
+/** `children` go under the text, which comes first so that the keyboard never covers it. */
+export function MarkForm({ mark, onChange, children }) {
   const set = (field) => (value) => onChange((current) => ({ ...current, [field]: value }));
   return (
     <>
@@ -67,6 +68,7 @@ export function MarkForm({ mark, onChange }) {
         selectTextOnFocus={MARK_PRESETS.includes(mark.text)}
         enterKeyHint="done"
       />
+      {children}
       <OpacitySlider value={mark.opacity} onChange={set('opacity')} />
       <Segments label={text.angle} options={text.angles} value={mark.angle} onChange={set('angle')} />
       <ColorChoice value={mark.color} onChange={set('color')} />

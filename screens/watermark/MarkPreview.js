@@ -8,7 +8,7 @@ import { OUTLINE_UNITS_PER_EM, outlineMark } from '../../jobs/watermark/outlineM
 import { placeMark } from '../../lib/watermark/placement';
 import { strings } from '../../locales';
 
-const SHARE_OF_WINDOW = 0.29;
+const SHARE_OF_WINDOW = 0.27;
 
 /** Keeps the last outline until the next is ready. Text that cannot be drawn has none; Apply says why. */
 function useOutline(text) {

@@ -48,23 +48,33 @@ export function WatermarkSheet({ document: current, onClose }) {
       dismissible={!job.busy && MARK_PRESETS.includes(mark.text)}
       // It would take the sliders' drags.
       enableContentPanningGesture={false}
-    >
-      {warning && <Notice tone="warning" message={warning} />}
-      {document.watermark && (
-        <Notice message={text.alreadyMarked(document.watermark)}>
-          {document.unmarkedUri && (
-            <Segments label={text.startFrom} options={text.versions} value={version} onChange={setVersion} />
+      footer={
+        <>
+          {job.busy ? (
+            <Progress label={text.applying} progress={job.progress} onCancel={job.cancel} />
+          ) : (
+            <Button label={text.apply} disabled={!!markTextProblem(mark.text)} onPress={apply} />
           )}
-        </Notice>
-      )}
-      <MarkPreview document={base} mark={mark} />
-      <MarkForm mark={mark} onChange={setMark} />
-      {job.busy ? (
-        <Progress label={text.applying} progress={job.progress} onCancel={job.cancel} />
-      ) : (
-        <Button label={text.apply} disabled={!!markTextProblem(mark.text)} onPress={apply} />
-      )}
-      <ActionsLeft />
+          <ActionsLeft />
+        </>
+      }
+    >
+      <MarkForm mark={mark} onChange={setMark}>
+        {warning && <Notice tone="warning" message={warning} />}
+        {document.watermark && (
+          <Notice message={text.alreadyMarked(document.watermark)}>
+            {document.unmarkedUri && (
+              <Segments
+                label={text.startFrom}
+                options={text.versions}
+                value={version}
+                onChange={setVersion}
+              />
+            )}
+          </Notice>
+        )}
+        <MarkPreview document={base} mark={mark} />
+      </MarkForm>
     </Sheet>
   );
 }

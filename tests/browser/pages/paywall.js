@@ -21,7 +21,7 @@ export function paywallPage(page) {
 /** Lifts the free limits, from any screen that shows the tabs. Ends on Home. */
 export async function subscribeToPremium(page) {
   await openTab(page, common.tabs.settings);
-  await button(page, settings.upgrade).click();
+  await page.getByRole('button', { name: settings.upgrade }).click();
   await paywallPage(page).subscribe();
   await openTab(page, common.tabs.home);
 }
