@@ -1,8 +1,24 @@
-import { PDFName, PDFRawStream, PDFStreamWriter } from 'pdf-lib';
+import { PDFDict, PDFName, PDFRawStream, PDFStreamWriter } from 'pdf-lib';
 import { OBJECTS_PER_TICK } from './loadPdf';
-import { allObjects, dictAt, reachable, refsIn, valueAt } from './objects';
+import { allObjects, dictAt, listOf, reachable, refsIn, valueAt } from './objects';
 
 const OBJECTS_PER_STREAM = 250;
+
+const HIDDEN = 2;
+
+/** Keeps how a signature looks. Left as an empty field, some readers would show "Sign here" instead. */
+function turnIntoStamps(field, form) {
+  const { context } = field;
+  const siblings = valueAt(field, 'Parent', 'Kids') ?? valueAt(form, 'Fields');
+  const index = listOf(siblings).indexOf(field);
+  if (index >= 0) siblings.remove?.(index);
+  for (const widget of [field, ...listOf(valueAt(field, 'Kids'))]) {
+    if (!(widget instanceof PDFDict)) continue;
+    for (const key of ['V', 'FT', 'Parent', 'Lock']) widget.delete(PDFName.of(key));
+    widget.set(PDFName.of('Subtype'), PDFName.of('Stamp'));
+    if (!valueAt(widget, 'AP')) widget.set(PDFName.of('F'), context.obj(HIDDEN));
+  }
+}
 
 /** Any rewrite breaks a signature, and readers would then report the file as tampered with. */
 function removeSignatures({ context, catalog }) {
@@ -12,7 +28,7 @@ function removeSignatures({ context, catalog }) {
   if (!form) return;
   form.delete(PDFName.of('SigFlags'));
   for (const field of allObjects(context)) {
-    if (valueAt(field, 'V', 'ByteRange')) field.delete(PDFName.of('V'));
+    if (valueAt(field, 'V', 'ByteRange')) turnIntoStamps(field, form);
   }
 }
 

@@ -11,6 +11,7 @@ import { markTextProblem } from '../../lib/watermark/markText';
 import { placeMark } from '../../lib/watermark/placement';
 import { markInk, offCentre } from '../support/markInk';
 import { readPdf, renderPdf } from '../support/readPdf';
+import { samplePdf, sign } from '../support/samplePdfs';
 
 const inter = fs.readFileSync(require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf'));
 const typeface = createTypeface(fontkit.create(new Uint8Array(inter)));
@@ -71,6 +72,22 @@ test('a marked file that comes back as an import keeps its mark under the next',
   const { pages, warnings } = readPdf(await marked(once, { text: 'COPY', angle: 'horizontal' }));
   expect(pages[0].lines.map((line) => line.text)).toEqual(['DRAFT', 'COPY']);
   expect(warnings).toEqual([]);
+});
+
+test('a signature keeps its look in the marked copy, and is no longer a field to sign', async () => {
+  const signed = await samplePdf([{}], (pdf) => {
+    sign(pdf);
+    const { context } = pdf;
+    const ref = pdf.catalog.getAcroForm().Fields().get(0);
+    const box = [0, 0, 40, 40];
+    const look = context.register(context.stream('0 0 1 rg 0 0 40 40 re f', { Subtype: 'Form', BBox: box }));
+    const widget = context.obj({ Subtype: 'Widget', Rect: box, F: 4, AP: { N: look } });
+    for (const [key, value] of widget.entries()) context.lookup(ref).set(key, value);
+    pdf.getPage(0).node.addAnnot(ref);
+  });
+  const copy = await marked(signed);
+  expect(renderPdf(copy)[0].colorAt(0.05, 0.97)).toEqual([0, 0, 255]);
+  expect(readPdf(copy).pages[0].fields).toEqual([]);
 });
 
 test('any ink stays on any page, around its middle', () => {

@@ -71,8 +71,9 @@ test.each([
 test('a rewritten file has the foretold size, and no broken signature', async () => {
   const signed = await samplePdf([{ text: 'Lease' }], sign);
   const bytes = await resaved(signed);
-  const form = valueAt((await loadPdf(bytes)).catalog, 'AcroForm');
-  expect(form.lookup(PDFName.of('Fields')).lookup(0).keys().map(String)).toEqual(['/FT', '/T']);
+  const { catalog, context } = await loadPdf(bytes);
+  expect(valueAt(catalog, 'AcroForm', 'Fields').size()).toBe(0);
+  expect(context.enumerateIndirectObjects().some(([, object]) => valueAt(object, 'ByteRange'))).toBe(false);
   expect(await savedSize(await loadPdf(signed))).toBe(bytes.length);
 });
 
