@@ -54,3 +54,10 @@ export function reachable(starts, nextOf) {
   found.forEach((ref) => nextOf(ref).forEach((next) => found.add(next)));
   return found;
 }
+
+/** An object as it is written in a file. */
+export function bytesOf(object) {
+  const bytes = new Uint8Array(object.sizeInBytes());
+  object.copyBytesInto(bytes, 0);
+  return bytes;
+}

@@ -9,14 +9,9 @@ import {
 } from 'pdf-lib';
 
 import { imageXObject } from './imageXObject';
+import { bytesOf } from './objects';
 
 const toHundredths = (points) => Math.round(points * 100) / 100;
-
-function bytesOf(object) {
-  const bytes = new Uint8Array(object.sizeInBytes());
-  object.copyBytesInto(bytes, 0);
-  return bytes;
-}
 
 /**
  * Writes a PDF of one image a page through `write(bytes)`, keeping no page once it is written.

@@ -12,15 +12,9 @@ import {
 import { strings } from '../../locales';
 import { toLatin1 } from '../base64';
 import { UserError } from '../errors';
-import { numberOf } from '../pdf/objects';
+import { bytesOf, numberOf } from '../pdf/objects';
 
 const TAIL_LENGTH = 40;
-
-function bytesOf(object) {
-  const bytes = new Uint8Array(object.sizeInBytes());
-  object.copyBytesInto(bytes, 0);
-  return bytes;
-}
 
 function parseAfter(keyword, bytes, context) {
   const start = toLatin1(bytes).indexOf(keyword) + keyword.length;
