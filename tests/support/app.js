@@ -9,10 +9,10 @@ import { powerOn } from './device';
 configure({ asyncUtilTimeout: 20_000 });
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
-/** Launches the app, on Home. */
-export async function openApp() {
+/** Launches the app, and waits for Home or for another text. */
+export async function openApp(firstText = 'Library') {
   await render(<ExpoRoot context={getMockContext(path.join(__dirname, '../../app'))} location="/" />);
-  await screen.findByRole('heading', { name: 'Library' });
+  await screen.findByText(firstText);
 }
 
 /** Kills the app and launches it again. */

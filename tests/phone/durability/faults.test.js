@@ -1,0 +1,161 @@
+import { Platform } from 'react-native';
+import { addCodeToPdf } from '../../../jobs/codes/exportCode';
+import { compressDocument } from '../../../jobs/compression/compressDocument';
+import { keepCopy, replaceOriginal } from '../../../jobs/compression/keepResult';
+import { deleteDocument, moveDocument, renameDocument } from '../../../jobs/documents/organizeDocument';
+import { createFolder, deleteFolder } from '../../../jobs/folders';
+import { importFiles } from '../../../jobs/importing/importFiles';
+import { launch } from '../../../jobs/launch';
+import { exportTranscript } from '../../../jobs/recording/exportTranscript';
+import { deleteRecording } from '../../../jobs/recording/organizeRecording';
+import { closeRecorder, pauseRecording, record, stopRecording } from '../../../jobs/recording/recorder';
+import { writeTranscript } from '../../../jobs/recording/transcriptText';
+import { startDraft } from '../../../jobs/scan/addToDraft';
+import { saveDraft } from '../../../jobs/scan/saveDraft';
+import { applyWatermark } from '../../../jobs/watermark/applyWatermark';
+import { DEFAULT_MARK } from '../../../config/watermark';
+import { drafts } from '../../../stores/drafts';
+import { documents } from '../../../stores/library';
+import { injectFault, powerOn } from '../../support/device';
+import { sweepFaults } from '../../support/faultSweep';
+import { addImportedDocument } from '../../support/importedDocument';
+import { putFile } from '../../support/libraryFiles';
+import { speak } from '../../support/microphone';
+import { pageJpeg } from '../../support/pageImages';
+import { makeRecording, setAndroidVersion } from '../../support/recordings';
+import { restart } from '../../support/restart';
+import { samplePdf } from '../../support/samplePdfs';
+import { addScannedDocument } from '../../support/scannedDocument';
+
+const STRONG = { level: 'strong', bilevel: false };
+
+const smallPage = (color) => pageJpeg({ color, width: 140, height: 198, grain: 10 });
+const twoPages = () => Promise.all(['red', 'green'].map(smallPage));
+const addScan = async () => addScannedDocument(await twoPages(), { title: 'Lease' });
+const addPdf = async () => addImportedDocument(await samplePdf([{ text: 'Terms' }]));
+const picked = (name, bytes) => ({ name, uri: putFile('cache', `DocumentPicker/${name}`, bytes) });
+
+async function importAll(files) {
+  const { refusals } = await importFiles(files);
+  if (refusals.length > 0) throw new Error(refusals[0].cause);
+}
+
+beforeEach(async () => {
+  if (Platform.OS === 'android') setAndroidVersion(34);
+  await restart();
+});
+
+describe('a failure, a full disk or a kill at any operation leaves the old state or the new', () => {
+  test('taking scanned pages', async () => {
+    const pages = await twoPages();
+    await sweepFaults({
+      begin: () => pages.map((bytes, index) => picked(`${index}.jpg`, bytes)),
+      job: (files) => startDraft(files),
+    });
+  });
+
+  test('saving a scan', async () => {
+    await startDraft((await twoPages()).map((bytes, index) => picked(`${index}.jpg`, bytes)));
+    await sweepFaults({ job: () => saveDraft(drafts.all()[0].id, 'Lease') });
+  });
+
+  test('importing an image', async () => {
+    const bytes = await smallPage('blue');
+    await sweepFaults({ begin: () => [picked('Receipt.jpg', bytes)], job: importAll });
+  });
+
+  test('importing a PDF', async () => {
+    const bytes = await samplePdf([{ text: 'Terms' }]);
+    await sweepFaults({ begin: () => [picked('Terms.pdf', bytes)], job: importAll });
+  });
+
+  describe.each([
+    ['keeping a copy', keepCopy],
+    ['replacing', replaceOriginal],
+  ])('compressing and %s', (_, keep) => {
+    const job = async () => keep(await compressDocument(documents.all()[0], STRONG));
+
+    test('a marked scan', async () => {
+      const page = await pageJpeg({ width: 300, height: 424, grain: 30 });
+      await applyWatermark(await addScannedDocument([page], { title: 'Lease' }), DEFAULT_MARK);
+      await sweepFaults({ job });
+    });
+
+    test('an imported PDF', async () => {
+      const image = new Uint8Array(await pageJpeg({ width: 600, height: 750, grain: 10 }));
+      await addImportedDocument(await samplePdf([{ image }]));
+      await sweepFaults({ job });
+    });
+  });
+
+  test.each([
+    ['a scan', addScan],
+    ['an imported PDF', addPdf],
+  ])('watermarking %s', async (_, add) => {
+    const document = await add();
+    await sweepFaults({ job: () => applyWatermark(document, DEFAULT_MARK) });
+  });
+
+  test.each([
+    ['renaming a Document', (document) => renameDocument(document, 'Deed')],
+    ['moving a Document', (document) => moveDocument(document, null)],
+    ['deleting a Document', deleteDocument],
+    ['deleting a folder', ({ folderId }) => deleteFolder({ id: folderId })],
+  ])('%s', async (_, change) => {
+    const document = await moveDocument(await addScan(), (await createFolder('Clients')).id);
+    await sweepFaults({ job: () => change(document) });
+  });
+
+  test('adding a QR code to a PDF', async () => {
+    await sweepFaults({
+      job: () => addCodeToPdf('https://example.com'),
+      // The history entry follows the Document, and is the only thing that can be missing.
+      check: ({ documents: listed }, { before, after, succeeded }) =>
+        expect(succeeded ? [after.documents] : [before.documents, after.documents]).toContainEqual(listed),
+    });
+  });
+
+  test.each([
+    ['editing a transcript', ({ id }) => writeTranscript(id, 'The rent is due on Monday.')],
+    ['exporting a transcript', ({ id }) => exportTranscript(id)],
+    ['deleting a Recording', deleteRecording],
+  ])('%s', async (_, change) => {
+    const recording = await makeRecording(['lease', 'starts']);
+    await writeTranscript(recording.id, 'The lease starts today.');
+    await sweepFaults({ job: () => change(recording) });
+  });
+});
+
+test('whatever was said before a fault in the recorder is listed and plays', async () => {
+  await sweepFaults({
+    async begin() {
+      await record();
+      speak(['lease', 'starts', 0.5]);
+    },
+    async job() {
+      await pauseRecording();
+      await record();
+      speak(['monday', 0.5]);
+      await stopRecording();
+      await closeRecorder();
+    },
+    check({ recordings }) {
+      const words = recordings.flatMap((recording) => recording.words);
+      expect(words.filter((word) => word !== 'monday')).toEqual(['lease', 'starts']);
+      expect(words.length).toBeLessThanOrEqual(3);
+    },
+  });
+});
+
+test('a fault in the launch that finishes a killed delete revives nothing', async () => {
+  const document = await addScan();
+  await sweepFaults({
+    async begin() {
+      injectFault('kill', 2);
+      await deleteDocument(document);
+      powerOn();
+    },
+    job: launch,
+    check: (state) => expect(state.documents).toEqual([]),
+  });
+});

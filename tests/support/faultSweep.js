@@ -1,0 +1,69 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { device, injectFault } from './device';
+import { describeLibrary, findStrays } from './libraryState';
+import { restart } from './restart';
+
+export const FAULTS = ['failure', 'full', 'kill'];
+
+/** Gives a function that puts the device back as it is now. */
+function rememberDevice() {
+  const copy = path.join(device.root, 'remembered');
+  const mirror = (from, to) => {
+    for (const folder of ['document', 'cache']) {
+      fs.rmSync(path.join(to, folder), { recursive: true, force: true });
+      fs.cpSync(path.join(from, folder), path.join(to, folder), { recursive: true });
+    }
+  };
+  const records = new Map(device.savedRecords);
+  mirror(device.root, copy);
+  return () => {
+    mirror(copy, device.root);
+    device.savedRecords = new Map(records);
+  };
+}
+
+const isOldOrNew = (state, { before, after, succeeded }) =>
+  expect(succeeded ? [after] : [before, after]).toContainEqual(state);
+
+/**
+ * Runs a job once for each of its file and record operations and each kind of fault, restarting after
+ * every run. `begin` runs unharmed first and gives `job` its input; `check` judges what the user then has.
+ */
+export async function sweepFaults({ begin, job, check = isOldOrNew }) {
+  const rewind = rememberDevice();
+
+  async function attempt(kind, at) {
+    rewind();
+    await restart();
+    const input = await begin?.();
+    injectFault(kind, at);
+    const [{ status, reason }] = await Promise.allSettled([(async () => job(input))()]);
+    const operations = [...device.operations];
+    await restart();
+    return { operations, reason, succeeded: status === 'fulfilled' };
+  }
+
+  await restart();
+  const before = describeLibrary();
+  const { operations, reason } = await attempt('failure', Infinity);
+  if (reason) throw reason;
+  const after = describeLibrary();
+  expect(after).not.toEqual(before);
+
+  for (const kind of FAULTS) {
+    for (const [at, operation] of operations.entries()) {
+      const { succeeded } = await attempt(kind, at);
+      try {
+        check(describeLibrary(), { before, after, succeeded });
+        expect(findStrays()).toEqual([]);
+      } catch (error) {
+        error.message = `After a ${kind} at operation ${at} (${operation}):\n${error.message}`;
+        throw error;
+      }
+    }
+  }
+  if (process.env.SHEAF_COUNT_FAULTS) {
+    process.stderr.write(`${FAULTS.length * operations.length} faults: ${expect.getState().currentTestName}\n`);
+  }
+}
