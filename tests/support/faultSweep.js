@@ -64,6 +64,8 @@ export async function sweepFaults({ begin, job, check = isOldOrNew }) {
     }
   }
   if (process.env.SHEAF_COUNT_FAULTS) {
-    process.stderr.write(`${FAULTS.length * operations.length} faults: ${expect.getState().currentTestName}\n`);
+    process.stderr.write(
+      `${FAULTS.length * operations.length} faults: ${expect.getState().currentTestName}\n`,
+    );
   }
 }

@@ -8,7 +8,10 @@ import { device, diskPath, filesOnDisk } from './device';
 import { readPdf } from './readPdf';
 import { storedTranscriptOf, wordsOf } from './recordings';
 
-const hashOf = (path) => createHash('sha1').update(fs.readFileSync(diskPath(path))).digest('hex');
+const hashOf = (path) =>
+  createHash('sha1')
+    .update(fs.readFileSync(diskPath(path)))
+    .digest('hex');
 
 // Each distinct file is opened by the independent readers once.
 const opened = new Map();

@@ -23,10 +23,19 @@ const compressThen = (keep) => async (document) => {
 // Each job, and what it does to a summary of the library: the titles, each with its number of marks.
 const JOBS = {
   rename: [(document) => renameDocument(document, 'Deed'), ([, marks]) => [['Deed', marks]]],
-  move: [async (document) => moveDocument(document, (await createFolder(document.id)).id), (entry) => [entry]],
+  move: [
+    async (document) => moveDocument(document, (await createFolder(document.id)).id),
+    (entry) => [entry],
+  ],
   share: [({ fileUri, title, id }) => shareFile(fileUri, { title, ownerId: id }), (entry) => [entry]],
   mark: [(document) => applyWatermark(document, DEFAULT_MARK), ([title, marks]) => [[title, marks + 1]]],
-  keep: [compressThen(keepCopy), ([title, marks]) => [[title, marks], [`${title} (compressed)`, marks]]],
+  keep: [
+    compressThen(keepCopy),
+    ([title, marks]) => [
+      [title, marks],
+      [`${title} (compressed)`, marks],
+    ],
+  ],
   replace: [compressThen(replaceOriginal), (entry) => [entry]],
   delete: [deleteDocument, () => []],
 };
@@ -54,13 +63,17 @@ test('any sequence of jobs and faults leaves every Document whole and no stray f
       if (!document) break;
       const [job, effect] = JOBS[name];
       const before = summaryOf(all.map(entryOf));
-      const after = summaryOf(all.flatMap((other) => (other === document ? effect(entryOf(other)) : [entryOf(other)])));
+      const after = summaryOf(
+        all.flatMap((other) => (other === document ? effect(entryOf(other)) : [entryOf(other)])),
+      );
 
       if (fault) injectFault(...fault);
       const [{ status, reason }] = await Promise.allSettled([job(document)]);
       if (fault) await restart();
       else expect([undefined, 'Already optimized']).toContain(reason?.message);
-      expect(status === 'fulfilled' ? [after] : [before, after]).toContainEqual(summaryOf(listed().map(entryOf)));
+      expect(status === 'fulfilled' ? [after] : [before, after]).toContainEqual(
+        summaryOf(listed().map(entryOf)),
+      );
     }
     const inMemory = describeLibrary();
     await restart();
@@ -71,5 +84,8 @@ test('any sequence of jobs and faults leaves every Document whole and no stray f
     }
   }
 
-  await fc.assert(fc.asyncProperty(fc.array(step, { minLength: 6, maxLength: 12 }), play), { seed: 7, numRuns: 20 });
+  await fc.assert(fc.asyncProperty(fc.array(step, { minLength: 6, maxLength: 12 }), play), {
+    seed: 7,
+    numRuns: 20,
+  });
 });
