@@ -3,15 +3,16 @@ import { strings } from '../../locales';
 import { sizeOf } from '../../services/files';
 import { documents } from '../../stores/library';
 import { showToast } from '../../stores/overlays';
-import { inspectPdf } from '../pdfs/inspectPdf';
+import { inspectPdf, isCutShort } from '../pdfs/inspectPdf';
 import { newDocumentRecord } from './newDocumentRecord';
 
 const { recovered, recoveredDetail, recoveredTitle } = strings.library;
 
 async function recordForNewestPdf(id, paths) {
   for (const fileUri of paths.filter((path) => path.endsWith('.pdf'))) {
-    const facts = await inspectPdf(fileUri).catch(() => null);
-    if (!facts) continue;
+    // Only a write that a kill interrupted is passed over. Any other failure waits for the next launch.
+    if (await isCutShort(fileUri)) continue;
+    const facts = await inspectPdf(fileUri);
     const title = recoveredTitle(formatStamp(new Date()));
     return newDocumentRecord({
       ...facts,

@@ -9,7 +9,7 @@ const MARGIN = 2048;
 
 const textAt = async (location, start) => toLatin1(await readRange(location, Math.max(0, start), MARGIN));
 
-async function isCutShort(location) {
+export async function isCutShort(location) {
   return !/%%EOF|startxref|trailer/.test(await textAt(location, (await sizeOf(location)) - MARGIN));
 }
 
