@@ -3,8 +3,9 @@ import { requestCamera } from './cameraPermission';
 import { listFolder, removeFile } from './files';
 
 const IOS_SCAN_NAME = /^DOCUMENT_SCAN_(\d+)_(\d{8}_\d{6})\.jpg$/;
+const ANDROID_SCANS = 'mlkit_docscan_ui_client';
 // Where the scanner on Android, the pickers and the manipulator put their copies.
-const LIBRARY_CACHES = ['mlkit_docscan_ui_client', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+const LIBRARY_CACHES = [ANDROID_SCANS, 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 
 const asFiles = (uris) => uris.map((uri, index) => ({ uri, name: strings.scan.review.page(index + 1) }));
 
@@ -20,16 +21,20 @@ export async function scanPages() {
     const { default: scanner } = await import('react-native-document-scanner-plugin');
     const { scannedImages = [] } = await scanner.scanDocument({ croppedImageQuality: 95 });
     return { files: asFiles(scannedImages) };
-  } catch {
+  } catch (error) {
+    // iOS did scan, but could not write the pages: the user needs the real cause.
+    if (/Unable to (save|get) scanned/.test(error.message)) throw error;
     return { obstacle: 'unavailable' };
   }
 }
 
-/** Pages that the iOS scanner left in the document folder and the app never took, in the order scanned. */
+/** Pages that the scanner left and the app never took, in the order scanned. */
 export async function findLeftoverScans() {
   const found = (await listFolder('')).map((name) => name.match(IOS_SCAN_NAME)).filter(Boolean);
   found.sort(([, pageA, timeA], [, pageB, timeB]) => timeA.localeCompare(timeB) || pageA - pageB);
-  return asFiles(found.map(([name]) => name));
+  const folder = `cache/${ANDROID_SCANS}`;
+  const onAndroid = (await listFolder(folder)).filter((name) => name.endsWith('.jpg')).sort();
+  return asFiles([...found.map(([name]) => name), ...onAndroid.map((name) => `${folder}/${name}`)]);
 }
 
 /** Removes the copies that a kill left in the libraries' own cache folders. */

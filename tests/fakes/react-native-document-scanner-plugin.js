@@ -8,7 +8,7 @@ onNewDevice(() => scans.splice(0));
 
 let seconds = 100_000;
 
-const leavePage = (bytes, index) =>
+export const leavePage = (bytes, index) =>
   Platform.OS === 'ios'
     ? putFile('document', `DOCUMENT_SCAN_${index}_20260101_${seconds}.jpg`, bytes)
     : putFile('cache', `mlkit_docscan_ui_client/${seconds}${index}.jpg`, bytes);

@@ -1,17 +1,16 @@
+import { leavePage } from 'react-native-document-scanner-plugin';
 import { startDraft } from '../../jobs/scan/addToDraft';
 import { saveDraft } from '../../jobs/scan/saveDraft';
 import { Cancelled } from '../../lib/errors';
 import { drafts } from '../../stores/drafts';
 import { documents } from '../../stores/library';
 import { diskPath, filesOnDisk, injectFault } from '../support/device';
-import { putFile } from '../support/libraryFiles';
 import { coloredPages, pageJpeg } from '../support/pageImages';
 import { cornerMarks } from '../support/pdfPages';
 import { readPdf } from '../support/readPdf';
 import { restart } from '../support/restart';
 
-const asScanned = (images) =>
-  images.map((bytes, at) => ({ uri: putFile('document', `DOCUMENT_SCAN_${at}_20260101_120000.jpg`, bytes) }));
+const asScanned = (images) => images.map((bytes, at) => ({ uri: leavePage(bytes, at) }));
 
 beforeEach(restart);
 
