@@ -2,7 +2,7 @@ import path from 'node:path';
 import { act, cleanup, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
-import { powerOn } from './device';
+import { device, powerOn } from './device';
 
 // The router's own renderRouter forces fake timers, under which real files and images never finish.
 
@@ -11,7 +11,9 @@ process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
 /** Launches the app, and waits for Home or for another text. */
 export async function openApp(firstText = 'Library') {
+  device.isLaunching = true;
   await render(<ExpoRoot context={getMockContext(path.join(__dirname, '../../app'))} location="/" />);
+  device.isLaunching = false;
   await screen.findByText(firstText);
 }
 

@@ -15,6 +15,8 @@ export const device = {
   /** The names of the operations since the last `injectFault` or `restart`. */
   operations: [],
   fault: null,
+  /** Screens are on their way up, although the testing library does not count them as there yet. */
+  isLaunching: false,
   /** What the share sheet was given: `{ name, bytes, mimeType, uri }`. */
   shared: [],
 };

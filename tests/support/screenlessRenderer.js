@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { useRenderer } from '../../services/pdfRenderer/connection';
+import { device } from './device';
 import { connectToRendererThread } from './pdfRenderer';
 
 // Importing this lets jobs draw PDFs while no screens are mounted, and so no host for the web view.
@@ -23,5 +24,5 @@ function serve(line) {
 }
 
 useRenderer.subscribe(({ line }, before) => {
-  if (line && line !== before.line && screen.isDetached) serve(line);
+  if (line && line !== before.line && screen.isDetached && !device.isLaunching) serve(line);
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { DEFAULT_MARK } from '../../../config/watermark';
 import { compressDocument } from '../../../jobs/compression/compressDocument';
@@ -24,7 +25,7 @@ const compressThen = (keep) => async (document) => {
 const JOBS = {
   rename: [(document) => renameDocument(document, 'Deed'), ([, marks]) => [['Deed', marks]]],
   move: [
-    async (document) => moveDocument(document, (await createFolder(document.id)).id),
+    async (document) => moveDocument(document, (await createFolder(randomUUID())).id),
     (entry) => [entry],
   ],
   share: [({ fileUri, title, id }) => shareFile(fileUri, { title, ownerId: id }), (entry) => [entry]],
