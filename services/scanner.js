@@ -33,7 +33,8 @@ export async function findLeftoverScans() {
   const found = (await listFolder('')).map((name) => name.match(IOS_SCAN_NAME)).filter(Boolean);
   found.sort(([, pageA, timeA], [, pageB, timeB]) => timeA.localeCompare(timeB) || pageA - pageB);
   const folder = `cache/${ANDROID_SCANS}`;
-  const onAndroid = (await listFolder(folder)).filter((name) => name.endsWith('.jpg')).sort();
+  const onAndroid = (await listFolder(folder)).filter((name) => name.endsWith('.jpg'));
+  onAndroid.sort((a, b) => a.length - b.length || a.localeCompare(b));
   return asFiles([...found.map(([name]) => name), ...onAndroid.map((name) => `${folder}/${name}`)]);
 }
 
