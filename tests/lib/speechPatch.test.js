@@ -26,3 +26,9 @@ test.each(['ExpoSpeechService.kt', 'ExpoSpeechRecognitionModule.kt'])(
     for (const call of calls) expect(call).toMatch(/^runCatching \{ .* \}$/);
   },
 );
+
+test('Android keeps recognised text out of the system log', () => {
+  expect(linesWith(`${KOTLIN}/ExpoSpeechService.kt`, /Log\.\w\(/)).toEqual([
+    expect.stringContaining('Found service for package'),
+  ]);
+});
