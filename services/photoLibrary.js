@@ -60,12 +60,16 @@ export async function isScreenshot({ id }) {
   return SCREENSHOT_PATH.test(decodeURIComponent(await asset.getUri()));
 }
 
+export async function isLivePhoto({ id }) {
+  return isIos && (await new Asset(id).getMediaSubtypes()).includes(MediaSubtype.LIVE_PHOTO);
+}
+
 export async function isInCloud({ id }) {
   return isIos && new Asset(id).getIsInCloud();
 }
 
 /**
- * The URI of the asset's file. Ask `isInCloud` first, or iOS downloads the original.
+ * The URI of the asset's file. Rejects if it is only in iCloud (the library is patched not to download).
  * Null for slow-motion video, which iOS would export in full to answer.
  */
 export async function fileOf({ id, isVideo }) {

@@ -4,13 +4,13 @@ import { HASH_INPUT_SIDE, perceptualHash } from '../../lib/likeness/perceptualHa
 import { digestOf } from '../../services/digest';
 import { sizeOf } from '../../services/files';
 import { decodeImage } from '../../services/images';
-import { fileOf } from '../../services/photoLibrary';
+import { fileOf, isLivePhoto } from '../../services/photoLibrary';
 import { loadSkia } from '../../services/skia';
 
 const THUMBNAIL = { width: HASH_INPUT_SIDE, height: HASH_INPUT_SIDE };
 
 /** `{ bytes, isEstimate }` of a video that is on the device. */
-export const examineVideo = async (video) => measure(video, await fileOf(video));
+export const examineVideo = async (video) => measure(video, await fileOf(video).catch(() => null));
 
 /** The same of a photo, with its content `digest` and perceptual `hash`. */
 export async function examinePhoto(photo) {
@@ -20,7 +20,7 @@ export async function examinePhoto(photo) {
   // The pixels miss a GIF's later frames, and white artwork on a transparent ground.
   const showsAll = !/\.gif$/i.test(photo.name) && thumbnail.some((value) => value !== 255);
   const digest = [await digestOf(pixels), photo.width, photo.height, showsAll ? '' : size.bytes].join(' ');
-  return { ...size, digest, hash: perceptualHash(thumbnail) };
+  return { ...size, digest, hash: perceptualHash(thumbnail), isLive: await isLivePhoto(photo) };
 }
 
 async function measure({ isVideo, width, height, durationMs }, uri) {

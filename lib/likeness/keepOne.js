@@ -10,9 +10,15 @@ export function emptiesASet(groups, ids, lostIds = new Set()) {
   );
 }
 
-/** Everything in a group except favourites and the first photo of each set that has no favourite. */
+// The same picture can come with more: a Live Photo's film, or on Android a motion photo's, in a larger file.
+const keeperOf = (set) =>
+  set.find((photo) => photo.isFavorite) ??
+  set.find((photo) => photo.isLive) ??
+  set.reduce((best, photo) => (photo.digest === best.digest && photo.bytes > best.bytes ? photo : best));
+
+/** Everything in a group except favourites and one photo of each set that has no favourite. */
 export function spareIds(groups, kind) {
-  const keepers = allSets(groups).map((set) => set.find((photo) => photo.isFavorite) ?? set[0]);
+  const keepers = allSets(groups).map(keeperOf);
   const kept = new Set(keepers.map(({ id }) => id));
   const spare = groups[kind].assets.filter(({ id, isFavorite }) => !isFavorite && !kept.has(id));
   return new Set(spare.map(({ id }) => id));

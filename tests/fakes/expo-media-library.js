@@ -11,7 +11,11 @@ const ANDROID_DELETE_LIMIT = 2000;
 
 export const AssetField = { CREATION_TIME: 'creationTime', MEDIA_TYPE: 'mediaType' };
 export const MediaType = { IMAGE: 'image', VIDEO: 'video' };
-export const MediaSubtype = { SCREENSHOT: 'screenshot', HIGH_FRAME_RATE: 'highFrameRate' };
+export const MediaSubtype = {
+  LIVE_PHOTO: 'livePhoto',
+  SCREENSHOT: 'screenshot',
+  HIGH_FRAME_RATE: 'highFrameRate',
+};
 
 const emptyLibrary = () => ({
   assets: new Map(),

@@ -117,3 +117,13 @@ test('selecting all of any group spares favourites and one photo of every set', 
     { seed: 6, numRuns: 60 },
   );
 });
+
+test.each([
+  ['a Live Photo', { isLive: true }],
+  ['a larger file', { bytes: 9_000_000 }],
+])('of two copies of a picture, %s is the one spared', (_, more) => {
+  const copy = { digest: 1, takenAt: 0, bytes: 1000 };
+  const [plain, richer, other] = [photo(0, copy), photo(1, { ...copy, ...more }), photo(2, copy)];
+  const spare = spareIds(findGroups([plain, richer, other], ''), 'duplicate');
+  expect(spare).toEqual(new Set([plain.id, other.id]));
+});

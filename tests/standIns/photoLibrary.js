@@ -9,6 +9,8 @@ export const requestPhotoAccess = async () => library().access;
 export const chooseAccessiblePhotos = async () => {};
 export const forgetDecodedPhotos = async () => {};
 export const listAssets = async () => library().assets;
+export const isLivePhoto = async () => false;
+
 export const isScreenshot = async ({ name }) => name.startsWith('Screenshot');
 export const isInCloud = async () => false;
 export const fileOf = async ({ id, isVideo }) => (isVideo ? null : id);
