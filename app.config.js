@@ -41,6 +41,8 @@ module.exports = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
+    // iOS ends an app built with Xcode 27 at launch unless it uses scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       {

@@ -91,6 +91,8 @@ function checkIos(project) {
   assert.deepEqual(usageKeys.sort(), Object.keys(IOS_USAGE_TEXTS));
   for (const [key, wording] of Object.entries(IOS_USAGE_TEXTS)) assert.match(info[key], wording);
 
+  assert.ok(info.UIApplicationSceneManifest, 'Built with Xcode 27, the app would be ended at launch');
+  assert.doesNotMatch(read(project, 'Sheaf/AppDelegate.swift'), /UIWindow\(/, 'The scene makes the window');
   assert.deepEqual(info.UIBackgroundModes, ['audio']);
   assert.equal(info.RCTAsyncStorageExcludeFromBackup, false, 'Records must be backed up with their files');
   assert.deepEqual(Object.keys(plist.parse(read(project, 'Sheaf/Sheaf.entitlements'))), []);
