@@ -1,4 +1,5 @@
 import { throwIfCancelled } from '../../lib/errors';
+import { whileAwake } from '../../services/keepAwake';
 import {
   forgetDecodedPhotos,
   isInCloud,
@@ -25,7 +26,7 @@ export async function scanPhotos() {
     const access = await requestPhotoAccess();
     if (access === 'none') return resetCleanup({ status: 'denied' });
     resetCleanup({ status: 'scanning', isLimited: access === 'limited' });
-    await scanLibrary(running.signal);
+    await whileAwake(() => scanLibrary(running.signal));
     useCleanup.setState({ status: 'done' });
   } catch (error) {
     useCleanup.setState({ status: 'stopped' });

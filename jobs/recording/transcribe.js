@@ -99,9 +99,7 @@ export async function transcribe(id, options) {
   if (current) throw new UserError(strings.recording.transcript.oneAtATime);
   const controller = new AbortController();
   useTranscripts.setState({ running: { id, done: 0, total: 0 } });
-  const finished = whileAwake('transcription', () =>
-    run(id, { ...options, signal: controller.signal }),
-  ).finally(() => {
+  const finished = whileAwake(() => run(id, { ...options, signal: controller.signal })).finally(() => {
     current = null;
     useTranscripts.setState({ running: null });
   });

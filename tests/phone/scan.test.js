@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { cameraPermission } from 'expo-camera';
 import { imageDiskCache } from 'expo-image';
 import { photoPicks } from 'expo-image-picker';
+import { screenHolds } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 import scanner, { scans } from 'react-native-document-scanner-plugin';
 import { drafts } from '../../stores/drafts';
@@ -41,6 +42,19 @@ test('acceptance 2: three scanned pages are saved with the third moved first', a
   expect(document).toMatchObject({ pageCount: 3, source: 'scan', sizeBytes: bytes.length });
   expect(filesOnDisk()).toEqual([document.fileUri, ...document.pages.map((page) => page.imageUri)].sort());
   await waitFor(() => expect(imageDiskCache.size).toBe(0));
+});
+
+test('the screen stays on while a scan is saved, and no longer', async () => {
+  await scan('red', 'green');
+  await waitFor(() => expect(screenHolds.size).toBe(0));
+  let holdsAtSave;
+  const unsubscribe = documents.useStore.subscribe(() => (holdsAtSave = screenHolds.size));
+  await tap('Save');
+  await screen.findByRole('button', { name: 'Share / Export' });
+  unsubscribe();
+
+  expect(holdsAtSave).toBe(1);
+  await waitFor(() => expect(screenHolds.size).toBe(0));
 });
 
 test('acceptance 3: with the camera denied, Scan offers Open Settings and makes nothing', async () => {
