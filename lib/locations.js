@@ -14,6 +14,10 @@ export function splitPath(path) {
 
 export const parentOf = (path) => path.slice(0, Math.max(0, path.lastIndexOf('/')));
 
+export const nameOf = (location) => location.slice(location.lastIndexOf('/') + 1);
+
+export const extensionOf = (location) => location.slice(location.lastIndexOf('.') + 1);
+
 /** Where files made from a stored file or folder are cached, so that they can go with it. */
 export const derivedFolderOf = (path) => (splitPath(path).inCache ? `${path}.derived` : `${CACHE}/${path}`);
 

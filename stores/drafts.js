@@ -1,4 +1,5 @@
 import { createCollection } from './createCollection';
+import { isText } from './recordFormat';
 
 /**
  * Scans that are not saved yet: `{ id, title, folderId, pages, documentId, partsSaved }`. `documentId` is the
@@ -7,6 +8,5 @@ import { createCollection } from './createCollection';
 export const drafts = createCollection({
   name: 'draft',
   folder: 'drafts',
-  isValid: ({ title, pages }) =>
-    typeof title === 'string' && pages.every((page) => typeof page.imageUri === 'string'),
+  isValid: ({ title, pages }) => isText(title) && pages.every((page) => isText(page.imageUri)),
 });

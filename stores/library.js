@@ -1,7 +1,5 @@
 import { createCollection } from './createCollection';
-
-const isText = (value) => typeof value === 'string';
-const isDate = (value) => isText(value) && !Number.isNaN(Date.parse(value));
+import { isDate, isText } from './recordFormat';
 
 export const documents = createCollection({
   name: 'document',

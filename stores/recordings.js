@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 import { createCollection } from './createCollection';
-
-const isText = (value) => typeof value === 'string';
+import { isDate, isText } from './recordFormat';
 
 export const recordings = createCollection({
   name: 'recording',
@@ -16,10 +15,10 @@ export const recordings = createCollection({
     language,
     createdAt,
   }) =>
-    [title, audioUri, language, createdAt, transcriptUri ?? ''].every(isText) &&
+    [title, audioUri, language, transcriptUri ?? ''].every(isText) &&
     [durationSec, sizeBytes].every(Number.isInteger) &&
     ['none', 'running', 'done', 'failed'].includes(transcriptState) &&
-    !Number.isNaN(Date.parse(createdAt)),
+    isDate(createdAt),
 });
 
 /** `phase` is starting, denied, recording, paused, saving, unsaved or ended. */

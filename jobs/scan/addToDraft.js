@@ -1,11 +1,10 @@
+import { nameOf } from '../../lib/locations';
 import { copyFile } from '../../services/files';
 import { newId } from '../../services/ids';
 import { drafts } from '../../stores/drafts';
 import { settings } from '../../stores/settings';
 import { reportRefusals } from '../importing/reportRefusals';
 import { discardPicked, sortFiles } from '../importing/sortFiles';
-
-export const fileNameOf = (uri) => uri.slice(uri.lastIndexOf('/') + 1);
 
 export const newDraft = (id, fields) => ({
   id,
@@ -24,7 +23,7 @@ async function takePages(id, files, filter, commit) {
     for (const { uri, type } of images) {
       const imageUri = newPath(type);
       await copyFile(uri, imageUri);
-      pages.push({ id: newId(), imageUri, rotation: 0, filter, scannedAs: fileNameOf(uri) });
+      pages.push({ id: newId(), imageUri, rotation: 0, filter, scannedAs: nameOf(uri) });
     }
     return commit(pages);
   }

@@ -1,9 +1,10 @@
+import { nameOf } from '../../lib/locations';
 import { newId } from '../../services/ids';
 import { clearLibraryCaches, findLeftoverScans } from '../../services/scanner';
 import { drafts } from '../../stores/drafts';
 import { discardPicked } from '../importing/sortFiles';
 import { reportError } from '../reportError';
-import { fileNameOf, newDraft, startDraft } from './addToDraft';
+import { newDraft, startDraft } from './addToDraft';
 import { dropSavedPages } from './saveDraft';
 
 const pageOf = (imageUri) => ({ id: newId(), imageUri, rotation: 0, filter: 'original' });
@@ -14,8 +15,8 @@ const rebuildDraft = (id, newestFirst) =>
 async function adoptLeftoverScans() {
   const taken = new Set(drafts.all().flatMap(({ pages }) => pages.map((page) => page.scannedAs)));
   const leftovers = await findLeftoverScans();
-  await discardPicked(leftovers.filter(({ uri }) => taken.has(fileNameOf(uri))));
-  await startDraft(leftovers.filter(({ uri }) => !taken.has(fileNameOf(uri))));
+  await discardPicked(leftovers.filter(({ uri }) => taken.has(nameOf(uri))));
+  await startDraft(leftovers.filter(({ uri }) => !taken.has(nameOf(uri))));
 }
 
 async function finishInterruptedWork() {
