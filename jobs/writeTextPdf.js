@@ -1,4 +1,5 @@
 import { throwIfCancelled } from '../lib/errors';
+import { pause } from '../lib/pause';
 import { writeFile } from '../services/files';
 import { embedText } from './pdfText';
 
@@ -13,8 +14,7 @@ export async function writeTextPdf(path, blocks, { signal, onProgress } = {}) {
 
   async function onPage(done, total) {
     onProgress?.(done, total);
-    // A turn for drawing the screen, and for Cancel.
-    await new Promise((resolve) => setTimeout(resolve));
+    await pause();
     throwIfCancelled(signal);
   }
 
