@@ -45,7 +45,12 @@ export async function sizeOf(location) {
   return file.exists ? file.size : null;
 }
 
-export const writeFile = async (path, content) => fileToWrite(path).write(content);
+export async function writeFile(path, content) {
+  const file = fileToWrite(path);
+  file.write(content);
+  // When the disk fills, Android stops short without an error.
+  if (file.size < content.length) throw new Error(`ENOSPC: ${path} was cut short`);
+}
 
 /** Gives `produce` a function that appends bytes, so that a long file is never in memory whole. */
 export async function writeInPieces(path, produce) {

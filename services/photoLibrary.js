@@ -5,6 +5,7 @@ import {
   MediaSubtype,
   MediaType,
   Query,
+  getPermissionsAsync,
   presentPermissionsPicker,
   requestPermissionsAsync,
 } from 'expo-media-library';
@@ -26,8 +27,9 @@ export const systemConfirmsDeleting = () => isIos || Platform.Version >= ANDROID
 
 /** Asks if need be, and answers 'all', 'limited' or 'none'. */
 export async function requestPhotoAccess() {
-  const { accessPrivileges } = await requestPermissionsAsync(false, MEDIA);
-  return accessPrivileges;
+  // With limited access, Android would open its picker at every request.
+  const held = await getPermissionsAsync(false, MEDIA);
+  return (held.granted ? held : await requestPermissionsAsync(false, MEDIA)).accessPrivileges;
 }
 
 export const chooseAccessiblePhotos = () => presentPermissionsPicker(MEDIA);

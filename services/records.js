@@ -1,5 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+// On a phone, multiGet compares each of its keys with all the others.
+const READ_BATCH = 500;
+
 let listing = null;
 
 // Every store asks at launch; one trip to the database serves them all.
@@ -9,7 +12,13 @@ export function listKeys() {
 }
 
 /** Pairs of key and text. */
-export const readRecords = async (keys) => (keys.length ? AsyncStorage.multiGet(keys) : []);
+export async function readRecords(keys) {
+  const pairs = [];
+  for (let start = 0; start < keys.length; start += READ_BATCH) {
+    pairs.push(...(await AsyncStorage.multiGet(keys.slice(start, start + READ_BATCH))));
+  }
+  return pairs;
+}
 
 const put = (key, text) => (text === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, text));
 

@@ -1,8 +1,9 @@
 import { strings } from '../locales';
 import { requestCamera } from './cameraPermission';
-import { listFolder, removeFile } from './files';
+import { listFolder, removeFile, uriOf } from './files';
 
-const IOS_SCAN_NAME = /^DOCUMENT_SCAN_(\d+)_(\d{8}_\d{6})\.jpg$/;
+// A page number and a time, which follows the user's clock and digits.
+const IOS_SCAN_NAME = /^DOCUMENT_SCAN_(\d+)_(.+)\.jpg$/;
 const ANDROID_SCANS = 'mlkit_docscan_ui_client';
 // Where the scanner on Android, the pickers and the manipulator put their copies.
 const LIBRARY_CACHES = [ANDROID_SCANS, 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
@@ -35,7 +36,8 @@ export async function findLeftoverScans() {
   const folder = `cache/${ANDROID_SCANS}`;
   const onAndroid = (await listFolder(folder)).filter((name) => name.endsWith('.jpg'));
   onAndroid.sort((a, b) => a.length - b.length || a.localeCompare(b));
-  return asFiles([...found.map(([name]) => name), ...onAndroid.map((name) => `${folder}/${name}`)]);
+  const paths = [...found.map(([name]) => name), ...onAndroid.map((name) => `${folder}/${name}`)];
+  return asFiles(await Promise.all(paths.map(uriOf)));
 }
 
 /** Removes the copies that a kill left in the libraries' own cache folders. */

@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import { diskUri, operate } from '../support/device';
+import { Platform } from 'react-native';
+import { device, diskUri, operate } from '../support/device';
 
 // Follows the native module on real files, taking the stricter platform where the two differ.
 
@@ -77,9 +78,15 @@ export class File extends Entry {
     return operate('open', {}, () => new FileHandle(this.path, mode));
   }
 
-  write(content, { encoding } = {}) {
-    const put = (part) => fs.writeFileSync(this.path, part, encoding);
-    operate('write', { grows: true, halfDone: () => put(firstHalf(content)) }, () => put(content));
+  write(content) {
+    const put = (part) => fs.writeFileSync(this.path, part);
+    try {
+      operate('write', { grows: true, halfDone: () => put(firstHalf(content)) }, () => put(content));
+    } catch (error) {
+      // Android hands bytes to one FileChannel.write, and ignores how many it took.
+      const stoppedShort = typeof content !== 'string' && device.fault?.kind === 'full';
+      if (Platform.OS !== 'android' || !stoppedShort) throw error;
+    }
   }
 
   async bytes() {

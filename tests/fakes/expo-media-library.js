@@ -27,7 +27,7 @@ const emptyLibrary = () => ({
   /** Answers the system's confirmation, given the names of the assets. */
   confirmDelete: jest.fn(async () => true),
   onPicker: jest.fn(),
-  /** Names of assets that iOS had to download or export. */
+  /** Names of assets that iOS had to export. */
   fetched: [],
 });
 
@@ -68,8 +68,15 @@ export function addAsset(filename, content, fields) {
 
 export const assetNames = () => [...photoLibrary.assets.values()].map(({ filename }) => filename);
 
+export const getPermissionsAsync = async () => ({
+  granted: photoLibrary.access !== 'none',
+  accessPrivileges: photoLibrary.access,
+});
+
 export async function requestPermissionsAsync(writeOnly) {
   const { answer } = photoLibrary;
+  // To Android, limited access is a refusal, so asking again opens the picker again.
+  if (!isIos && !writeOnly && photoLibrary.access === 'limited') photoLibrary.onPicker();
   // Android 13 and later need no permission to add, so nothing is asked.
   const granted = answer !== 'none' || (writeOnly && !isIos && Platform.Version >= 33);
   if (!writeOnly) photoLibrary.access = answer;
@@ -124,7 +131,8 @@ export class Asset {
 
   async getUri() {
     const { file, filename, mediaType, isInCloud, subtypes } = this.record;
-    if (isIos && (isInCloud || subtypes.includes('highFrameRate'))) photoLibrary.fetched.push(filename);
+    if (isIos && isInCloud) throw new Error('Failed to extract URI');
+    if (isIos && subtypes.includes('highFrameRate')) photoLibrary.fetched.push(filename);
     return pathToFileURL(file).href + (isIos && mediaType === 'video' ? '#YnBsaXN0MDA' : '');
   }
 

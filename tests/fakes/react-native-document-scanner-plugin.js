@@ -8,9 +8,10 @@ onNewDevice(() => scans.splice(0));
 
 let seconds = 100_000;
 
+// The plugin formats the time in the user's locale, which here forces a 12-hour clock.
 export const leavePage = (bytes, index) =>
   Platform.OS === 'ios'
-    ? putFile('document', `DOCUMENT_SCAN_${index}_20260101_${seconds}.jpg`, bytes)
+    ? putFile('document', `DOCUMENT_SCAN_${index}_20260101_${seconds}\u202FPM.jpg`, bytes)
     : putFile('cache', `mlkit_docscan_ui_client/${seconds}${index}.jpg`, bytes);
 
 export default {

@@ -251,7 +251,8 @@ describe('scanning', () => {
     await see(/Only the photos that you selected/);
     expect(setsOf('duplicate')).toEqual([['a.jpg', 'copy.jpg']]);
     await tap('Choose photos');
-    expect(photoLibrary.onPicker).toHaveBeenCalled();
+    await act(scanPhotos);
+    expect(photoLibrary.onPicker).toHaveBeenCalledTimes(1);
   });
 
   test('refused access offers Settings', async () => {

@@ -13,8 +13,9 @@ async function change(name, grows, apply) {
 
 export default {
   getAllKeys: async () => operate('list records', {}, () => Array.from(device.records.keys())),
-  multiGet: async (keys) =>
+  multiGet: jest.fn(async (keys) =>
     operate('read records', {}, () => keys.map((key) => [key, device.records.get(key) ?? null])),
+  ),
   setItem: (key, text) => change(`set ${key}`, true, () => device.records.set(key, text)),
   removeItem: (key) => change(`remove ${key}`, isIos, () => device.records.delete(key)),
 };

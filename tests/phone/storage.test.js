@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { isDiskFull } from '../../lib/errors';
+import { writeFile } from '../../services/files';
+import { readRecords } from '../../services/records';
+import { device, injectFault } from '../support/device';
+
+test('a file that a full disk cuts short is never taken as written', async () => {
+  injectFault('full');
+  const error = await writeFile('page.jpg', new Uint8Array(1000)).catch((thrown) => thrown);
+  expect(isDiskFull(error)).toBe(true);
+});
+
+test('a large library is read whole and in order, a few hundred records at a time', async () => {
+  const pairs = Array.from({ length: 1234 }, (_, number) => [`key ${number}`, `text ${number}`]);
+  device.records = new Map(pairs);
+  expect(await readRecords(pairs.map(([key]) => key))).toEqual(pairs);
+  expect(AsyncStorage.multiGet.mock.calls.filter(([keys]) => keys.length > 500)).toHaveLength(0);
+});
