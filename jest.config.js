@@ -1,4 +1,5 @@
 const fs = require('node:fs');
+const os = require('node:os');
 const path = require('node:path');
 
 const FAKES = path.join(__dirname, 'tests/fakes');
@@ -46,6 +47,8 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest's default leaves one core idle, which doubles the time on two. Each worker takes about 1 GB.
+  maxWorkers: Math.min(os.availableParallelism(), 4),
   projects: [
     { ...shared, displayName: 'lib', testMatch: ['<rootDir>/tests/lib/**/*.test.js'] },
     phone('ios'),
