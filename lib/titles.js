@@ -30,6 +30,6 @@ function foldedTitle(record) {
 
 /** The records whose title holds every word of the query. */
 export function searchByTitle(records, query) {
-  const words = foldForSearch(query).split(' ').filter(Boolean);
+  const words = foldForSearch(query).split(/\s/).filter(Boolean);
   return words.reduce((found, word) => found.filter((record) => foldedTitle(record).includes(word)), records);
 }

@@ -7,7 +7,7 @@ import { countCharacters, singleLine } from '../text';
 /** Why `typed` cannot be a watermark, or null. */
 export function markTextProblem(typed) {
   const text = singleLine(typed);
-  if (!/[^\s\p{Cf}]/u.test(text)) return strings.watermark.errors.empty;
+  if (!text) return strings.watermark.errors.empty;
   return countCharacters(text) > MAX_MARK_LENGTH ? strings.watermark.errors.tooLong(MAX_MARK_LENGTH) : null;
 }
 

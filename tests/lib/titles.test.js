@@ -28,6 +28,15 @@ test('a typed title is trimmed, defaults when empty, and counts an emoji once', 
   expect(() => typedTitle('a'.repeat(81))).toThrow('up to 80 characters');
 });
 
+test.each([
+  ['\u202a+44 20 7946 0000\u202c', '+44 20 7946 0000'],
+  ['\u200e Ver\u00adtrag\u200b \ufeff', 'Vertrag'],
+  ['Flat\u00a04\u0085at 9\u202fam', 'Flat 4 at 9 am'],
+  ['Cafe\u200b\u0301', 'Café'],
+  ['👩\u200d💻 ❤\ufe0f نامه\u200cها', '👩\u200d💻 ❤\ufe0f نامه\u200cها'],
+  ['\u200d \ufe0f\u3164', 'Untitled'],
+])('pasted %j is the title %j', (text, title) => expect(typedTitle(text, 'Untitled')).toBe(title));
+
 test('a derived title always fits and keeps its suffix', () => {
   fc.assert(
     fc.property(anyText, (text) => {
@@ -48,9 +57,16 @@ test.each([
   ['tom’s', "Tom's notes (a.*)"],
   ['(a.*)', "Tom's notes (a.*)"],
   ['ДОГОВОР', 'Договор'],
+  ['\u200ereceipt\u200b\u3000cafe\r\n', 'Café receipt'],
+  ['mietvertrag', 'Miet\u00advertrag „Nord“ 2026–27'],
+  ['"nord" 2026-27', 'Miet\u00advertrag „Nord“ 2026–27'],
+  ['عقد', 'عَقْد'],
+  ['חוזה', 'חוֹזֶה'],
+  ['❤\ufe0f', 'Mum ❤'],
 ])('searching %s finds only %s', (query, title) => {
   const titles = ['Café receipt', 'Łódź lease', 'Hauptstraße 5', "Tom's notes (a.*)", 'Договор'];
-  const records = titles.map((text) => ({ title: text }));
+  const marked = ['Miet\u00advertrag „Nord“ 2026–27', 'عَقْد', 'חוֹזֶה', 'Mum ❤'];
+  const records = [...titles, ...marked].map((text) => ({ title: text }));
   expect(searchByTitle(records, query)).toEqual([{ title }]);
 });
 
