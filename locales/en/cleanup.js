@@ -1,4 +1,4 @@
-import { counted } from './common';
+import { counted, number } from './common';
 
 const items = counted('item', 'items');
 
@@ -20,8 +20,7 @@ export const cleanup = {
     screenshots: 'Finding screenshots',
     photos: 'Comparing photos',
   },
-  stageProgress: (stage, done, total) =>
-    `${stage}: ${done.toLocaleString('en')} of ${total.toLocaleString('en')}`,
+  stageProgress: (stage, done, total) => `${stage}: ${number(done)} of ${number(total)}`,
   stopped: 'The scan stopped early, so there may be more to find.',
   skippedInCloud: (count) => `Skipped ${items(count)} stored only in iCloud. Nothing was downloaded.`,
   skippedUnreadable: (count) => `Skipped ${items(count)} that could not be read.`,

@@ -1,4 +1,4 @@
-const number = (value) => value.toLocaleString('en');
+import { number } from './common';
 
 export const codes = {
   title: 'QR codes',

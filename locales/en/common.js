@@ -1,4 +1,7 @@
-export const counted = (one, many) => (count) => `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+// On a phone, `toLocaleString` would set up a new formatter for every number.
+export const number = new Intl.NumberFormat('en').format;
+
+export const counted = (one, many) => (count) => `${number(count)} ${count === 1 ? one : many}`;
 
 export const common = {
   back: 'Back',
