@@ -52,6 +52,9 @@ export async function writeFile(path, content) {
   if (file.size < content.length) throw new Error(`ENOSPC: ${path} was cut short`);
 }
 
+/** Decodes natively, which without a JIT is far quicker. */
+export const writeBase64 = async (path, text) => fileToWrite(path).write(text, { encoding: 'base64' });
+
 /** Gives `produce` a function that appends bytes, so that a long file is never in memory whole. */
 export async function writeInPieces(path, produce) {
   const file = fileToWrite(path);

@@ -1,3 +1,4 @@
+import { fromBase64 } from '../lib/base64';
 import { isUri, splitPath } from '../lib/locations';
 
 // Files live in the browser's origin-private file system; a URI is a blob: or data: address.
@@ -76,6 +77,8 @@ export const overwriteRange = (path, position, data) =>
 export const appendFile = async (path, data) => overwriteRange(path, await sizeOf(path), data);
 
 export const writeFile = (path, content) => writeInPieces(path, (write) => write(content));
+
+export const writeBase64 = (path, text) => writeFile(path, fromBase64(text));
 
 export const copyFile = async (from, toPath) => writeFile(toPath, await readBlob(from));
 

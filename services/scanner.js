@@ -1,3 +1,4 @@
+import { compareText } from '../lib/text';
 import { strings } from '../locales';
 import { requestCamera } from './cameraPermission';
 import { listFolder, removeFile, uriOf } from './files';
@@ -32,10 +33,10 @@ export async function scanPages() {
 /** Pages that the scanner left and the app never took, in the order scanned. */
 export async function findLeftoverScans() {
   const found = (await listFolder('')).map((name) => name.match(IOS_SCAN_NAME)).filter(Boolean);
-  found.sort(([, pageA, timeA], [, pageB, timeB]) => timeA.localeCompare(timeB) || pageA - pageB);
+  found.sort(([, pageA, timeA], [, pageB, timeB]) => compareText(timeA, timeB) || pageA - pageB);
   const folder = `cache/${ANDROID_SCANS}`;
   const onAndroid = (await listFolder(folder)).filter((name) => name.endsWith('.jpg'));
-  onAndroid.sort((a, b) => a.length - b.length || a.localeCompare(b));
+  onAndroid.sort((a, b) => parseInt(a, 10) - parseInt(b, 10));
   const paths = [...found.map(([name]) => name), ...onAndroid.map((name) => `${folder}/${name}`)];
   return asFiles(await Promise.all(paths.map(uriOf)));
 }

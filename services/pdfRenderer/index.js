@@ -1,7 +1,6 @@
-import { fromBase64 } from '../../lib/base64';
 import { UserError } from '../../lib/errors';
 import { strings } from '../../locales';
-import { sizeOf, writeFile } from '../files';
+import { sizeOf, writeBase64 } from '../files';
 import { askRenderer } from './connection';
 
 async function ask(location, request, signal) {
@@ -31,6 +30,6 @@ export async function renderPdfPage(location, index, settings, toPath, { signal 
   const { result } = await ask(location, request, signal);
   if (!result) return null;
   const { jpeg, ...page } = result;
-  await writeFile(toPath, fromBase64(jpeg));
+  await writeBase64(toPath, jpeg);
   return page;
 }

@@ -78,8 +78,8 @@ export class File extends Entry {
     return operate('open', {}, () => new FileHandle(this.path, mode));
   }
 
-  write(content) {
-    const put = (part) => fs.writeFileSync(this.path, part);
+  write(content, { encoding } = {}) {
+    const put = (part) => fs.writeFileSync(this.path, part, encoding);
     try {
       operate('write', { grows: true, halfDone: () => put(firstHalf(content)) }, () => put(content));
     } catch (error) {
@@ -95,10 +95,6 @@ export class File extends Entry {
 
   async text() {
     return operate('read', {}, () => fs.readFileSync(this.path, 'utf8'));
-  }
-
-  async base64() {
-    return operate('read', {}, () => fs.readFileSync(this.path, 'base64'));
   }
 
   async copy(target, { overwrite } = {}) {
