@@ -10,7 +10,8 @@ export const RESERVE_BYTES = 512 * 1024;
 export const METER = { intervalMs: 100, floorDb: -60, noSignalDb: -160, noSignalSeconds: 5 };
 
 // The recogniser gets a piece at a time, ended at the quietest moment of its last seconds.
-export const PIECE = { seconds: 60, searchSeconds: 10 };
+// One that the recogniser gives up on is halved, unless it is this short already.
+export const PIECE = { seconds: 60, searchSeconds: 10, shortestSeconds: 4 };
 
 export const RECOGNIZER = { chunkDelayMs: 50, stallMs: 60000, endMs: 2000, attempts: 3, retryMs: 500 };
 

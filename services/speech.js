@@ -1,5 +1,5 @@
 // The device's own recogniser, held to on-device mode. A problem is 'unavailable', 'needsDownload',
-// 'permission' or 'failed'; only the last is worth another try.
+// 'permission', 'endedEarly' (the rest of the file went unheard) or 'failed' (worth another try).
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 import { RECOGNIZER, SAMPLE_RATE } from '../config/recording';
@@ -18,6 +18,11 @@ const PROBLEMS = {
   'not-allowed': 'permission',
 };
 const SILENCES = ['no-speech', 'speech-timeout'];
+
+// The library feeds a file at most this much sound for each delay. A session that ends sooner than that
+// allows has given up part-way, as recognisers do in a silence; no event says so.
+const CHUNK_SECONDS = Platform.OS === 'android' ? 0.135 : 0.256;
+const secondsFedIn = (milliseconds) => (milliseconds / RECOGNIZER.chunkDelayMs) * CHUNK_SECONDS;
 
 const nativeTagIn = (tags, language) => [language, ANDROID_TAGS[language]].find((tag) => tags.includes(tag));
 
@@ -39,7 +44,7 @@ export async function requestLanguageDownload(language) {
   return (await recognizer.androidTriggerOfflineModelDownload({ locale: tag })).status === 'download_success';
 }
 
-/** Resolves to `{ problem }` or `{ recognize(uri, { signal, onPhrase }) }`, which resolves to a problem or null. */
+/** Resolves to `{ problem }` or `{ recognize(uri, { seconds, signal, onPhrase }) }`, which gives a problem or null. */
 export async function openRecognizer(language) {
   // iOS can only be asked by trying: see the patch to expo-speech-recognition.
   const { tag, problem } =
@@ -50,9 +55,10 @@ export async function openRecognizer(language) {
   return { recognize: (uri, options) => recognize(uri, tag, options) };
 }
 
-function recognize(uri, lang, { signal, onPhrase }) {
+function recognize(uri, lang, { seconds, signal, onPhrase }) {
   return new Promise((resolve) => {
     let hasBegun = false;
+    let startedAt = null;
     let problem = null;
     let unconfirmed = '';
     let lastPhraseKey = null;
@@ -83,6 +89,15 @@ function recognize(uri, lang, { signal, onPhrase }) {
       waitAtMost(RECOGNIZER.endMs, finish);
     }
 
+    function onAudioStart({ timestamp }) {
+      hasBegun = true;
+      startedAt = timestamp;
+    }
+
+    function onAudioEnd({ timestamp }) {
+      if (startedAt !== null && secondsFedIn(timestamp - startedAt) < seconds) problem ??= 'endedEarly';
+    }
+
     // Each pause ends a phrase with a final result, and the next result starts from nothing.
     function onResult({ isFinal, results: [best] }) {
       if (!problem) waitAtMost(RECOGNIZER.stallMs, abort);
@@ -97,7 +112,8 @@ function recognize(uri, lang, { signal, onPhrase }) {
     }
 
     const subscriptions = [
-      recognizer.addListener('audiostart', () => (hasBegun = true)),
+      recognizer.addListener('audiostart', onAudioStart),
+      recognizer.addListener('audioend', onAudioEnd),
       recognizer.addListener('result', onResult),
       recognizer.addListener('error', onError),
       // Android can end a session twice, and the second end must not close the next one.

@@ -1,4 +1,5 @@
 import { throwIfCancelled } from '../../lib/errors';
+import { pause } from '../../lib/pause';
 import { whileAwake } from '../../services/keepAwake';
 import {
   forgetDecodedPhotos,
@@ -88,7 +89,7 @@ function createStages(cache, signal) {
         if (Date.now() - reportedAt >= PROGRESS_EVERY_MS) {
           useCleanup.setState({ progress: { stage, done, total: assets.length } });
           // Cached assets need no native call, and would otherwise leave no turn for drawing or for Cancel.
-          await new Promise((resolve) => setTimeout(resolve));
+          await pause();
           reportedAt = Date.now();
         }
         throwIfCancelled(signal);

@@ -1,4 +1,5 @@
 import { UserError, describeError } from '../../lib/errors';
+import { nameOf } from '../../lib/locations';
 import { strings } from '../../locales';
 import { showToast } from '../../stores/overlays';
 import { recordings, useTranscripts } from '../../stores/recordings';
@@ -15,7 +16,7 @@ async function rebuildRecord(id, paths) {
   return newRecordingRecord({
     id,
     // A stored file's name starts with the time that it was written.
-    startedAt: parseInt(track.path.split('/').pop(), 10) || Date.now(),
+    startedAt: parseInt(nameOf(track.path), 10) || Date.now(),
     tracks: [track],
     audioUri: track.path,
     sizeBytes: track.source.size,

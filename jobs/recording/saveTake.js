@@ -1,23 +1,15 @@
-import { extensionOf, repairsOf } from '../../lib/audio/tracks';
+import { repairsOf, storedExtensionOf } from '../../lib/audio/tracks';
 import { isDiskFull } from '../../lib/errors';
+import { extensionOf } from '../../lib/locations';
 import { moveFile, overwriteRange, sizeOf } from '../../services/files';
 import { recordings } from '../../stores/recordings';
 import { readTracks, saveTracks } from './audioFiles';
 import { newRecordingRecord } from './newRecordingRecord';
-import {
-  collectParts,
-  extensionOfPath,
-  listTakes,
-  moveIntoTake,
-  newTake,
-  partsOf,
-  releaseReserve,
-  removeTake,
-} from './takes';
+import { collectParts, listTakes, moveIntoTake, newTake, partsOf, releaseReserve, removeTake } from './takes';
 
 const saveJoined = (take, tracks) =>
   recordings.withFiles(take.id, async (newPath) => {
-    const audioUri = newPath(extensionOf(tracks[0]));
+    const audioUri = newPath(storedExtensionOf(tracks[0]));
     await saveTracks(tracks, audioUri);
     return recordings.add(
       newRecordingRecord({ ...take, tracks, audioUri, sizeBytes: await sizeOf(audioUri) }),
@@ -28,7 +20,7 @@ const saveJoined = (take, tracks) =>
 const saveByMoving = (take, track) =>
   recordings.withFiles(take.id, async (newPath) => {
     for (const { offset, bytes } of repairsOf(track)) await overwriteRange(track.path, offset, bytes);
-    const audioUri = newPath(extensionOfPath(track.path));
+    const audioUri = newPath(extensionOf(track.path));
     const fields = { ...take, tracks: [track], audioUri, sizeBytes: track.source.size };
     const recording = await recordings.add(newRecordingRecord(fields));
     await moveFile(track.path, audioUri).catch(async (error) => {
@@ -49,7 +41,7 @@ async function saveEachPart(take, [first, ...others]) {
 async function saveParts(take) {
   const tracks = await readTracks(await partsOf(take));
   if (tracks.length === 0) return [];
-  const isFinished = tracks.length === 1 && extensionOf(tracks[0]) === extensionOfPath(tracks[0].path);
+  const isFinished = tracks.length === 1 && storedExtensionOf(tracks[0]) === extensionOf(tracks[0].path);
   if (isFinished) return [await saveByMoving(take, tracks[0])];
   try {
     return [await saveJoined(take, tracks)];

@@ -1,6 +1,7 @@
 // A take is a recording that is not saved yet: a folder of parts, one for each stretch between pauses.
 // Its name is all that is needed to save it, so whatever a kill leaves behind is saved at launch.
 import { RESERVE_BYTES } from '../../config/recording';
+import { extensionOf } from '../../lib/locations';
 import { listFolder, moveFile, removeFile, writeFile } from '../../services/files';
 import { newId } from '../../services/ids';
 import { RECORDER_FOLDER } from '../../services/microphone';
@@ -8,7 +9,7 @@ import { pathsIn } from '../../stores/recordFiles';
 
 const TAKES_FOLDER = 'takes';
 
-export const folderOfTake = ({ startedAt, id }) => `${TAKES_FOLDER}/${startedAt}_${id}`;
+const folderOfTake = ({ startedAt, id }) => `${TAKES_FOLDER}/${startedAt}_${id}`;
 
 const reserveOf = (take) => `${folderOfTake(take)}/reserve`;
 
@@ -29,11 +30,9 @@ export async function listTakes() {
 export const partsOf = async (take) =>
   (await pathsIn(folderOfTake(take))).filter((path) => path !== reserveOf(take));
 
-export const extensionOfPath = (path) => path.slice(path.lastIndexOf('.') + 1);
-
 export async function moveIntoTake(path, take) {
   const number = String((await partsOf(take)).length).padStart(5, '0');
-  const part = `${folderOfTake(take)}/${number}.${extensionOfPath(path)}`;
+  const part = `${folderOfTake(take)}/${number}.${extensionOf(path)}`;
   await moveFile(path, part);
   return part;
 }

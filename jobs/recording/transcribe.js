@@ -1,6 +1,7 @@
-import { RECOGNIZER } from '../../config/recording';
-import { extensionOf, nextPiece, secondsOf } from '../../lib/audio/tracks';
+import { PIECE, RECOGNIZER } from '../../config/recording';
+import { nextPiece, secondsOf, storedExtensionOf } from '../../lib/audio/tracks';
 import { Cancelled, UserError, throwIfCancelled } from '../../lib/errors';
+import { pause } from '../../lib/pause';
 import { appendPhrase } from '../../lib/transcript';
 import { strings } from '../../locales';
 import { uriOf } from '../../services/files';
@@ -14,15 +15,14 @@ import { forgetDraft, readTranscript, saveDraft, writeTranscript } from './trans
 
 let current = null;
 
-const delay = (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds));
-
 /** Hears one piece, trying again after a passing fault. `onText` gets the text whenever it has grown. */
-async function hearPiece({ recognize, signal }, uri, textBefore, onText) {
+async function hearPiece({ recognize, signal }, { uri, seconds }, textBefore, onText) {
   let longest = textBefore;
   for (let attempt = 1; ; attempt += 1) {
     let text = textBefore;
     throwIfCancelled(signal);
     const problem = await recognize(uri, {
+      seconds,
       signal,
       onPhrase(phrase) {
         text = appendPhrase(text, phrase, { startsPiece: text === textBefore });
@@ -31,7 +31,7 @@ async function hearPiece({ recognize, signal }, uri, textBefore, onText) {
     });
     throwIfCancelled(signal);
     if (problem !== 'failed' || attempt === RECOGNIZER.attempts) return { text, problem };
-    await delay(RECOGNIZER.retryMs);
+    await pause(RECOGNIZER.retryMs);
   }
 }
 
@@ -53,22 +53,31 @@ async function hearRecording(
   const save = (saved, resumeAt) =>
     writeTranscript(id, saved, { language, resumeAt, transcriptEdited: Boolean(from) && transcriptEdited });
 
-  for (let next; (next = await nextPiece(track, seconds, total)); seconds = next.toSeconds) {
+  let longestSeconds = PIECE.seconds;
+  for (let next; (next = await nextPiece(track, seconds, total, longestSeconds));) {
+    const length = secondsOf(next.piece);
     useTranscripts.setState({ running: { id, done: seconds, total } });
     const pieceStart = { seconds, textLength: text.length };
     const heard = await withScratchFolder(async (folder) => {
-      const path = `${folder}/piece.${extensionOf(track)}`;
+      const path = `${folder}/piece.${storedExtensionOf(track)}`;
       await saveTracks([next.piece], path);
-      return hearPiece({ recognize, signal }, await uriOf(path), text, (soFar) => {
+      return hearPiece({ recognize, signal }, { uri: await uriOf(path), seconds: length }, text, (soFar) => {
         saving = save(soFar, pieceStart);
         // The failure is raised below, once the recogniser has let go of the piece.
         saving.catch(() => {});
       });
     }).finally(() => saving);
-    if (heard.problem) return heard.problem;
+    if (heard.problem && heard.problem !== 'endedEarly') return heard.problem;
+    // Where the recogniser gave up is not known, so it hears a shorter piece from the same start.
+    if (heard.problem && length > PIECE.shortestSeconds) {
+      longestSeconds = length / 2;
+      continue;
+    }
+    longestSeconds = Math.min(PIECE.seconds, 2 * longestSeconds);
+    seconds = next.toSeconds;
     text = heard.text;
-    const isWhole = !isCut && next.toSeconds >= total;
-    if (text) await save(text, isWhole ? null : { seconds: next.toSeconds, textLength: text.length });
+    const isWhole = !isCut && seconds >= total;
+    if (text) await save(text, isWhole ? null : { seconds, textLength: text.length });
   }
   return text ? null : 'noSpeech';
 }

@@ -38,7 +38,8 @@ async function offsetOf({ source, end, units, landmarks }, unit) {
 async function levels(track) {
   const found = [];
   await scanFrames(track, (frames, bytes) => frames.forEach(({ at }) => found.push(levelAt(bytes, at))));
-  return found;
+  // Frames overlap, so the sound of each leaves the decoder with the next.
+  return [found[0], ...found.slice(0, -1)];
 }
 
 export const aac = {

@@ -5,6 +5,8 @@ export const FRAME_SAMPLES = 1024;
 
 const HEADER_BYTES = 7;
 const MAX_FRAME_BYTES = 8191;
+// Encoders take short windows where a sound begins, and give them this much less gain for the same loudness.
+const SHORT_WINDOW_GAIN = 10;
 const SAMPLE_RATES = [96000, 88200, 64000, 48000, 44100, 32000, 24000, 22050, 16000, 12000, 11025, 8000];
 
 export const headerBytesAt = (bytes, at) => (bytes[at + 1] & 1 ? HEADER_BYTES : HEADER_BYTES + 2);
@@ -62,5 +64,5 @@ export function levelAt(bytes, at) {
   const bands = isShortWindow
     ? (bytes[data + 2] >> 1) & 15
     : ((bytes[data + 2] & 31) << 1) | (bytes[data + 3] >> 7);
-  return bands === 0 ? 0 : gain;
+  return bands === 0 ? 0 : gain + (isShortWindow ? SHORT_WINDOW_GAIN : 0);
 }

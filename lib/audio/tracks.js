@@ -2,7 +2,7 @@
 import { PIECE } from '../../config/recording';
 import { aac } from './aac';
 import { FRAME_SAMPLES } from './adts';
-import { tagAt } from './source';
+import { tagAt, totalOf } from './source';
 import { wav } from './wav';
 
 const SMALLEST_FILE_BYTES = 12;
@@ -19,7 +19,7 @@ export async function openTrack(source) {
 
 export const secondsOf = (track) => track.units / track.unitsPerSecond;
 
-export const extensionOf = (track) => track.format.extension;
+export const storedExtensionOf = (track) => track.format.extension;
 
 /** Writes tracks of one format, in order, as one well-formed file that can be scrubbed. */
 export const writeTracks = (tracks, write) => tracks[0].format.write(tracks, write);
@@ -40,7 +40,7 @@ async function quietestUnit(track, from, to) {
   const levels = await track.format.levels(await slice(track, from, to), stepUnits);
   const loudness = levels
     .slice(PAUSE_STEPS - 1)
-    .map((_, step) => Math.max(...levels.slice(step, step + PAUSE_STEPS)));
+    .map((_, step) => totalOf(levels.slice(step, step + PAUSE_STEPS), (level) => level));
   return from + (loudness.lastIndexOf(Math.min(...loudness)) + PAUSE_STEPS / 2) * stepUnits;
 }
 
@@ -48,12 +48,13 @@ async function quietestUnit(track, from, to) {
  * The piece of a track that starts at `fromSeconds`: `{ piece, toSeconds }`, or null once
  * `untilSeconds` is reached. Successive pieces neither overlap nor leave a gap.
  */
-export async function nextPiece(track, fromSeconds, untilSeconds) {
+export async function nextPiece(track, fromSeconds, untilSeconds, longestSeconds = PIECE.seconds) {
   const from = unitAt(track, fromSeconds);
   const until = unitAt(track, untilSeconds);
   if (from >= until) return null;
-  const latest = unitAt(track, fromSeconds + PIECE.seconds);
-  const earliest = unitAt(track, fromSeconds + PIECE.seconds - PIECE.searchSeconds);
+  const latest = unitAt(track, fromSeconds + longestSeconds);
+  const searchSeconds = Math.min(PIECE.searchSeconds, longestSeconds / 2);
+  const earliest = unitAt(track, fromSeconds + longestSeconds - searchSeconds);
   const to = latest >= until ? until : await quietestUnit(track, earliest, latest);
   return { piece: await slice(track, from, to), toSeconds: to / track.unitsPerSecond };
 }

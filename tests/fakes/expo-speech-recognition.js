@@ -13,6 +13,19 @@ import { wordsIn } from '../support/sound';
 const isAndroid = Platform.OS === 'android';
 const PHRASE_GAP_SECONDS = 1.5;
 
+// Android waits 4192ths of the delay for each byte, in whole milliseconds; iOS all of it for 4096 samples.
+const feedingMs = (seconds, delay) =>
+  isAndroid
+    ? Math.ceil((seconds * 16000) / 1024) * Math.floor((2048 / 4192) * delay)
+    : Math.ceil((seconds * 16000) / 4096) * delay;
+
+/** When a recogniser that gives up after a long silence would do so. */
+function givingUpAt(samples) {
+  const starts = [0, ...wordsIn(samples).map(({ seconds }) => seconds), Infinity];
+  const { patienceSeconds } = recognizer;
+  return starts.find((start, index) => starts[index + 1] - start >= patienceSeconds) + patienceSeconds;
+}
+
 function phrasesIn(samples) {
   const phrases = [];
   let lastSeconds = -Infinity;
@@ -40,9 +53,16 @@ class SpeechModule extends FakeEmitter {
     return { status: 'download_success' };
   }
 
+  clock = 0;
+
+  end() {
+    this.emit('audioend', { uri: null, timestamp: this.clock });
+    this.emit('end');
+  }
+
   fail(error) {
     this.emit('error', { error, message: error });
-    this.emit('end');
+    this.end();
   }
 
   abort() {
@@ -63,14 +83,19 @@ class SpeechModule extends FakeEmitter {
       return this.fail(isAndroid ? 'language-not-supported' : 'service-not-allowed');
     }
     // Android may still be ending the session before.
-    if (isAndroid && recognizer.sessions.length > 0) this.emit('end');
-    this.emit('audiostart', { uri: null });
+    if (isAndroid && recognizer.sessions.length > 0) this.end();
+    this.emit('audiostart', { uri: null, timestamp: this.clock });
 
     const [{ samples, sampleRate }] = decodeAudio([fs.readFileSync(diskPath(audioSource.uri))]);
-    recognizer.sessions.push({ lang, seconds: samples.length / sampleRate });
+    const length = samples.length / sampleRate;
+    recognizer.sessions.push({ lang, seconds: length });
+    const heardSeconds = Math.min(length, givingUpAt(samples));
+    // The decoder here drops a frame, which a phone's does not.
+    this.clock += feedingMs(heardSeconds + 0.064, audioSource.chunkDelayMillis);
     // Android never resamples.
     const isMisheard = isAndroid && sampleRate !== (audioSource.sampleRate ?? 16000);
-    const phrases = isMisheard ? [] : phrasesIn(samples).slice(0, continuous ? Infinity : 1);
+    const heard = samples.subarray(0, isMisheard ? 0 : heardSeconds * sampleRate);
+    const phrases = phrasesIn(heard).slice(0, continuous ? Infinity : 1);
     if (phrases.length === 0) return this.fail('no-speech');
 
     for (const [index, { words, seconds }] of phrases.entries()) {
@@ -80,9 +105,9 @@ class SpeechModule extends FakeEmitter {
       if (interimResults) this.emitResult(false, words.slice(0, 1), seconds, prefix);
       this.emitResult(true, words, seconds, prefix);
     }
-    if (isAndroid) this.emit('nomatch');
-    else this.emit('result', { isFinal: true, results: [] });
-    return this.emit('end');
+    if (isAndroid) return this.fail('no-speech');
+    this.emit('result', { isFinal: true, results: [] });
+    return this.end();
   }
 }
 

@@ -138,6 +138,14 @@ describe('without a screen', () => {
     expect(filesOnDisk('cache').filter((name) => name.includes('piece'))).toEqual([]);
   });
 
+  test('a recogniser that gives up in a silence loses nothing after it', async () => {
+    await makeRecording([7, 'lease', 'starts', 9, 'rent', 'is', 'paid', 8]);
+    recognizer.patienceSeconds = 5;
+    await transcribeWhole();
+    expect(current()).toMatchObject({ transcriptState: 'done', resumeAt: null });
+    expect(storedTranscriptOf(current())).toBe('lease starts rent is paid');
+  });
+
   test('a silent minute between two pieces does not end the transcript', async () => {
     await makeRecording(['lease', 125, 'rent']);
     await transcribeWhole();

@@ -10,6 +10,8 @@ onNewDevice(() =>
     known: ['en-US', 'de-DE'],
     /** Asked before each phrase, counted over all sessions: gives an error code, 'hang' or nothing. */
     faultAt: () => null,
+    /** It ends a session after a silence of this length. */
+    patienceSeconds: Infinity,
     /** `{ lang, seconds }` of each file that was heard. */
     sessions: [],
     phraseCount: 0,
