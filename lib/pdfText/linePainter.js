@@ -1,6 +1,6 @@
 import { encodeGroup4 } from '../bilevel/group4';
-import { inVisualOrder } from './scripts';
 import { createSubsetFont } from './subsetFont';
+import { inVisualOrder } from './visualOrder';
 
 /** Numbers as a content stream takes them: short, and never with an exponent. */
 export const operands = (...numbers) => numbers.map((number) => Number(number.toFixed(4))).join(' ');
@@ -34,9 +34,10 @@ export function createLinePainter(context, typeface) {
     const name = `Text${ref.objectNumber}`;
     XObject[name] = ref;
     const [across, down] = [bitmap.width / pixelsPerEm, bitmap.height / pixelsPerEm];
-    const invisibleAndAsWide = `3 Tr ${operands((100 * width) / font.widthOf(text))} Tz `;
+    const searchable = inVisualOrder(text);
+    const invisibleAndAsWide = `3 Tr ${operands((100 * width) / font.widthOf(searchable))} Tz `;
     const picture = `q ${operands(across, 0, 0, down, left, top - down)} cm /${name} Do Q`;
-    return `${picture}\n${show(inVisualOrder(text), x, invisibleAndAsWide)}`;
+    return `${picture}\n${show(searchable, x, invisibleAndAsWide)}`;
   }
 
   /** Operators that draw the line one unit to the em from the origin, and the resources that they name. */

@@ -1,8 +1,8 @@
 // Hebrew, Arabic and their neighbours, with their presentation forms.
 const RTL = '\\u0590-\\u08FF\\uFB1D-\\uFDFF\\uFE70-\\uFEFC';
 const RTL_CHARACTER = new RegExp(`[${RTL}]`);
-const RTL_BEFORE_ANY_LETTER = new RegExp(`^\\P{L}*[${RTL}]`, 'u');
-const LTR_STRETCH_OR_CHARACTER = new RegExp(`(?:\\p{N}|(?![${RTL}])\\p{L})+|[^]`, 'gu');
+const [LTR_MARK, RTL_MARK] = ['\u200E', '\u200F'];
+const RTL_BEFORE_ANY_LETTER = new RegExp(`^[^\\p{L}${LTR_MARK}]*[${RTL}${RTL_MARK}]`, 'u');
 
 // A character with whatever modifies it: accents, vowel signs, skin tones, joined emoji, a flag's second half.
 const CLUSTER =
@@ -23,7 +23,8 @@ export const unbreakablePiecesOf = (word) => (HAS_IDEOGRAPH.test(word) ? word.ma
 // Accents join their letters, and control characters, which no font draws, become spaces.
 export const drawable = (text) => text.normalize('NFC').replace(/[\p{Cc}\p{Cs}\u2028\u2029]/gu, ' ');
 
-// PDF readers expect characters in the order that they appear from the left.
-export function inVisualOrder(text) {
-  return startsRightToLeft(text) ? text.match(LTR_STRETCH_OR_CHARACTER).reverse().join('') : text;
+/** A wrapped line reads in its paragraph's direction, whichever word it happens to start with. */
+export function inDirection(line, isRightToLeft) {
+  if (startsRightToLeft(line) === isRightToLeft) return line;
+  return (isRightToLeft ? RTL_MARK : LTR_MARK) + line;
 }

@@ -1,4 +1,11 @@
-import { clustersOf, drawable, hasRightToLeft, unbreakablePiecesOf } from './scripts';
+import {
+  clustersOf,
+  drawable,
+  hasRightToLeft,
+  inDirection,
+  startsRightToLeft,
+  unbreakablePiecesOf,
+} from './scripts';
 
 /** Breaks text into lines at most `maxWidth` ems wide. Line breaks and blank lines are kept. */
 export async function wrapText(typeface, text, maxWidth) {
@@ -15,6 +22,7 @@ export async function wrapText(typeface, text, maxWidth) {
 }
 
 function wrapParagraph(paragraph, widthOf, maxWidth, lines) {
+  const isRightToLeft = startsRightToLeft(paragraph);
   let line = '';
   let lineWidth = 0;
   let gap = '';
@@ -26,7 +34,7 @@ function wrapParagraph(paragraph, widthOf, maxWidth, lines) {
       line += gap + piece;
       lineWidth += gapWidth + width;
     } else {
-      if (line) lines.push(line);
+      if (line) lines.push(inDirection(line, isRightToLeft));
       line = piece;
       lineWidth = width;
     }
@@ -41,7 +49,7 @@ function wrapParagraph(paragraph, widthOf, maxWidth, lines) {
       else clustersOf(piece).forEach(place);
     }
   });
-  lines.push(line);
+  lines.push(inDirection(line, isRightToLeft));
 }
 
 function remembered(measure) {
