@@ -19,7 +19,8 @@ class Entry {
   }
 
   get path() {
-    return fileURLToPath(this.uri);
+    // A provider's document stands for the file of the same path.
+    return fileURLToPath(this.uri.replace(/^content:/, 'file:'));
   }
 
   get name() {

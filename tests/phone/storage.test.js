@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { isDiskFull } from '../../lib/errors';
-import { writeFile } from '../../services/files';
+import { readText, removeFile, writeFile } from '../../services/files';
+import { pickPhotos } from '../../services/photoPicker';
 import { readRecords } from '../../services/records';
 import { device, injectFault } from '../support/device';
+import { putFile } from '../support/libraryFiles';
 
 test('a file that a full disk cuts short is never taken as written', async () => {
   injectFault('full');
@@ -15,4 +18,13 @@ test('a large library is read whole and in order, a few hundred records at a tim
   device.records = new Map(pairs);
   expect(await readRecords(pairs.map(([key]) => key))).toEqual(pairs);
   expect(AsyncStorage.multiGet.mock.calls.filter(([keys]) => keys.length > 500)).toHaveLength(0);
+});
+
+test('removing a picked photo spares the original, also where the picker made no copy', async () => {
+  const original = putFile('outside', 'photo', 'pixels').replace('file:', 'content:');
+  launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ type: null, uri: original }] });
+  const [{ uri }] = await pickPhotos();
+  expect(await readText(uri)).toBe('pixels');
+  await removeFile(uri);
+  expect(await readText(original)).toBe('pixels');
 });
