@@ -41,6 +41,8 @@ module.exports = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
+    // The screens are English, and would be mirrored on an Arabic or Hebrew phone.
+    ['expo-localization', { supportsRTL: false }],
     // iOS ends an app built with Xcode 27 at launch unless it uses scenes.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
@@ -74,6 +76,8 @@ module.exports = {
       {
         photosPermission: PHOTOS,
         savePhotosPermission: 'Sheaf saves the QR codes that you make to your photos.',
+        // Cleanup's banner offers the same choice.
+        preventAutomaticLimitedAccessAlert: true,
         granularPermissions: ['photo', 'video'],
       },
     ],
