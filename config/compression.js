@@ -13,8 +13,5 @@ export const MIN_SAVING_PERCENT = 5;
 /** The largest PDF that Compress and Watermark load whole. */
 export const MAX_EDITABLE_BYTES = 100e6;
 
-/**
- * How a scan's pages are worked through: `atOnce` at a time, and for an estimate `maxExact` of them at every
- * level. Black and white holds up the screen while it works, and its sizes follow the dpi closely.
- */
-export const SCAN_PACE = { colour: { atOnce: 3, maxExact: 6 }, bilevel: { atOnce: 1, maxExact: 3 } };
+/** How a scan's pages are worked through: `atOnce` at a time, and for an estimate `maxExact` at every level. */
+export const SCAN_PACE = { colour: { atOnce: 3, maxExact: 6 }, bilevel: { atOnce: 3, maxExact: 3 } };

@@ -1,12 +1,22 @@
 // Every function gives the image upright and on white, scaled up or down to `longSide` pixels and then
-// turned clockwise by `rotation`. `transparent` says that the file may be.
+// turned clockwise by `rotation`. `transparent` says that the file may be, and `isFinalJpeg` that it is
+// a JPEG that needs neither scaling nor turning.
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { drawImage, jpegOf, pixelsOf, sizeOfImage, withDisposal, withLongSide } from '../lib/images/drawing';
+import { drawImage, jpegOf, sizeOfImage, withDisposal, withLongSide } from '../lib/images/drawing';
+import { readFileHeader } from '../lib/images/fileHeader';
+import { toGray } from '../lib/images/grayscale';
 import { throwUndecodable } from '../lib/images/UndecodableImage';
 import { readBytes, removeFile, uriOf } from './files';
 import { loadSkia } from './skia';
+
+// On Android the manipulator reports success for a file that a full disk cut off.
+async function throwIfCutOff(bytes) {
+  const read = (start, length) => bytes.subarray(start, start + length);
+  const { isWhole } = await readFileHeader({ size: bytes.length, read });
+  if (!isWhole) throw new Error('An image was saved in part: ENOSPC');
+}
 
 async function transform(location, { longSide, rotation }, saveOptions) {
   const held = [];
@@ -24,6 +34,7 @@ async function transform(location, { longSide, rotation }, saveOptions) {
     if (rotation) context.rotate(rotation);
     const { uri, width, height } = await hold(await context.renderAsync()).saveAsync(saveOptions);
     const bytes = await readBytes(uri).finally(() => removeFile(uri));
+    await throwIfCutOff(bytes);
     return { bytes, width, height };
   } finally {
     for (const shared of held) shared.release();
@@ -32,16 +43,21 @@ async function transform(location, { longSide, rotation }, saveOptions) {
   }
 }
 
+// Skia reads no HEIC, and the manipulator hands over only files. Its PNG is slow but keeps transparency.
+async function bytesForSkia(location, { transparent, isFinalJpeg, ...geometry }) {
+  if (isFinalJpeg) return readBytes(location);
+  const format = transparent ? SaveFormat.PNG : SaveFormat.JPEG;
+  return (await transform(location, geometry, { format, compress: 1 })).bytes;
+}
+
 /** A Skia image, which the caller disposes of. */
-export async function decodeImage(location, { transparent, ...geometry }) {
+export async function decodeImage(location, options) {
   const skia = await loadSkia();
   const { Skia } = skia;
-  // Skia reads no HEIC, and the manipulator hands over only files. Its PNG is slow but keeps transparency.
-  const format = transparent ? SaveFormat.PNG : SaveFormat.JPEG;
-  const { bytes } = await transform(location, geometry, { format, compress: 1 });
+  const bytes = await bytesForSkia(location, options);
   return withDisposal((keep) => {
-    const image = Skia.Image.MakeImageFromEncoded(keep(Skia.Data.fromBytes(bytes)));
-    if (!image) throw new Error('An image could not be decoded');
+    const image = Skia.Image.MakeImageFromEncoded(keep(Skia.Data.fromBytes(bytes))) ?? throwUndecodable();
+    if (!options.transparent) return image;
     return drawImage(skia, sizeOfImage(keep(image)), (canvas) => {
       canvas.clear(Skia.Color('white'));
       canvas.drawImage(image, 0, 0);
@@ -63,9 +79,5 @@ export function encodeJpeg(location, { quality, ...options }) {
   return transform(location, options, { format: SaveFormat.JPEG, compress: quality });
 }
 
-/** `{ pixels, width, height }` in RGBA, with no lossy step after scaling. For small sizes. */
-export const readPixels = (location, longSide) =>
-  withDecoded(location, { longSide, transparent: true }, (skia, image) => ({
-    pixels: pixelsOf(skia, image),
-    ...sizeOfImage(image),
-  }));
+/** A grey picture, as lib/images/grayscale describes it. */
+export const decodeGray = (location, options) => withDecoded(location, options, toGray);

@@ -2,9 +2,9 @@ import { encodingOf } from '../../lib/compression/levels';
 import { canShrink, paceOf } from '../../lib/compression/storedPages';
 import { parentOf } from '../../lib/locations';
 import { writeFile } from '../../services/files';
+import { encodePage } from '../pages/encodePage';
 import { savedPageImage } from '../pages/savedPageImage';
 import { writePagesPdf } from '../pages/writePagesPdf';
-import { encodeStoredPage } from './encodeStoredPage';
 
 /**
  * Rebuilds a Document from its stored pages, without its marks and with no page larger than before. Gives
@@ -16,7 +16,7 @@ export async function compressStoredPages(document, { level, bilevel }, toPath, 
   const renderedPages = [];
 
   async function smallerImage(page, index) {
-    const image = canShrink(page, encoding) && (await encodeStoredPage(page, encoding));
+    const image = canShrink(page, encoding) && (await encodePage(page, encoding));
     if (!image || image.bytes.length >= page.encodedBytes) return savedPageImage(page);
     renderedPages.push(index);
     if (!bilevel) pages[index] = await storedAs(page, image, `${parentOf(toPath)}/${index}.jpg`, encoding);

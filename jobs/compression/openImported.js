@@ -1,5 +1,6 @@
 import { dpiFor } from '../../lib/compression/planPages';
 import { UserError, throwIfCancelled } from '../../lib/errors';
+import { pause } from '../../lib/pause';
 import { strings } from '../../locales';
 import { readBytes } from '../../services/files';
 import { encodeRenderedPage } from '../pdfs/encodeRenderedPage';
@@ -11,7 +12,7 @@ function pauses(signal) {
   return async () => {
     throwIfCancelled(signal);
     if (Date.now() - since < LONGEST_BLOCK_MS) return;
-    await new Promise((resolve) => setTimeout(resolve));
+    await pause();
     since = Date.now();
   };
 }

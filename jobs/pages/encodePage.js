@@ -1,12 +1,12 @@
 import { STORED_PAGE } from '../../config/scan';
 import { encodeGroup4 } from '../../lib/bilevel/group4';
-import { toBilevelPreview, toBitRows } from '../../lib/bilevel/threshold';
+import { halfSizeGrayOf, thresholdPage } from '../../lib/bilevel/threshold';
 import { UserError } from '../../lib/errors';
-import { jpegOf, withDisposal } from '../../lib/images/drawing';
-import { toGrayscale } from '../../lib/images/grayscale';
+import { grayJpegOf } from '../../lib/images/grayscale';
+import { withoutMetadata } from '../../lib/images/withoutMetadata';
 import { pageSize, scaleForDpi } from '../../lib/pdf/pageSize';
 import { strings } from '../../locales';
-import { decodeImage, encodeJpeg } from '../../services/images';
+import { decodeGray, encodeJpeg } from '../../services/images';
 import { loadSkia } from '../../services/skia';
 import { inspectFile } from './inspectFile';
 
@@ -17,32 +17,39 @@ async function openPage({ imageUri, rotation = 0, size }) {
   const header = await inspectFile(imageUri);
   if (!header) throw new UserError(strings.common.errors.fileMissing);
   const pixels = Math.max(header.width, header.height);
-  const optionsFor = (longSide) => ({ longSide, rotation, transparent: header.type === 'png' });
+  const optionsFor = (longSide) => ({
+    longSide,
+    rotation,
+    transparent: header.type === 'png',
+    isFinalJpeg: header.type === 'jpeg' && longSide === pixels && !rotation,
+  });
   return {
     header,
     longSideAt: (dpi, maxScale) => Math.round(pixels * Math.min(scaleForDpi(header, dpi, size), maxScale)),
     toJpeg: (longSide, quality) => encodeJpeg(imageUri, { ...optionsFor(longSide), quality }),
-    async withImage(longSide, work) {
-      const skia = await loadSkia();
-      const image = await decodeImage(imageUri, optionsFor(longSide));
-      return withDisposal((keep) => work(skia, keep(image), keep));
-    },
+    toGray: (longSide) => decodeGray(imageUri, optionsFor(longSide)),
   };
 }
 
 async function bilevelOf(source, dpi) {
-  const longSide = source.longSideAt(dpi, MAX_BILEVEL_ENLARGEMENT);
-  const rows = await source.withImage(longSide, (skia, image) => toBitRows(skia, image));
+  const rows = thresholdPage(await source.toGray(source.longSideAt(dpi, MAX_BILEVEL_ENLARGEMENT)));
   return { kind: 'bilevel', bytes: encodeGroup4(rows), width: rows.width, height: rows.height };
 }
 
-function filteredJpeg(source, filter, longSide, quality) {
-  const through = (apply, side) =>
-    source.withImage(side, (skia, image, keep) => jpegOf(skia, keep(apply(skia, image)), quality));
-  if (filter === 'gray') return through(toGrayscale, longSide);
-  if (filter !== 'bw') return source.toJpeg(longSide, quality);
+async function bilevelPreviewOf(source, longSide) {
   const asSaved = source.longSideAt(STORED_PAGE.dpi, MAX_BILEVEL_ENLARGEMENT);
-  return through(toBilevelPreview, Math.min(longSide * 2, asSaved));
+  return halfSizeGrayOf(thresholdPage(await source.toGray(Math.min(longSide * 2, asSaved))));
+}
+
+async function filteredJpeg(source, filter, longSide, quality) {
+  if (filter !== 'gray' && filter !== 'bw') return source.toJpeg(longSide, quality);
+  const picture = filter === 'bw' ? bilevelPreviewOf(source, longSide) : source.toGray(longSide);
+  return grayJpegOf(...(await Promise.all([loadSkia(), picture])), quality);
+}
+
+async function jpegOf(source, filter, longSide, quality) {
+  const jpeg = await filteredJpeg(source, filter, longSide, quality);
+  return { kind: 'jpeg', ...jpeg, bytes: withoutMetadata(jpeg.bytes) };
 }
 
 /**
@@ -56,8 +63,6 @@ export async function encodePage(
 ) {
   const source = await openPage(page);
   const longSide = Math.min(source.longSideAt(dpi, 1), maxLongSide);
-  const image = bilevel
-    ? await bilevelOf(source, dpi)
-    : { kind: 'jpeg', ...(await filteredJpeg(source, page.filter, longSide, quality)) };
+  const image = bilevel ? await bilevelOf(source, dpi) : await jpegOf(source, page.filter, longSide, quality);
   return { ...image, size: page.size ?? pageSize(source.header, image) };
 }

@@ -7,10 +7,7 @@ import { inspectPdf } from './inspectPdf';
 
 /** Stores a picked PDF byte for byte as a Document. An error gives the cause; the caller names the file. */
 export async function importPdf({ uri, name }, { folderId = null, signal } = {}) {
-  const size = await sizeOf(uri);
-  if (size === null) throw new UserError(strings.common.errors.fileMissing);
-  if (size === 0) throw new UserError(strings.pdfs.empty);
-  if (size > MAX_IMPORT_MB * 1e6) throw new UserError(strings.pdfs.tooLarge(MAX_IMPORT_MB));
+  if ((await sizeOf(uri)) > MAX_IMPORT_MB * 1e6) throw new UserError(strings.pdfs.tooLarge(MAX_IMPORT_MB));
   throwIfCancelled(signal);
   const title = name.replace(/\.pdf$/i, '');
   return createDocument({ title, source: 'import', folderId }, async ({ fileUri }) => {

@@ -4,13 +4,12 @@ import { strings } from '../../locales';
 import { readRange, sizeOf } from '../../services/files';
 import { describePdf } from '../../services/pdfRenderer';
 
-// Readers accept this much of something else, such as a mail header, before a PDF and after it.
+// Readers accept this much of something else after a PDF's end.
 const MARGIN = 2048;
 
-const textAt = async (location, start) => toLatin1(await readRange(location, Math.max(0, start), MARGIN));
-
 export async function isCutShort(location) {
-  return !/%%EOF|startxref|trailer/.test(await textAt(location, (await sizeOf(location)) - MARGIN));
+  const start = Math.max(0, (await sizeOf(location)) - MARGIN);
+  return !/%%EOF|startxref|trailer/.test(toLatin1(await readRange(location, start, MARGIN)));
 }
 
 function protectionOf({ encrypted, signed }) {
@@ -20,7 +19,6 @@ function protectionOf({ encrypted, signed }) {
 
 /** Gives `{ pageCount, protection }`; without its password, a PDF's pages count as 0. Rejects a damaged file. */
 export async function inspectPdf(location, options) {
-  if (!(await textAt(location, 0)).includes('%PDF-')) throw new UserError(strings.pdfs.notPdf);
   const facts = await describePdf(location, options);
   if (facts.failure === 'password') return { pageCount: 0, protection: 'password' };
   // pdf.js opens what is left of an unfinished download as if it were the whole.

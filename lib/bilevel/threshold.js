@@ -1,72 +1,57 @@
-// Black and white by a local threshold. Skia visits the pixels; JavaScript only sees packed bytes.
-import { pixelsOf, sizeOfImage, withDisposal } from '../images/drawing';
-import { shadeImage } from '../images/shading';
-import { BRIGHTNESS, thresholdMap, uniformMap } from './thresholdMap';
-
-// Red, green and blue carry eight pixels each. Alpha cannot: surfaces differ in how they premultiply.
-const PIXELS_PER_COLOUR = 24;
-
-const INPUTS = `
-  uniform shader page;
-  uniform shader thresholds;
-  uniform float2 cellsPerPixel;
-  ${BRIGHTNESS}
-  float thresholdAt(float2 pixel) { return thresholds.eval(pixel * cellsPerPixel).r; }
-  float shadeAt(float2 pixel) { return brightness(page.eval(pixel)); }`;
-
-const PACK = `${INPUTS}
-  float nibbleAt(float2 first) {
-    float4 shades = float4(
-      shadeAt(first), shadeAt(first + float2(1, 0)), shadeAt(first + float2(2, 0)), shadeAt(first + float2(3, 0)));
-    return dot(step(shades, float4(thresholdAt(first + float2(1.5, 0)))), float4(8, 4, 2, 1));
-  }
-  float byteAt(float2 first) { return (nibbleAt(first) * 16 + nibbleAt(first + float2(4, 0))) / 255; }
-  half4 main(float2 at) {
-    float2 first = float2(floor(at.x) * ${PIXELS_PER_COLOUR} + 0.5, at.y);
-    return half4(byteAt(first), byteAt(first + float2(8, 0)), byteAt(first + float2(16, 0)), 1);
-  }`;
-
-const PREVIEW = `${INPUTS}
-  half4 main(float2 at) {
-    float2 centre = at * 2;
-    float4 shades = float4(
-      shadeAt(centre - 0.5), shadeAt(centre + float2(0.5, -0.5)), shadeAt(centre + float2(-0.5, 0.5)), shadeAt(centre + 0.5));
-    return half4(half3(1 - dot(step(shades, float4(thresholdAt(centre))), float4(0.25))), 1);
-  }`;
-
-function shadeWithThresholds(skia, image, size, source, fixedThreshold) {
-  return withDisposal((keep) => {
-    const map = keep(fixedThreshold ? uniformMap(skia, fixedThreshold) : thresholdMap(skia, image));
-    const cellsPerPixel = [map.width() / image.width(), map.height() / image.height()];
-    return shadeImage(skia, size, source, [{ image }, { image: map, smooth: true }], cellsPerPixel);
-  });
-}
-
-function withoutAlpha(pixels) {
-  const bits = new Uint8Array((pixels.length / 4) * 3);
-  for (let from = 0, to = 0, end = pixels.length; from < end; from += 4, to += 3) {
-    bits[to] = pixels[from];
-    bits[to + 1] = pixels[from + 1];
-    bits[to + 2] = pixels[from + 2];
-  }
-  return bits;
-}
+// One-bit rows are `{ bits, width, height, stride }`, as `encodeGroup4` takes them. Hermes has no JIT, so
+// pixels are worked on four to a word, the leftmost in the low byte.
+import { strideOf, toGray } from '../images/grayscale';
+import { thresholdMap } from './thresholdMap';
 
 /**
- * An opaque Skia image as one-bit rows, in the form that `encodeGroup4` takes. The local threshold suits a
- * whole page; anything else gives a `fixedThreshold` between 0 and 1.
+ * Compares every pixel with its cell's threshold. Both are halved, so that subtracting a word of thresholds
+ * sets the high bit of each darker pixel; one multiplication then gathers eight such bits in a byte.
  */
-export function toBitRows(skia, image, fixedThreshold) {
-  const { width, height } = sizeOfImage(image);
-  const packedSize = { width: Math.ceil(width / PIXELS_PER_COLOUR), height };
-  const pixels = withDisposal((keep) =>
-    pixelsOf(skia, keep(shadeWithThresholds(skia, image, packedSize, PACK, fixedThreshold))),
-  );
-  return { bits: withoutAlpha(pixels), width, height, stride: packedSize.width * 3 };
+function packBits({ shades, width, height, stride }, { values, columns, side }) {
+  const { imul, min, floor } = Math;
+  const words = new Int32Array(shades.buffer, shades.byteOffset, shades.length / 4);
+  const [wordsInRow, bytesInRow] = [stride / 4, stride / 8];
+  const bits = new Uint8Array(bytesInRow * height);
+  for (let top = 0, cellRow = 0; top < height; top += side, cellRow += columns) {
+    const end = min(top + side, height) * wordsInRow;
+    for (let byte = 0; byte < bytesInRow; byte++) {
+      const cuts = imul(values[cellRow + floor((byte * 8) / side)] >> 1, 0x01010101);
+      for (let at = top * wordsInRow + byte * 2; at < end; at += wordsInRow) {
+        const left = ((words[at] >> 1) & 0x7f7f7f7f) - cuts;
+        const right = ((words[at + 1] >> 1) & 0x7f7f7f7f) - cuts;
+        if (((left | right) & ~0x7f7f7f7f) === 0) continue;
+        bits[at >> 1] = imul(((left >> 3) & 0x10101010) | ((right >> 7) & 0x01010101), 0x08040201) >> 24;
+      }
+    }
+  }
+  return { bits, width, height, stride: bytesInRow };
 }
 
-/** The same black and white at half the size, smoothed as a PDF reader would show it. */
-export function toBilevelPreview(skia, image) {
-  const half = { width: Math.ceil(image.width() / 2), height: Math.ceil(image.height() / 2) };
-  return shadeWithThresholds(skia, image, half, PREVIEW);
+/** A grey picture of a page as one-bit rows, by a local threshold. */
+export const thresholdPage = (gray) => packBits(gray, thresholdMap(gray));
+
+/** An opaque Skia image as one-bit rows, by one `threshold` between 0 and 1. */
+export function toBitRows(skia, image, threshold) {
+  const gray = toGray(skia, image);
+  return packBits(gray, { values: [threshold * 255], columns: 1, side: Math.max(gray.stride, gray.height) });
+}
+
+// For each byte of bits, a word that holds half the shade of each of its four pairs.
+const HALF_SHADES = Int32Array.from({ length: 256 }, (_, byte) =>
+  [0, 2, 4, 6].reduce((word, shift) => (word << 8) | [127, 64, 64, 0][(byte >> shift) & 3], 0),
+);
+
+/** One-bit rows as a grey picture of half the size, smoothed as a PDF reader would show them. */
+export function halfSizeGrayOf({ bits, stride: bytesInRow, ...size }) {
+  const [width, height] = [size.width, size.height].map((side) => Math.max(1, side >> 1));
+  const stride = strideOf(width);
+  const words = new Int32Array((stride / 4) * height);
+  const [bytesUsed, below] = [Math.ceil(width / 4), size.height > 1 ? bytesInRow : 0];
+  for (let row = 0; row < height; row++) {
+    let to = (row * stride) / 4;
+    for (let at = 2 * row * bytesInRow, end = at + bytesUsed; at < end; at++) {
+      words[to++] = HALF_SHADES[bits[at]] + HALF_SHADES[bits[at + below]];
+    }
+  }
+  return { shades: new Uint8Array(words.buffer), width, height, stride };
 }

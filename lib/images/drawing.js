@@ -21,14 +21,13 @@ export function withLongSide({ width, height }, longSide) {
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
 
-/** A new image, drawn in memory by `draw(canvas, paint, keep, snapshot)`. The caller disposes of it. */
+/** A new image, drawn in memory by `draw(canvas, paint)`. The caller disposes of it. */
 export function drawImage({ Skia }, { width, height }, draw) {
   return withDisposal((keep) => {
     const surface = Skia.Surface.Make(width, height);
     if (!surface) throw new Error(`No memory for an image of ${width} by ${height} pixels`);
-    const snapshot = () => surface.makeImageSnapshot();
-    draw(keep(surface).getCanvas(), keep(Skia.Paint()), keep, snapshot);
-    return snapshot();
+    draw(keep(surface).getCanvas(), keep(Skia.Paint()));
+    return surface.makeImageSnapshot();
   });
 }
 
@@ -42,13 +41,19 @@ export function shrinkImage(skia, image, size) {
   );
 }
 
-/** The image's pixels, four bytes each: red, green, blue, alpha. */
-export function pixelsOf({ AlphaType, ColorType }, image) {
-  const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
-  const pixels = image.readPixels(0, 0, { ...sizeOfImage(image), ...format });
+export function readPixelsAs(image, format) {
+  const pixels = image.readPixels(0, 0, format);
   if (!pixels) throw new Error('The pixels of an image could not be read');
   return pixels;
 }
+
+/** The image's pixels, four bytes each: red, green, blue, alpha. */
+export const pixelsOf = ({ AlphaType, ColorType }, image) =>
+  readPixelsAs(image, {
+    ...sizeOfImage(image),
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  });
 
 export function jpegOf({ ImageFormat }, image, quality) {
   const bytes = image.encodeToBytes(ImageFormat.JPEG, Math.round(quality * 100));

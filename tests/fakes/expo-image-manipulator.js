@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Platform } from 'react-native';
 import { operate } from '../support/device';
 import { FakeBitmap } from '../support/FakeBitmap';
 import { putFile } from '../support/libraryFiles';
@@ -15,8 +16,15 @@ class ImageRef extends FakeBitmap {
             .flatten()
             .jpeg({ quality: Math.trunc(compress * 100) });
     const bytes = await encoder.toBuffer();
-    const save = () => putFile('cache', `ImageManipulator/${randomUUID()}.${format}`, bytes);
-    const uri = operate('save image', { grows: true }, save);
+    const put = (contents) => putFile('cache', `ImageManipulator/${randomUUID()}.${format}`, contents);
+    let uri;
+    try {
+      uri = operate('save image', { grows: true }, () => put(bytes));
+    } catch (error) {
+      // Android's encoder only returns false on a full disk, and the library does not look.
+      if (Platform.OS !== 'android' || !error.message.includes('ENOSPC')) throw error;
+      uri = put(bytes.subarray(0, bytes.length >> 1));
+    }
     return { uri, width: this.width, height: this.height };
   }
 }

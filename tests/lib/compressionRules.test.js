@@ -7,8 +7,8 @@ import {
   percentSaved,
   strongerLevelWorthTrying,
 } from '../../lib/compression/levels';
-import { withoutMetadata } from '../../lib/compression/withoutMetadata';
 import { Cancelled } from '../../lib/errors';
+import { withoutMetadata } from '../../lib/images/withoutMetadata';
 import { editRulesOf } from '../../lib/protection';
 
 const sum = (values) => values.reduce((total, value) => total + value, 0);

@@ -11,7 +11,21 @@ globalThis.TextDecoder = TextDecoder;
 const starting = initCanvasKit();
 globalThis.TextDecoder = expoDecoder;
 
+// A phone reads pixels in any format, into zeroed memory. CanvasKit's wrapper has to be handed the memory.
+function addGrayReading({ Image, ColorType, Malloc, Free }) {
+  const { readPixels } = Image.prototype;
+  Image.prototype.readPixels = function (x, y, format) {
+    if (format.colorType !== ColorType.Gray_8) return readPixels.call(this, x, y, format);
+    const memory = Malloc(Uint8Array, format.width * format.height);
+    memory.toTypedArray().fill(0);
+    const pixels = readPixels.call(this, x, y, format, memory, format.width)?.slice();
+    Free(memory);
+    return pixels ?? null;
+  };
+}
+
 const loading = starting.then((CanvasKit) => {
+  addGrayReading(CanvasKit);
   const Skia = JsiSkApi(CanvasKit);
   const fromBytes = Skia.Data.fromBytes.bind(Skia.Data);
   // On a phone this copies the whole buffer, whatever part of it the array shows.
