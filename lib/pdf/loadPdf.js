@@ -1,4 +1,4 @@
-import { PDFDocument, PDFName, PDFRawStream, PDFRef } from 'pdf-lib';
+import { PDFArray, PDFDict, PDFDocument, PDFName, PDFNull, PDFRawStream, PDFRef } from 'pdf-lib';
 import { strings } from '../../locales';
 import { UserError } from '../errors';
 import { allObjects, numberOf, unparsedText, valueAt } from './objects';
@@ -14,11 +14,30 @@ function restoreLastBytes(stream) {
   if (missing === 1 || missing === 2) stream.contents = new Uint8Array(buffer, byteOffset, length + missing);
 }
 
+const isDangling = (value, context) => value instanceof PDFRef && !context.indirectObjects.has(value);
+
+/** A reference to no object means null. Left in, it could come to mean the next object that is added. */
+function dropDangling(object, context) {
+  if (object instanceof PDFRawStream) dropDangling(object.dict, context);
+  else if (object instanceof PDFDict) {
+    object.dict.forEach((value, key) =>
+      isDangling(value, context) ? object.delete(key) : dropDangling(value, context),
+    );
+  } else if (object instanceof PDFArray) {
+    object.array.forEach((item, index) =>
+      isDangling(item, context) ? object.set(index, PDFNull) : dropDangling(item, context),
+    );
+  }
+}
+
 /** Opens an unencrypted PDF for changing. Its streams share memory with `bytes`. */
 export async function loadPdf(bytes) {
   try {
     const pdf = await PDFDocument.load(bytes, { parseSpeed: OBJECTS_PER_TICK, updateMetadata: false });
-    for (const object of allObjects(pdf.context)) {
+    const { context } = pdf;
+    if (isDangling(context.trailerInfo.Info, context)) delete context.trailerInfo.Info;
+    for (const object of allObjects(context)) {
+      dropDangling(object, context);
       if (object instanceof PDFRawStream) restoreLastBytes(object);
       // Saving would silently lose every object packed inside it.
       else if (unparsedText(object).includes('/ObjStm')) throw new Error('Unreadable object stream');

@@ -57,6 +57,15 @@ test('unused objects go, but not one that only an unparsed object refers to', as
   expect(texts.filter((text) => typeof text === 'string')).toEqual(['wanted']);
 });
 
+test('a reference to no object stays null, and never names an object that is added', async () => {
+  const file = fileWith(['<< /Group 5 0 R /List [1 6 0 R 2] >>'], 'trailer\n<< /Root 1 0 R /Info 7 0 R >>');
+  const pdf = await loadPdf(new Uint8Array(file));
+  for (const Title of ['A', 'B', 'C']) pdf.context.register(pdf.context.obj({ Title }));
+  const { catalog, context } = await loadPdf(await savePdf(pdf));
+  expect(String(valueAt(catalog, 'Data')).replace(/\s+/g, ' ')).toBe('<< /List [ 1 null 2 ] >>');
+  expect(context.trailerInfo.Info).toBeUndefined();
+});
+
 test.each([
   [
     'an unreadable object stream',
