@@ -1,10 +1,9 @@
-import { STORED_PAGE } from '../../config/scan';
 import { UndecodableImage } from '../../lib/images/UndecodableImage';
-import { writeFile } from '../../services/files';
 import { createDocument } from '../documents/createDocument';
-import { encodePage } from './encodePage';
-import { isUntouched, savedPageImage } from './savedPageImage';
+import { inspectFile } from './inspectFile';
+import { savedPageImage } from './savedPageImage';
 import { writePagesPdf } from './writePagesPdf';
+import { writePlainImage } from './writePlainImage';
 
 class NoPages extends Error {}
 
@@ -13,21 +12,27 @@ class NoPages extends Error {}
  * image as its Page. `onUndecodable(source, index)` may throw; if it does not, that image is left out. With
  * every image left out there is no Document, and the result is null.
  */
-export async function createPagesDocument(fields, sources, { onUndecodable, ...options } = {}) {
+export async function createPagesDocument(
+  fields,
+  sources,
+  { onUndecodable, storeImage = writePlainImage, ...options } = {},
+) {
   async function write({ id: documentId, fileUri, newPath }) {
     const records = [];
 
     async function storePage(source, index) {
       const { id, imageUri, rotation, filter } = source;
-      const stored = await encodePage({ imageUri }, STORED_PAGE).catch((error) => {
+      const path = newPath('jpg');
+      try {
+        await storeImage(imageUri, path);
+      } catch (error) {
         if (!(onUndecodable && error instanceof UndecodableImage)) throw error;
         onUndecodable(source, index);
-      });
-      if (!stored) return null;
-      const { width, height } = stored;
-      const page = { id, documentId, imageUri: newPath('jpg'), rotation, filter, width, height };
-      await writeFile(page.imageUri, stored.bytes);
-      const shown = isUntouched(page) ? stored : await savedPageImage(page);
+        return null;
+      }
+      const { width, height } = await inspectFile(path);
+      const page = { id, documentId, imageUri: path, rotation, filter, width, height };
+      const shown = await savedPageImage(page);
       records[index] = { ...page, encodedBytes: shown.bytes.length };
       return shown;
     }

@@ -7,6 +7,8 @@ import { encodePage } from './encodePage';
 
 const inTurn = pLimit(PAGES_AT_ONCE);
 
+export const isMakingPreviews = () => inTurn.activeCount > 0;
+
 /** The path of a cached JPEG of a page with its rotation and filter, at most `longSide` pixels long. */
 export function pagePreview(page, longSide) {
   const encoding = { dpi: STORED_PAGE.dpi, quality: PREVIEW_QUALITY, bilevel: false, maxLongSide: longSide };

@@ -4,7 +4,7 @@ import { readBytes } from '../../services/files';
 import { encodePage } from './encodePage';
 
 /** Whether a page shows its stored image just as it is. */
-export const isUntouched = ({ rotation, filter }) => rotation === 0 && filter === 'original';
+const isUntouched = ({ rotation, filter }) => rotation === 0 && filter === 'original';
 
 /** A Page record's image as Save puts it in the PDF, in the form that `encodePage` gives. */
 export async function savedPageImage(page) {

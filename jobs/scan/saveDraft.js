@@ -7,6 +7,7 @@ import { newId } from '../../services/ids';
 import { drafts } from '../../stores/drafts';
 import { documents, folders } from '../../stores/library';
 import { createPagesDocument } from '../pages/createPagesDocument';
+import { takePreparedImage } from './preparePages';
 
 /** A draft's pages, less those that its Document already holds. */
 export function unsavedPages({ documentId, pages }) {
@@ -43,6 +44,7 @@ export async function saveDraft(id, typed, { signal, onProgress } = {}) {
     };
     const document = await createPagesDocument(fields, part, {
       signal,
+      storeImage: takePreparedImage,
       onProgress: (done) => onProgress?.(before + done, pages.length),
       onUndecodable: (_, at) => {
         throw new UserError(strings.scan.review.unreadablePage(at + 1));

@@ -32,6 +32,7 @@ import { confirm, showToast } from '../../stores/overlays';
 import { PageGrid } from './PageGrid';
 import { PageSheet } from './PageSheet';
 import { useLeaveQuestion } from './useLeaveQuestion';
+import { usePreparedPages } from './usePreparedPages';
 
 const { review, filters, split } = strings.scan;
 
@@ -54,6 +55,7 @@ function Review({ draft }) {
   const [topIndex, setTopIndex] = useState(0);
   const scroller = useAnimatedRef();
   const { run, busy, progress, cancel } = useJob();
+  usePreparedPages(pages, busy);
   const leaveBy = useLeaveQuestion(id, { onLeave: cancel });
   const parts = splitIntoParts(pages).length;
   const error = titleError(title);

@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { cameraPermission } from 'expo-camera';
 import { imageDiskCache } from 'expo-image';
@@ -8,7 +9,7 @@ import scanner, { scans } from 'react-native-document-scanner-plugin';
 import { drafts } from '../../stores/drafts';
 import { documents } from '../../stores/library';
 import { openApp, restartApp, see, tap, type } from '../support/app';
-import { device, filesOnDisk, injectFault, powerOn } from '../support/device';
+import { device, diskPath, filesOnDisk, injectFault, powerOn } from '../support/device';
 import { coloredPages } from '../support/pageImages';
 import { cornerMarks } from '../support/pdfPages';
 import { readPdf } from '../support/readPdf';
@@ -55,6 +56,23 @@ test('the screen stays on while a scan is saved, and no longer', async () => {
 
   expect(holdsAtSave).toBe(1);
   await waitFor(() => expect(screenHolds.size).toBe(0));
+});
+
+test('pages are encoded during the review, so that Save only stores them', async () => {
+  const prepared = () => filesOnDisk('cache').filter((name) => name.endsWith('plain.jpg'));
+  await scan('red', 'green');
+  await waitFor(() => expect(prepared()).toHaveLength(2));
+  const ready = prepared().map((name) => fs.readFileSync(diskPath(`cache/${name}`), 'base64'));
+  device.operations = [];
+  const unsubscribe = documents.useStore.subscribe(() => device.operations.push('listed'));
+  const { bytes } = await saveAndShare();
+  unsubscribe();
+
+  expect(device.operations.slice(0, device.operations.indexOf('listed'))).not.toContain('save image');
+  const stored = documents.all()[0].pages.map((page) => fs.readFileSync(diskPath(page.imageUri), 'base64'));
+  expect(stored.sort()).toEqual(ready.sort());
+  expect(cornerMarks(bytes)).toEqual(['red top left', 'green top left']);
+  expect(prepared()).toEqual([]);
 });
 
 test('acceptance 3: with the camera denied, Scan offers Open Settings and makes nothing', async () => {
