@@ -7,6 +7,8 @@ import {
   unbreakablePiecesOf,
 } from './scripts';
 
+const AFTER_OTHER_SPACE = /(?<=[\s\u200B])/;
+
 /** Breaks text into lines at most `maxWidth` ems wide. Line breaks and blank lines are kept. */
 export async function wrapText(typeface, text, maxWidth) {
   const ownOrPlatform = remembered(typeface.widthOf);
@@ -41,12 +43,14 @@ function wrapParagraph(paragraph, widthOf, maxWidth, lines) {
     gap = '';
   }
 
+  const placeOrBreak = (part) => (widthOf(part) <= maxWidth ? place(part) : clustersOf(part).forEach(place));
+
   paragraph.split(' ').forEach((word, index) => {
     if (index > 0) gap += ' ';
     if (!word) return;
     for (const piece of unbreakablePiecesOf(word)) {
       if (widthOf(piece) <= maxWidth) place(piece);
-      else clustersOf(piece).forEach(place);
+      else piece.split(AFTER_OTHER_SPACE).forEach(placeOrBreak);
     }
   });
   lines.push(inDirection(line, isRightToLeft));

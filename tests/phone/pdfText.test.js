@@ -68,6 +68,12 @@ test.each([
   for (const { lines } of pages) expect(lines.map(({ box }) => Math.round(startOf(box)))).toContain(start);
 });
 
+test('a pasted line whose spaces are all no-break ones is still wrapped between words', async () => {
+  const { wrap } = await embedText(await PDFDocument.create());
+  const lines = await wrap('deposit\u00a0returned\u00a0within\u00a0fourteen', SIZE, 110);
+  expect(lines.map((line) => line.trim())).toEqual(['deposit', 'returned', 'within', 'fourteen']);
+});
+
 test('wrapping loses nothing and no line is too wide', async () => {
   const typeface = await loadTypeface('regular');
   const { wrap } = await embedText(await PDFDocument.create());
