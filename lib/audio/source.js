@@ -1,10 +1,11 @@
 // A source is `{ size, read(start, length) }`: a file that is never held in memory whole.
+import { toLatin1 } from '../base64';
 
 export const BLOCK_BYTES = 256 * 1024;
 
 export const asciiBytes = (text) => Uint8Array.from(text, (character) => character.charCodeAt(0));
 
-export const tagAt = (bytes, offset) => String.fromCharCode(...bytes.subarray(offset, offset + 4));
+export const tagAt = (bytes, offset) => toLatin1(bytes.subarray(offset, offset + 4));
 
 export const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 
