@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { radius, space } from '../constants/theme';
 import { themedStyles } from '../hooks/useTheme';
-import { haptics } from '../services/haptics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -10,13 +9,13 @@ import { Touchable } from './Touchable';
 export function Chip({ label, icon, count, selected, onPress }) {
   const styles = useStyles();
   const tone = selected ? 'onAccent' : 'text';
-  const choice = selected !== undefined && { role: 'radio', 'aria-checked': selected };
-  const press = () => {
-    haptics.selection();
-    onPress();
-  };
   return (
-    <Touchable label={count ? `${label}, ${count}` : label} onPress={press} style={styles.target} {...choice}>
+    <Touchable
+      label={count ? `${label}, ${count}` : label}
+      checked={selected}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
         <Text variant="chip" tone={tone} numberOfLines={1}>

@@ -10,6 +10,7 @@ export function PageStepper({ index, count, onChange }) {
   return (
     <View style={styles.stepper}>
       <IconButton
+        repeats
         icon="chevron-back"
         label={previousPage}
         disabled={index === 0}
@@ -19,6 +20,7 @@ export function PageStepper({ index, count, onChange }) {
         {page(index + 1, count)}
       </Text>
       <IconButton
+        repeats
         icon="chevron-forward"
         label={nextPage}
         disabled={index === count - 1}

@@ -1,26 +1,15 @@
 import { View } from 'react-native';
 import { radius, space } from '../constants/theme';
 import { themedStyles } from '../hooks/useTheme';
-import { haptics } from '../services/haptics';
 import { Icon, IconDisc } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** One of several large choices. Children go under the title and detail. */
-export function RadioCard({ title, detail, icon, selected, onPress, children, ...props }) {
+export function RadioCard({ title, detail, icon, selected, children, ...props }) {
   const styles = useStyles();
-  const press = () => {
-    haptics.selection();
-    onPress();
-  };
   return (
-    <Touchable
-      role="radio"
-      aria-checked={selected}
-      onPress={press}
-      style={[styles.card, selected && styles.selected]}
-      {...props}
-    >
+    <Touchable checked={selected} style={[styles.card, selected && styles.selected]} {...props}>
       {icon && <IconDisc name={icon} size={56} tone={selected ? 'primary' : 'secondary'} />}
       <View style={styles.texts}>
         <Text variant="row">{title}</Text>

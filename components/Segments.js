@@ -1,26 +1,20 @@
 import { View } from 'react-native';
 import { radius, space } from '../constants/theme';
 import { themedStyles } from '../hooks/useTheme';
-import { haptics } from '../services/haptics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A switch between a few `options`, given as `{ value: label }`. */
 export function Segments({ label, options, value, onChange, style }) {
   const styles = useStyles();
-  const select = (option) => {
-    haptics.selection();
-    onChange(option);
-  };
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {Object.entries(options).map(([option, name]) => (
         <Touchable
           key={option}
-          role="radio"
           label={name}
-          aria-checked={option === value}
-          onPress={() => select(option)}
+          checked={option === value}
+          onPress={() => onChange(option)}
           style={styles.target}
         >
           <View style={[styles.segment, option === value && styles.selected]}>

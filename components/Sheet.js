@@ -8,6 +8,7 @@ import { themedStyles } from '../hooks/useTheme';
 import { strings } from '../locales';
 import { IconButton } from './Button';
 import { Text } from './Text';
+import { onSingleTap } from './Touchable';
 
 // The library's own handle and background announce themselves as sliders.
 const Background = ({ style }) => <View style={[style, useStyles().background]} />;
@@ -40,7 +41,12 @@ export function Sheet({ title, onClose, dismissible = true, footer, children, ..
   );
   return (
     <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
-      <Pressable aria-hidden tabIndex={-1} onPress={() => dismissible && onClose()} style={styles.scrim} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onSingleTap(() => dismissible && onClose())}
+        style={styles.scrim}
+      />
       <FooterContent value={pinned}>
         <BottomSheet
           accessible={false}

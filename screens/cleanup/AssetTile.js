@@ -26,7 +26,8 @@ export function AssetTile({ asset, isSelected, onToggle }) {
       <Touchable
         role="checkbox"
         label={[asset.name, ...facts].join(', ')}
-        aria-checked={isSelected}
+        checked={isSelected}
+        repeats
         onPress={() => onToggle(asset.id)}
         style={[styles.tile, isSelected && styles.selectedTile]}
       >

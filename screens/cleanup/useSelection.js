@@ -22,7 +22,6 @@ export function useSelection(groups, kind) {
       haptics.error();
       return showToast({ tone: 'primary', title: words.keepOne });
     }
-    haptics.selection();
     setTicked(next);
   }
 

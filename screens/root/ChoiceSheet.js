@@ -7,9 +7,13 @@ export function ChoiceSheet({ title, options, answer, dismiss }) {
     <Sheet title={title} onClose={dismiss}>
       {options.map((option, index) => {
         const { label, detail, icon, tone, selected } = option;
-        const choice = selected !== undefined && { role: 'radio', 'aria-checked': selected };
         return (
-          <Row key={index} {...{ label, detail, icon, tone }} onPress={() => answer(option)} {...choice}>
+          <Row
+            key={index}
+            {...{ label, detail, icon, tone }}
+            onPress={() => answer(option)}
+            checked={selected}
+          >
             {selected && <Icon name="checkmark" tone="primary" />}
           </Row>
         );

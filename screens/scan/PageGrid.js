@@ -52,6 +52,7 @@ function PageTile({ page, index, count, actions }) {
           {number}
         </Text>
         <IconButton
+          repeats
           icon="refresh"
           size={20}
           tone="primary"

@@ -52,6 +52,7 @@ export function PageSheet({ draftId, pages, index, onClose }) {
       <View style={styles.tools}>
         {Object.entries(MOVE_ICONS).map(([name, icon]) => (
           <IconButton
+            repeats
             key={name}
             icon={icon}
             tone="primary"
@@ -61,6 +62,7 @@ export function PageSheet({ draftId, pages, index, onClose }) {
           />
         ))}
         <IconButton
+          repeats
           icon="refresh"
           tone="primary"
           label={review.rotate}

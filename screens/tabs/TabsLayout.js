@@ -1,11 +1,19 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
 import { typography } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
 import { TABS } from './tabList';
 
 const BAR_HEIGHT = 58;
+
+// The second tap of a double tap on a sheet's last row would land on the library's own button.
+const TabButton = ({ 'aria-selected': selected, onPress, style, children }) => (
+  <Touchable role="tab" aria-selected={selected} onPress={onPress} style={style}>
+    {children}
+  </Touchable>
+);
 
 export function TabsLayout() {
   const colors = useColors();
@@ -19,6 +27,7 @@ export function TabsLayout() {
       )}
       screenOptions={{
         headerShown: false,
+        tabBarButton: (props) => <TabButton {...props} />,
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.tertiary,
         tabBarLabelPosition: 'below-icon',

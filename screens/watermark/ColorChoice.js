@@ -6,22 +6,16 @@ import { FIRST_OTHER_COLOR, MARK_COLORS } from '../../config/watermark';
 import { radius, space, TOUCH_TARGET } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
 import { strings } from '../../locales';
-import { haptics } from '../../services/haptics';
 
 const text = strings.watermark;
 
 function Swatch({ label, color, icon, selected, onSelect }) {
   const colors = useColors();
-  const select = () => {
-    haptics.selection();
-    onSelect(color);
-  };
   return (
     <Touchable
-      role="radio"
       label={label}
-      aria-checked={selected}
-      onPress={select}
+      checked={selected}
+      onPress={() => onSelect(color)}
       style={[styles.ring, selected && { borderColor: colors.primary }]}
     >
       <View style={[styles.disc, { backgroundColor: color, borderColor: colors.border }]}>
