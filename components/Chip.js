@@ -18,7 +18,7 @@ export function Chip({ label, icon, count, selected, onPress }) {
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <Text variant="chip" tone={tone} numberOfLines={1}>
+        <Text variant="chip" tone={tone} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
         {count > 0 && (
@@ -46,6 +46,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.field,
   },
+  label: { maxWidth: 160 },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   count: {
     minWidth: 20,

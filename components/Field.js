@@ -1,5 +1,5 @@
 import { TextInput, View } from 'react-native';
-import { fonts, radius, shadows, space } from '../constants/theme';
+import { fonts, radius, shadows, space, textScale } from '../constants/theme';
 import { themedStyles, useColors } from '../hooks/useTheme';
 import { strings } from '../locales';
 import { IconButton } from './Button';
@@ -17,6 +17,7 @@ export function Field({ label, error, hint, Input = TextInput, style, ...props }
       <Input
         aria-label={label}
         placeholderTextColor={useColors().tertiary}
+        maxFontSizeMultiplier={textScale.most}
         style={[
           styles.text,
           styles.box,
@@ -45,6 +46,7 @@ export function SearchField({ label, value, onChangeText }) {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={useColors().tertiary}
+        maxFontSizeMultiplier={textScale.most}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -73,10 +75,11 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.border,
+    outlineColor: colors.primary,
     backgroundColor: colors.field,
   },
   multiline: { minHeight: 120, textAlignVertical: 'top' },
-  invalid: { borderColor: colors.error },
+  invalid: { borderColor: colors.error, outlineColor: colors.error },
   search: {
     ...shadows.card,
     flexDirection: 'row',
@@ -85,5 +88,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
-  query: { flex: 1, minWidth: 0, paddingHorizontal: space.sm, borderRadius: radius.control },
+  query: { flex: 1, minWidth: 0, paddingHorizontal: space.sm },
 }));

@@ -4,11 +4,11 @@ import { openSystemSettings } from '../services/systemSettings';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
-export function PermissionNeeded({ children, ...props }) {
+export function PermissionNeeded({ onRetry, ...props }) {
   return (
     <EmptyState {...props}>
       <Button label={strings.common.openSettings} onPress={() => openSystemSettings().catch(reportError)} />
-      {children}
+      {onRetry && <Button kind="tinted" label={strings.common.tryAgain} onPress={onRetry} />}
     </EmptyState>
   );
 }

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { radius, space } from '../constants/theme';
+import { useIsSmallPhone } from '../hooks/useIsSmallPhone';
 import { themedStyles } from '../hooks/useTheme';
 import { Icon, IconDisc } from './Icon';
 import { Text } from './Text';
@@ -8,9 +9,10 @@ import { Touchable } from './Touchable';
 /** One of several large choices. Children go under the title and detail. */
 export function RadioCard({ title, detail, icon, selected, children, ...props }) {
   const styles = useStyles();
+  const isSmallPhone = useIsSmallPhone();
   return (
     <Touchable checked={selected} style={[styles.card, selected && styles.selected]} {...props}>
-      {icon && <IconDisc name={icon} size={56} tone={selected ? 'primary' : 'secondary'} />}
+      {icon && !isSmallPhone && <IconDisc name={icon} size={56} tone={selected ? 'primary' : 'secondary'} />}
       <View style={styles.texts}>
         <Text variant="row">{title}</Text>
         {detail && (

@@ -4,8 +4,8 @@ import { Icon, IconDisc } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A line of a Card or a menu. It ends in its children, or else in `value` and a chevron if it has one. */
-export function Row({ label, detail, icon, tone, value, children, ...props }) {
+/** A line of a Card or a menu. It ends in its children, and in a chevron if it `opens` something. */
+export function Row({ label, detail, icon, tone, opens, children, ...props }) {
   const Container = props.onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...props}>
@@ -21,12 +21,7 @@ export function Row({ label, detail, icon, tone, value, children, ...props }) {
         )}
       </View>
       {children}
-      {value && (
-        <Text variant="detail" tone="secondary" style={styles.value}>
-          {value}
-        </Text>
-      )}
-      {value && props.onPress && <Icon name="chevron-forward" size={20} tone="tertiary" />}
+      {opens && <Icon name="chevron-forward" size={20} tone="tertiary" />}
     </Container>
   );
 }
@@ -34,5 +29,4 @@ export function Row({ label, detail, icon, tone, value, children, ...props }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
   texts: { flex: 1, gap: 2 },
-  value: { maxWidth: '40%', textAlign: 'right' },
 });

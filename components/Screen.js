@@ -1,12 +1,15 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { router } from 'expo-router';
-import { useRef } from 'react';
+import { router, useIsFocused, useNavigation } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space, TOUCH_TARGET } from '../constants/theme';
+import { space, textScale, TOUCH_TARGET } from '../constants/theme';
 import { themedStyles, useColors } from '../hooks/useTheme';
+import { useToastsAbove } from '../hooks/useToastFloor';
 import { strings } from '../locales';
+import { useOverlays } from '../stores/overlays';
 import { IconButton } from './Button';
+import { Footer } from './Footer';
 import { Text } from './Text';
 
 /** A screen opened from a link or a reload has nothing behind it. */
@@ -14,9 +17,17 @@ export const goBack = () => (router.canGoBack() ? router.back() : router.replace
 
 function Frame({ overlay, children }) {
   const styles = useStyles();
+  const hasDialog = useOverlays(({ dialogs }) => dialogs.length > 0);
   return (
     <View style={styles.frame}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill} aria-hidden={!!overlay} inert={!!overlay}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={!overlay && !hasDialog}
+        collapsable={false}
+        style={styles.fill}
+        aria-hidden={!!overlay}
+        inert={!!overlay}
+      >
         {children}
       </KeyboardAvoidingView>
       {overlay}
@@ -47,6 +58,16 @@ function Body({ scroll, endsInField, bottomInset, children }) {
   );
 }
 
+/** iOS's swipe from the edge would take the screen away from under an open sheet and its job. */
+function useSwipeBackOff(isOff) {
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (!isOff) return undefined;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, isOff]);
+}
+
 /**
  * A pushed screen. `action` sits at the header's right, `footer` is pinned below, and `overlay` is an
  * open Sheet. With `scroll={false}` and no footer, the content keeps clear of the bottom inset itself.
@@ -64,11 +85,19 @@ export function Screen({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useSwipeBackOff(!!overlay);
   return (
     <Frame overlay={overlay}>
       <View style={[styles.header, { paddingTop: insets.top + space.sm }]}>
-        <IconButton icon="arrow-back" label={strings.common.back} onPress={() => onBack()} />
-        <Text role="heading" variant="header" centered numberOfLines={1} style={styles.fill}>
+        <IconButton icon="arrow-back" label={strings.common.back} onPress={onBack} />
+        <Text
+          role="heading"
+          variant="header"
+          centered
+          numberOfLines={1}
+          maxFontSizeMultiplier={textScale.inRow}
+          style={styles.fill}
+        >
           {title}
         </Text>
         <View style={styles.action}>{action}</View>
@@ -76,23 +105,31 @@ export function Screen({
       <Body scroll={scroll} endsInField={endsInField} bottomInset={footer ? 0 : insets.bottom}>
         {children}
       </Body>
-      {footer && <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{footer}</View>}
+      {footer && <Footer>{footer}</Footer>}
     </Frame>
   );
 }
 
 /** A tab's screen, with a large title. In a tab, the bottom inset includes the tab bar. */
-export function TabScreen({ title, action, overlay, scroll = true, children }) {
+export function TabScreen({ title, overlay, scroll = true, children }) {
   const styles = useStyles();
   const { background } = useColors();
   const insets = useSafeAreaInsets();
+  // A sheet left open in another tab would still take Android's Back.
+  const isFocused = useIsFocused();
+  useToastsAbove(insets.bottom);
   return (
-    <Frame overlay={overlay}>
+    <Frame overlay={isFocused && overlay}>
       <View style={[styles.tabHeader, { paddingTop: insets.top + space.md }]}>
-        <Text role="heading" variant="tabTitle" numberOfLines={1} style={styles.fill}>
+        <Text
+          role="heading"
+          variant="tabTitle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={textScale.inRow}
+          style={styles.fill}
+        >
           {title}
         </Text>
-        {action}
         {scroll && <LinearGradient colors={[background, `${background}00`]} style={styles.fade} />}
       </View>
       <Body scroll={scroll} bottomInset={insets.bottom}>
@@ -124,12 +161,4 @@ const useStyles = themedStyles((colors) => ({
   },
   fade: { position: 'absolute', top: '100%', left: 0, right: 0, height: space.md, pointerEvents: 'none' },
   content: { flexGrow: 1, gap: space.lg, padding: space.lg },
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingTop: space.md,
-    backgroundColor: colors.card,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
-  },
 }));

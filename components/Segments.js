@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { radius, space } from '../constants/theme';
+import { radius, shadows, space, textScale } from '../constants/theme';
 import { themedStyles } from '../hooks/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -18,7 +18,12 @@ export function Segments({ label, options, value, onChange, style }) {
           style={styles.target}
         >
           <View style={[styles.segment, option === value && styles.selected]}>
-            <Text variant="chip" tone={option === value ? 'onAccent' : 'secondary'} centered>
+            <Text
+              variant="chip"
+              tone={option === value ? 'text' : 'secondary'}
+              centered
+              maxFontSizeMultiplier={textScale.inRow}
+            >
               {name}
             </Text>
           </View>
@@ -29,8 +34,8 @@ export function Segments({ label, options, value, onChange, style }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.field },
-  target: { flex: 1, padding: 3 },
+  track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.well },
+  target: { flexGrow: 1, flexShrink: 1, padding: 3 },
   segment: { flexGrow: 1, justifyContent: 'center', padding: space.xs, borderRadius: radius.control - 3 },
-  selected: { backgroundColor: colors.primary },
+  selected: { ...shadows.card, backgroundColor: colors.raised },
 }));

@@ -1,14 +1,14 @@
 import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, use, useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../constants/theme';
-import { useBackButton } from '../hooks/useBackButton';
 import { themedStyles } from '../hooks/useTheme';
 import { strings } from '../locales';
 import { IconButton } from './Button';
+import { Footer } from './Footer';
+import { Modal } from './Modal';
 import { Text } from './Text';
-import { onSingleTap } from './Touchable';
 
 // The library's own handle and background announce themselves as sliders.
 const Background = ({ style }) => <View style={[style, useStyles().background]} />;
@@ -17,7 +17,7 @@ const Handle = () => <View style={useStyles().handle} />;
 // The library takes a component, and a new one on each render would drop a press that is under way.
 const FooterContent = createContext(null);
 
-const Footer = (props) => <BottomSheetFooter {...props}>{use(FooterContent)}</BottomSheetFooter>;
+const PinnedFooter = (props) => <BottomSheetFooter {...props}>{use(FooterContent)}</BottomSheetFooter>;
 
 /**
  * A bottom sheet, open while it is mounted; give it to a screen as its `overlay`. With
@@ -27,39 +27,22 @@ const Footer = (props) => <BottomSheetFooter {...props}>{use(FooterContent)}</Bo
 export function Sheet({ title, onClose, dismissible = true, footer, children, ...props }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const topInset = insets.top + space.lg;
-  useBackButton(() => onClose());
   // The library's own allowance for a footer is left out of the sheet's height in a browser.
   const [footerHeight, setFooterHeight] = useState(0);
-  const pinned = (
-    <View
-      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-      style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}
-    >
-      {footer}
-    </View>
-  );
   return (
-    <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onSingleTap(() => dismissible && onClose())}
-        style={styles.scrim}
-      />
-      <FooterContent value={pinned}>
+    <Modal label={title} onClose={onClose} onTapOutside={dismissible ? onClose : undefined}>
+      <FooterContent value={<Footer onHeight={setFooterHeight}>{footer}</Footer>}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          topInset={topInset}
-          maxDynamicContentSize={useWindowDimensions().height - topInset}
+          topInset={insets.top + space.lg}
           enablePanDownToClose={dismissible}
           keyboardBlurBehavior="restore"
           onClose={() => onClose()}
           backgroundComponent={Background}
           handleComponent={Handle}
-          footerComponent={footer && Footer}
+          footerComponent={footer && PinnedFooter}
           {...props}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -73,24 +56,18 @@ export function Sheet({ title, onClose, dismissible = true, footer, children, ..
                 <Text role="heading" variant="header" style={styles.title}>
                   {title}
                 </Text>
-                <IconButton
-                  icon="close"
-                  tone="secondary"
-                  label={strings.common.close}
-                  onPress={() => onClose()}
-                />
+                <IconButton icon="close" tone="secondary" label={strings.common.close} onPress={onClose} />
               </View>
               {children}
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
       </FooterContent>
-    </View>
+    </Modal>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
@@ -107,12 +84,4 @@ const useStyles = themedStyles((colors) => ({
   content: { gap: space.md, paddingHorizontal: space.lg },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
   title: { flex: 1 },
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingTop: space.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
 }));

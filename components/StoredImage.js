@@ -30,7 +30,7 @@ export function StoredImage({ imageKey, locate, label, errorIcon = 'document-out
       )}
       {error && <Icon name={errorIcon} size={28} tone="tertiary" />}
       {error && label && (
-        <Text variant="detail" tone="secondary" centered>
+        <Text variant="detail" tone="secondary" centered style={styles.cause}>
           {describeError(error)}
         </Text>
       )}
@@ -40,5 +40,6 @@ export function StoredImage({ imageKey, locate, label, errorIcon = 'document-out
 }
 
 const styles = StyleSheet.create({
+  cause: { paddingHorizontal: space.sm },
   frame: { width: '100%', height: '100%', alignItems: 'center', justifyContent: 'center', gap: space.sm },
 });

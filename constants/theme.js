@@ -2,6 +2,8 @@ const light = {
   background: '#F9F9F9',
   card: '#FFFFFF',
   field: '#F2F2F7',
+  well: '#E7E7EC',
+  raised: '#FFFFFF',
   border: '#E0E0E0',
   text: '#000000',
   secondary: '#666666',
@@ -20,6 +22,8 @@ const dark = {
   background: '#000000',
   card: '#1C1C1E',
   field: '#2C2C2E',
+  well: '#2C2C2E',
+  raised: '#5A5A5F',
   border: '#38383A',
   text: '#FFFFFF',
   secondary: '#98989D',
@@ -95,3 +99,7 @@ export const shadows = {
 };
 
 export const TOUCH_TARGET = 44;
+export const SMALL_PHONE = { width: 360, height: 640 };
+
+/** How far system text sizes enlarge text. Words that share a row with others would break in two. */
+export const textScale = { most: 2, inRow: 1.3 };

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { compareText } from '../lib/text';
 import { documents, folders } from '../stores/library';
 
 /** The folders by name, each with the `count` of its Documents. */
@@ -10,6 +11,6 @@ export function useSortedFolders() {
     for (const { folderId } of allDocuments) counts.set(folderId, (counts.get(folderId) ?? 0) + 1);
     return allFolders
       .map((folder) => ({ ...folder, count: counts.get(folder.id) ?? 0 }))
-      .sort((a, b) => a.name.localeCompare(b.name));
+      .sort((a, b) => compareText(a.name, b.name));
   }, [allFolders, allDocuments]);
 }

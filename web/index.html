@@ -22,6 +22,26 @@
       #root {
         display: flex;
       }
+      /* On a desktop the app is a column as wide as a large phone. */
+      @media (min-width: 600px) {
+        html {
+          background: light-dark(#e7e7ec, #1c1c1e);
+        }
+        #root {
+          width: 430px;
+          margin: auto;
+          overflow: clip;
+          box-shadow: 0 0 0 1px light-dark(#e0e0e0, #38383a);
+        }
+      }
+      /* Focus would scroll a sheet's frame while the sheet slides in, and leave it there. */
+      [role='dialog'] > div {
+        overflow: clip !important;
+      }
+      /* The caret shows its focus; a ring would go round only a part of the search card. */
+      [role='searchbox'] {
+        outline: none;
+      }
     </style>
   </head>
   <body>

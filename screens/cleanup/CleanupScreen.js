@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { PermissionNeeded } from '../../components/PermissionNeeded';
 import { Progress } from '../../components/Progress';
@@ -48,9 +47,7 @@ function Content() {
   }
   if (status === 'denied') {
     return (
-      <PermissionNeeded icon="images-outline" title={words.denied} message={words.deniedWhy}>
-        <Button kind="plain" label={strings.common.tryAgain} onPress={scan} />
-      </PermissionNeeded>
+      <PermissionNeeded icon="images-outline" title={words.denied} message={words.deniedWhy} onRetry={scan} />
     );
   }
   return <Results status={status} />;
@@ -66,6 +63,7 @@ function Results({ status }) {
         <Notice message={words.limited} tone="warning">
           <Button
             kind="tinted"
+            tone="warning"
             label={words.choosePhotos}
             onPress={() => chooseAccessiblePhotos().catch(reportError)}
           />
@@ -107,8 +105,7 @@ function GroupRow({ group: { kind, assets }, isFinal }) {
       {...look}
       detail={words.summary(assets.length, sizeText(assets))}
       onPress={() => router.navigate(`/cleanup/${kind}`)}
-    >
-      <Icon name="chevron-forward" size={20} tone="tertiary" />
-    </Row>
+      opens
+    />
   );
 }

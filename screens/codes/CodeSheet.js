@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { ActionButton, ActionRow, Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { space } from '../../constants/theme';
 import { useJob } from '../../hooks/useJob';
 import { copyCode, openCodeLink } from '../../jobs/codes/actOnCode';
 import { addToHistory } from '../../jobs/codes/addToHistory';
@@ -16,16 +15,14 @@ import { QrPicture } from './QrPicture';
 const words = strings.codes;
 
 export const ScannedCodeSheet = ({ code, onClose }) => (
-  <Sheet title={words.scan.result} onClose={onClose}>
-    <CodeResult code={code}>
-      <TickingAction
-        icon="bookmark-outline"
-        label={words.scan.save}
-        doneLabel={words.scan.saved}
-        job={(isDone) => isDone || addToHistory(code, 'scanned')}
-      />
-    </CodeResult>
-  </Sheet>
+  <CodeSheet title={words.scan.result} code={code} onClose={onClose}>
+    <TickingAction
+      icon="bookmark-outline"
+      label={words.scan.save}
+      doneLabel={words.scan.saved}
+      job={(isDone) => isDone || addToHistory(code, 'scanned')}
+    />
+  </CodeSheet>
 );
 
 export function SavedCodeSheet({ item, onClose }) {
@@ -35,30 +32,23 @@ export function SavedCodeSheet({ item, onClose }) {
     onClose();
   };
   return (
-    <Sheet title={words.history.result} onClose={onClose}>
-      {item.origin === 'created' && <QrPicture text={item.value} />}
-      <CodeResult code={item}>
-        <ActionButton
-          icon="trash-outline"
-          tone="error"
-          label={strings.common.delete}
-          onPress={() => run(remove)}
-        />
-      </CodeResult>
-    </Sheet>
+    <CodeSheet title={words.history.result} code={item} onClose={onClose}>
+      <ActionButton
+        icon="trash-outline"
+        tone="error"
+        label={strings.common.delete}
+        onPress={() => run(remove)}
+      />
+    </CodeSheet>
   );
 }
 
 /** A code's value and what can be done with it; its children are further actions. */
-function CodeResult({ code, children }) {
+function CodeSheet({ title, code, onClose, children }) {
   const { run } = useJob();
   const link = linkIn(code.value);
-  return (
+  const actions = (
     <>
-      <CodeBadges kind={kindOf(code)} format={code.format} />
-      <Text selectable style={styles.value}>
-        {code.value}
-      </Text>
       {link && (
         <Button icon="open-outline" label={words.result.open} onPress={() => run(() => openCodeLink(link))} />
       )}
@@ -73,9 +63,16 @@ function CodeResult({ code, children }) {
       </ActionRow>
     </>
   );
+  return (
+    <Sheet title={title} onClose={onClose} footer={actions}>
+      <CodeBadges kind={kindOf(code)} format={code.format} />
+      <Text selectable>{code.value}</Text>
+      {code.origin === 'created' && <QrPicture text={code.value} />}
+    </Sheet>
+  );
 }
 
-/** Shows in place that `job(isDone)` has worked, where a toast would cover the sheet's other actions. */
+/** Shows in place that `job(isDone)` has worked. */
 function TickingAction({ icon, label, doneLabel, job }) {
   const [isDone, setDone] = useState(false);
   const { run } = useJob();
@@ -87,7 +84,3 @@ function TickingAction({ icon, label, doneLabel, job }) {
   const look = isDone ? { icon: 'checkmark-circle', tone: 'success', label: doneLabel } : { icon, label };
   return <ActionButton {...look} onPress={() => run(act)} />;
 }
-
-const styles = StyleSheet.create({
-  value: { marginBottom: space.xs },
-});

@@ -26,7 +26,7 @@ export function CodesScreen() {
   const scannedSheet = scanned.code && <ScannedCodeSheet code={scanned.code} onClose={scanned.dismiss} />;
   const savedSheet = openItem && <SavedCodeSheet item={openItem} onClose={() => setOpenId(null)} />;
   return (
-    <TabScreen title={words.title} scroll={false} overlay={isFocused && (scannedSheet || savedSheet)}>
+    <TabScreen title={words.title} scroll={false} overlay={scannedSheet || savedSheet}>
       <Segments
         label={words.title}
         options={words.panes}

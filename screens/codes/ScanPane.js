@@ -69,7 +69,7 @@ export function ScanPane({ onCode }) {
 }
 
 const styles = StyleSheet.create({
-  message: { flexGrow: 1 },
+  message: { flexGrow: 1, paddingHorizontal: space.lg },
   viewfinder: {
     flex: 1,
     alignItems: 'center',

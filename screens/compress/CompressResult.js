@@ -3,10 +3,10 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, BadgeRow } from '../../components/Badge';
 import { ActionButton, ActionRow } from '../../components/Button';
+import { Modal } from '../../components/Modal';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { space } from '../../constants/theme';
-import { useBackButton } from '../../hooks/useBackButton';
 import { useJob } from '../../hooks/useJob';
 import { discardResult } from '../../jobs/compression/compressDocument';
 import { keepCopy, replaceOriginal } from '../../jobs/compression/keepResult';
@@ -37,7 +37,6 @@ export function CompressResult({ result, onBack, onDone }) {
   const [before, after] = [original, compressed].map(({ sizeBytes }) => formatSize(sizeBytes));
   const saved = strings.compression.saved(percentSaved(original.sizeBytes, compressed.sizeBytes));
   const back = () => !job.busy && onBack();
-  useBackButton(back);
   useEffect(() => () => void discardResult(result), [result]);
 
   function finish(title) {
@@ -62,7 +61,7 @@ export function CompressResult({ result, onBack, onDone }) {
     <ActionRow>
       <ActionButton
         icon="trash-outline"
-        tone="secondary"
+        tone="text"
         label={common.discard}
         disabled={job.busy}
         onPress={onDone}
@@ -76,12 +75,18 @@ export function CompressResult({ result, onBack, onDone }) {
           onPress={replace}
         />
       )}
-      <ActionButton icon="copy-outline" label={text.keepCopy} disabled={job.busy} onPress={keep} />
+      <ActionButton
+        kind="filled"
+        icon="copy-outline"
+        label={text.keepCopy}
+        disabled={job.busy}
+        onPress={keep}
+      />
     </ActionRow>
   );
 
   return (
-    <View role="dialog" aria-modal aria-label={text.title} style={StyleSheet.absoluteFill}>
+    <Modal label={text.title} onClose={back}>
       <Screen title={text.title} onBack={back} footer={footer}>
         <View style={styles.summary}>
           <Text role="heading" variant="heading" aria-label={text.sizes(before, after)}>
@@ -94,7 +99,7 @@ export function CompressResult({ result, onBack, onDone }) {
         </View>
         <PageComparison result={result} />
       </Screen>
-    </View>
+    </Modal>
   );
 }
 

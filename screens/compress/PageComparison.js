@@ -48,6 +48,6 @@ export function PageComparison({ result }) {
 
 const useStyles = themedStyles((colors) => ({
   comparison: { flexGrow: 1, gap: space.xs },
-  stage: { minHeight: 150, marginTop: space.xs, borderRadius: radius.control, backgroundColor: colors.field },
+  stage: { minHeight: 150, marginTop: space.xs, borderRadius: radius.control, backgroundColor: colors.well },
   hidden: { opacity: 0 },
 }));

@@ -1,13 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { ActionButton, ActionRow, Button, IconButton } from '../../components/Button';
+import { ActionButton, ActionRow, Button } from '../../components/Button';
 import { DocumentBadges } from '../../components/DocumentBadges';
-import { EmptyState } from '../../components/EmptyState';
-import { goBack, Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { space } from '../../constants/theme';
+import { DeleteItemButton, ItemGone, ItemHeading } from '../../components/ItemParts';
+import { Screen } from '../../components/Screen';
 import { useFreeLimit } from '../../hooks/useFreeLimit';
 import { useJob } from '../../hooks/useJob';
 import { useSortedFolders } from '../../hooks/useSortedFolders';
@@ -19,10 +16,10 @@ import { documents } from '../../stores/library';
 import { inform } from '../../stores/overlays';
 import { CompressSheet } from '../compress/CompressSheet';
 import { WatermarkSheet } from '../watermark/WatermarkSheet';
-import { askForTitle, askWhereToMove, confirmDeleting } from './documentDialogs';
+import { askForTitle, askWhereToMove } from './documentDialogs';
 import { PagePager } from './PagePager';
 
-const { common, library } = strings;
+const { library } = strings;
 const text = library.document;
 
 const SHEETS = { compress: CompressSheet, watermark: WatermarkSheet };
@@ -42,61 +39,38 @@ function DocumentDetail({ document }) {
   };
   const share = () =>
     job.run(() => shareFile(document.fileUri, { title: document.title, ownerId: document.id }));
-  const remove = () =>
-    job.run(async () => {
-      if (!(await confirmDeleting(document))) return;
-      await deleteDocument(document);
-      goBack();
-    });
+  const move = () => job.run(() => askWhereToMove(document, folders));
 
+  const question = { title: text.deleteTitle(document.title), message: text.deleteMessage };
+  const footer = (
+    <>
+      <ActionRow>
+        <ActionButton icon="contract-outline" label={text.compress} onPress={() => edit('compress')} />
+        <ActionButton icon="water-outline" label={text.watermark} onPress={() => edit('watermark')} />
+        <ActionButton icon="folder-outline" label={text.move} onPress={move} />
+      </ActionRow>
+      <Button icon="share-outline" label={text.share} onPress={share} />
+    </>
+  );
   return (
     <Screen
       title={text.title}
-      action={<IconButton icon="trash-outline" tone="error" label={common.delete} onPress={remove} />}
-      footer={<Button icon="share-outline" label={text.share} onPress={share} />}
+      action={<DeleteItemButton question={question} onDelete={() => deleteDocument(document)} />}
+      footer={footer}
       overlay={OpenSheet && <OpenSheet document={document} onClose={() => setOpenSheet(null)} />}
     >
-      <View style={styles.group}>
-        <Text role="heading" variant="header">
-          {document.title}
-        </Text>
+      <ItemHeading title={document.title} onRename={() => askForTitle(document)}>
         <DocumentBadges document={document}>
           <Badge icon="folder-outline" label={folderName} />
         </DocumentBadges>
-      </View>
+      </ItemHeading>
       <PagePager document={document} />
-      <View style={styles.group}>
-        <ActionRow>
-          <ActionButton icon="contract-outline" label={text.compress} onPress={() => edit('compress')} />
-          <ActionButton icon="water-outline" label={text.watermark} onPress={() => edit('watermark')} />
-        </ActionRow>
-        <ActionRow>
-          <ActionButton
-            icon="pencil-outline"
-            tone="secondary"
-            label={common.rename}
-            onPress={() => askForTitle(document)}
-          />
-          <ActionButton
-            icon="folder-outline"
-            tone="secondary"
-            label={text.move}
-            onPress={() => job.run(() => askWhereToMove(document, folders))}
-          />
-        </ActionRow>
-      </View>
     </Screen>
   );
 }
 
 export function DocumentScreen() {
   const document = documents.useOne(useLocalSearchParams().id);
-  if (document) return <DocumentDetail key={document.id} document={document} />;
-  return (
-    <Screen title={text.title}>
-      <EmptyState icon="trash-outline" title={text.gone} />
-    </Screen>
-  );
+  if (!document) return <ItemGone title={text.title} message={text.gone} />;
+  return <DocumentDetail key={document.id} document={document} />;
 }
-
-const styles = StyleSheet.create({ group: { gap: space.sm } });

@@ -12,11 +12,21 @@ const { page, enlargePage } = strings.library.document;
 
 export function PagePager({ document }) {
   const styles = useStyles();
+  if (document.pageCount > 0) return <Pages document={document} />;
+  // A locked PDF has no known pages. Its one picture says why, and is no button.
+  return (
+    <View style={[styles.card, styles.stage]}>
+      <PagePicture document={document} label={document.title} style={styles.pages} />
+    </View>
+  );
+}
+
+function Pages({ document }) {
+  const styles = useStyles();
   const list = useRef(null);
   const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
   const [current, setCurrent] = useState(0);
-  // A locked PDF has no known count, and one picture says so.
-  const count = Math.max(document.pageCount, 1);
+  const count = document.pageCount;
   const indexes = useMemo(() => Array.from({ length: count }, (_, index) => index), [count]);
 
   const show = (index) => {
@@ -67,7 +77,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.section,
     backgroundColor: colors.card,
   },
-  stage: { flexGrow: 1, minHeight: 220, backgroundColor: colors.field },
+  stage: { flexGrow: 1, minHeight: 180, backgroundColor: colors.well },
   pages: { position: 'absolute', inset: 0 },
   page: { padding: space.md },
 }));

@@ -13,7 +13,7 @@ export function PageScreen() {
   const document = documents.useOne(params.id);
   const [index, setIndex] = useState(Number(params.index) || 0);
   if (!document) return <Redirect href="/" />;
-  const count = Math.max(document.pageCount, 1);
+  const count = document.pageCount;
   return (
     <Screen
       title={document.title}

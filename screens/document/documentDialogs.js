@@ -1,6 +1,6 @@
 import { moveDocument, renameDocument } from '../../jobs/documents/organizeDocument';
 import { strings } from '../../locales';
-import { askText, choose, confirm } from '../../stores/overlays';
+import { askText, choose } from '../../stores/overlays';
 import { askForNewFolder } from '../folders/askForFolder';
 
 const { common, library } = strings;
@@ -26,11 +26,3 @@ export async function askWhereToMove(document, folders) {
   const place = choice === newFolder ? await askForNewFolder() : choice;
   if (place && place.id !== currentId) await moveDocument(document, place.id);
 }
-
-export const confirmDeleting = ({ title }) =>
-  confirm({
-    title: library.document.deleteTitle(title),
-    message: library.document.deleteMessage,
-    confirmLabel: common.delete,
-    destructive: true,
-  });

@@ -31,7 +31,7 @@ export function FoldersScreen() {
           {folders.map((folder) => (
             <Row key={folder.id} label={folder.name} detail={common.documents(folder.count)}>
               <IconButton
-                icon="pencil-outline"
+                icon="create-outline"
                 tone="primary"
                 label={text.rename(folder.name)}
                 onPress={() => askForFolderName(folder)}

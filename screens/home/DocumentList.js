@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, useMemo } from 'react';
-import { Button } from '../../components/Button';
+import { ActionRow, Button, HalfButton } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { DocumentBadges } from '../../components/DocumentBadges';
@@ -27,7 +27,7 @@ const DocumentCard = memo(function DocumentCard({ document }) {
   );
 });
 
-function NothingListed({ query, folderId, firstActions, onLeaveFolder }) {
+function NothingListed({ query, folderId, firstActions: [first, ...others], onLeaveFolder }) {
   if (query.trim()) {
     return (
       <EmptyState icon="search-outline" title={home.noMatches} message={home.noMatchesHint}>
@@ -39,9 +39,12 @@ function NothingListed({ query, folderId, firstActions, onLeaveFolder }) {
     return <EmptyState icon="folder-open-outline" title={home.emptyFolder} message={home.emptyFolderHint} />;
   return (
     <EmptyState icon="documents-outline" title={home.empty} message={home.emptyHint}>
-      {firstActions.map((action, index) => (
-        <Button key={action.label} kind={index === 0 ? 'filled' : 'tinted'} {...action} />
-      ))}
+      <Button {...first} />
+      <ActionRow>
+        {others.map((action) => (
+          <HalfButton key={action.label} kind="tinted" {...action} />
+        ))}
+      </ActionRow>
     </EmptyState>
   );
 }

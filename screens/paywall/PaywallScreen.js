@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { goBack } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { fixedColors, palettes, radius, space, tint } from '../../constants/theme';
+import { useIsSmallPhone } from '../../hooks/useIsSmallPhone';
 import { FixedPalette } from '../../hooks/useTheme';
 import { strings } from '../../locales';
 import { PlanChoice } from './PlanChoice';
@@ -18,6 +19,7 @@ const BENEFIT_ICONS = { actions: 'infinite-outline', transcription: 'mic-outline
 export function PaywallScreen() {
   const { limit } = useLocalSearchParams();
   const insets = useSafeAreaInsets();
+  const isSmallPhone = useIsSmallPhone();
   return (
     <FixedPalette value={palettes.paywall}>
       <StatusBar style="light" />
@@ -31,9 +33,11 @@ export function PaywallScreen() {
         />
         <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.md }]}>
           <View style={styles.pitch}>
-            <View style={styles.tile}>
-              <Icon name="diamond-outline" size={44} tone="primary" />
-            </View>
+            {!isSmallPhone && (
+              <View style={styles.tile}>
+                <Icon name="diamond-outline" size={44} tone="primary" />
+              </View>
+            )}
             <Text role="heading" variant="hero" tone="primary" centered>
               {text.title}
             </Text>
@@ -65,7 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.md,
-    paddingVertical: space.lg,
+    paddingVertical: space.sm,
   },
   tile: {
     ...tint(palettes.paywall, 'primary'),

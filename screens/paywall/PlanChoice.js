@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { RadioCard } from '../../components/RadioCard';
+import { Text } from '../../components/Text';
 import { fixedColors, radius, space } from '../../constants/theme';
 import { useStoreCall } from '../../hooks/useStoreCall';
 import { listPlans } from '../../jobs/premium/subscription';
@@ -38,7 +39,9 @@ export function PlanChoice({ onActive }) {
           />
         ))}
       </View>
-      <Notice message={text.noStore} />
+      <Text variant="caption" centered>
+        {text.noStore}
+      </Text>
       {problem && <Notice tone="error" message={problem} />}
       <LinearGradient
         colors={fixedColors.paywall.button}

@@ -1,13 +1,12 @@
-import Slider from '@react-native-community/slider';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
+import { Slider } from '../../components/Slider';
 import { Text } from '../../components/Text';
-import { TOUCH_TARGET, space } from '../../constants/theme';
+import { space } from '../../constants/theme';
 import { useFileUri } from '../../hooks/useFileUri';
-import { useColors } from '../../hooks/useTheme';
 import { existingAudio } from '../../jobs/recording/audioFiles';
 import { reportError } from '../../jobs/reportError';
 import { describeError } from '../../lib/errors';
@@ -19,7 +18,6 @@ import { RoundControl } from './RoundControl';
 const text = strings.recording.detail;
 
 function Player({ uri, durationSec }) {
-  const colors = useColors();
   const { playing, position, duration, play, pause, seekTo } = usePlayer(uri);
   const [heldAt, setHeldAt] = useState(null);
   const isHeld = useRef(false);
@@ -51,21 +49,13 @@ function Player({ uri, durationSec }) {
       />
       <View style={styles.scrubber}>
         <Slider
-          aria-label={text.position}
-          aria-valuemin={0}
-          aria-valuemax={durationSec}
-          aria-valuenow={Math.round(position)}
+          label={text.position}
           aria-valuetext={text.positionValue(elapsed, total)}
-          maximumValue={length}
+          max={length}
           value={heldAt ?? position}
-          tapToSeek
           onSlidingStart={() => (isHeld.current = true)}
           onValueChange={move}
           onSlidingComplete={letGo}
-          minimumTrackTintColor={colors.primary}
-          maximumTrackTintColor={colors.border}
-          thumbTintColor={colors.primary}
-          style={styles.slider}
         />
         <View style={styles.times}>
           {[elapsed, total].map((time, index) => (
@@ -92,7 +82,6 @@ export function PlayerCard({ recording: { audioUri, durationSec } }) {
 const styles = StyleSheet.create({
   player: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   scrubber: { flex: 1 },
-  slider: { height: TOUCH_TARGET },
   times: { flexDirection: 'row', justifyContent: 'space-between' },
   time: { fontVariant: ['tabular-nums'] },
 });

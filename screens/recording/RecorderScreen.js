@@ -89,9 +89,12 @@ export function RecorderScreen() {
   if (phase === 'denied') {
     return (
       <Screen title={text.title}>
-        <PermissionNeeded icon="mic-off-outline" title={text.denied} message={text.deniedHint}>
-          <Button kind="tinted" label={strings.common.tryAgain} onPress={record} />
-        </PermissionNeeded>
+        <PermissionNeeded
+          icon="mic-off-outline"
+          title={text.denied}
+          message={text.deniedHint}
+          onRetry={record}
+        />
       </Screen>
     );
   }

@@ -25,7 +25,7 @@ const RecordingCard = memo(function RecordingCard({ recording }) {
       caption={formatDate(recording.createdAt)}
       trailing={
         <IconButton
-          icon="pencil-outline"
+          icon="create-outline"
           size={20}
           tone="secondary"
           label={text.rename(recording.title)}

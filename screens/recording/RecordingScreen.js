@@ -1,12 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { Button, IconButton } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { ActionRow, HalfButton } from '../../components/Button';
+import { DeleteItemButton, ItemGone, ItemHeading } from '../../components/ItemParts';
 import { Progress } from '../../components/Progress';
-import { Screen, goBack } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { space } from '../../constants/theme';
+import { Screen } from '../../components/Screen';
 import { useJob } from '../../hooks/useJob';
 import { useTranscript } from '../../hooks/useTranscript';
 import { exportTranscript } from '../../jobs/recording/exportTranscript';
@@ -14,7 +11,6 @@ import { deleteRecording } from '../../jobs/recording/organizeRecording';
 import { stopTranscribing } from '../../jobs/recording/transcribe';
 import { formatDuration, formatSize } from '../../lib/format';
 import { strings } from '../../locales';
-import { confirm } from '../../stores/overlays';
 import { recordings, useTranscripts } from '../../stores/recordings';
 import { askForRecordingTitle } from './askForRecordingTitle';
 import { PlayerCard } from './PlayerCard';
@@ -23,30 +19,7 @@ import { TranscriptCard } from './TranscriptCard';
 import { TranscriptNotice } from './TranscriptNotice';
 import { useTranscribing } from './useTranscribing';
 
-const { common } = strings;
 const { detail: text, transcript: transcriptText } = strings.recording;
-
-function Heading({ recording }) {
-  return (
-    <View style={styles.heading}>
-      <View style={styles.titleRow}>
-        <Text role="heading" variant="header" style={styles.title}>
-          {recording.title}
-        </Text>
-        <IconButton
-          icon="pencil-outline"
-          size={20}
-          tone="secondary"
-          label={common.rename}
-          onPress={() => askForRecordingTitle(recording)}
-        />
-      </View>
-      <RecordingBadges recording={recording}>
-        <Badge label={formatSize(recording.sizeBytes)} />
-      </RecordingBadges>
-    </View>
-  );
-}
 
 function RecordingDetail({ recording }) {
   const { id, title, durationSec } = recording;
@@ -54,7 +27,6 @@ function RecordingDetail({ recording }) {
   const transcript = useTranscript(recording);
   const { transcribeAll, transcribeRest } = useTranscribing(id);
   const exporting = useJob();
-  const deleting = useJob();
   const hasText = !!transcript.text?.trim();
 
   const exportPdf = () =>
@@ -62,21 +34,19 @@ function RecordingDetail({ recording }) {
       const document = await exportTranscript(id, options);
       router.navigate(`/document/${document.id}`);
     });
-  const remove = () =>
-    deleting.run(async () => {
-      const question = { title: text.deleteTitle(title), message: text.deleteMessage };
-      if (!(await confirm({ ...question, confirmLabel: common.delete, destructive: true }))) return;
-      await deleteRecording(recording);
-      goBack();
-    });
+  const question = { title: text.deleteTitle(title), message: text.deleteMessage };
 
   return (
     <Screen
       endsInField
       title={text.title}
-      action={<IconButton icon="trash-outline" tone="error" label={common.delete} onPress={remove} />}
+      action={<DeleteItemButton question={question} onDelete={() => deleteRecording(recording)} />}
     >
-      <Heading recording={recording} />
+      <ItemHeading title={title} onRename={() => askForRecordingTitle(recording)}>
+        <RecordingBadges recording={recording}>
+          <Badge label={formatSize(recording.sizeBytes)} />
+        </RecordingBadges>
+      </ItemHeading>
       <PlayerCard recording={recording} />
       {running && (
         <Progress
@@ -93,21 +63,19 @@ function RecordingDetail({ recording }) {
       )}
       {!running && !exporting.busy && (
         <>
-          <View style={styles.actions}>
-            <Button
+          <ActionRow>
+            <HalfButton
               kind={hasText ? 'tinted' : 'filled'}
               label={transcriptText.transcribe}
               onPress={() => transcribeAll(transcript.isEdited && hasText)}
-              style={styles.action}
             />
-            <Button
+            <HalfButton
               kind={hasText ? 'filled' : 'tinted'}
               label={text.exportPdf}
               disabled={!hasText}
               onPress={exportPdf}
-              style={styles.action}
             />
-          </View>
+          </ActionRow>
           <TranscriptNotice recording={recording} onTranscribeRest={transcribeRest} />
         </>
       )}
@@ -118,18 +86,6 @@ function RecordingDetail({ recording }) {
 
 export function RecordingScreen() {
   const recording = recordings.useOne(useLocalSearchParams().id);
-  if (recording) return <RecordingDetail key={recording.id} recording={recording} />;
-  return (
-    <Screen title={text.title}>
-      <EmptyState icon="trash-outline" title={text.gone} />
-    </Screen>
-  );
+  if (!recording) return <ItemGone title={text.title} message={text.gone} />;
+  return <RecordingDetail key={recording.id} recording={recording} />;
 }
-
-const styles = StyleSheet.create({
-  heading: { gap: space.xs },
-  titleRow: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  action: { flexGrow: 1 },
-});

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../components/Button';
+import { ActionRow, HalfButton } from '../../components/Button';
 import { Field } from '../../components/Field';
+import { Modal } from '../../components/Modal';
 import { Text } from '../../components/Text';
 import { radius, space } from '../../constants/theme';
-import { useBackButton } from '../../hooks/useBackButton';
 import { useJob } from '../../hooks/useJob';
 import { themedStyles } from '../../hooks/useTheme';
 import { describeError } from '../../lib/errors';
@@ -13,36 +13,37 @@ import { strings } from '../../locales';
 
 const { common } = strings;
 
-function Dialog({ title, message, dismiss, buttons, children }) {
+function Dialog({ title, message, dismiss, buttons, opensKeyboard, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useBackButton(dismiss);
   return (
-    <KeyboardAvoidingView behavior="padding" role="dialog" aria-modal aria-label={title} style={styles.scrim}>
-      <View
-        style={[styles.card, { marginTop: insets.top + space.lg, marginBottom: insets.bottom + space.lg }]}
-      >
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Text role="heading" variant="header">
-            {title}
-          </Text>
-          {message && <Text tone="secondary">{message}</Text>}
-          {children}
-          <View style={styles.buttons}>
-            {buttons.map((button) => (
-              <Button key={button.label} style={styles.button} {...button} />
-            ))}
-          </View>
-        </ScrollView>
+    <Modal label={title} onClose={dismiss} opensKeyboard={opensKeyboard}>
+      <View style={styles.centered}>
+        <View
+          style={[styles.card, { marginTop: insets.top + space.lg, marginBottom: insets.bottom + space.lg }]}
+        >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Text role="heading" variant="header">
+              {title}
+            </Text>
+            {message && <Text tone="secondary">{message}</Text>}
+            {children}
+            <ActionRow>
+              {buttons.map((button) => (
+                <HalfButton key={button.label} {...button} />
+              ))}
+            </ActionRow>
+          </ScrollView>
+        </View>
       </View>
-    </KeyboardAvoidingView>
+    </Modal>
   );
 }
 
 const cancelButton = ({ cancelLabel = common.cancel, dismiss }) => ({
   label: cancelLabel,
   kind: 'tinted',
-  tone: 'secondary',
+  tone: 'text',
   onPress: dismiss,
 });
 
@@ -67,7 +68,11 @@ export function TextDialog(dialog) {
     setError(null);
   };
   return (
-    <Dialog {...dialog} buttons={[cancelButton(dialog), { label: confirmLabel, onPress: submit }]}>
+    <Dialog
+      {...dialog}
+      opensKeyboard
+      buttons={[cancelButton(dialog), { label: confirmLabel, onPress: submit }]}
+    >
       <Field
         label={label}
         value={text}
@@ -77,28 +82,22 @@ export function TextDialog(dialog) {
         autoFocus
         selectTextOnFocus
         enterKeyHint="done"
+        submitBehavior="submit"
       />
     </Dialog>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  scrim: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.xl,
-    backgroundColor: colors.scrim,
-  },
+  centered: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xl },
   card: {
     flexShrink: 1,
     width: '100%',
     maxWidth: 380,
     borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  content: { gap: space.md, padding: space.xl },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
-  button: { flexGrow: 1, minWidth: '45%' },
+  content: { gap: space.lg, padding: space.xl },
 }));

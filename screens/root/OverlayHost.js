@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useOverlays } from '../../stores/overlays';
 import { ChoiceSheet } from './ChoiceSheet';
 import { ConfirmDialog, InformDialog, TextDialog } from './Dialog';
@@ -14,19 +13,24 @@ export function OverlayHost({ children }) {
   const { key: toastKey, ...toastProps } = toast ?? {};
   const Dialog = DIALOGS[dialog.kind];
 
-  useEffect(() => {
-    if (dialog.kind && dialog.kind !== 'text') Keyboard.dismiss();
-  }, [dialog.kind]);
-
   return (
     <>
       <View aria-hidden={!!Dialog} inert={!!Dialog} collapsable={false} style={styles.app}>
         {children}
       </View>
-      {toast && <Toast key={toastKey} {...toastProps} />}
-      {Dialog && <Dialog key={dialogKey} {...dialog} />}
+      {/* Always there, since one that mounts under an open keyboard never hears of it. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={dialog.kind !== 'choice'}
+        style={[StyleSheet.absoluteFill, styles.seeThrough]}
+      >
+        <View style={[styles.app, styles.seeThrough]}>
+          {toast && <Toast key={toastKey} {...toastProps} />}
+          {Dialog && <Dialog key={dialogKey} {...dialog} />}
+        </View>
+      </KeyboardAvoidingView>
     </>
   );
 }
 
-const styles = StyleSheet.create({ app: { flex: 1 } });
+const styles = StyleSheet.create({ app: { flex: 1 }, seeThrough: { pointerEvents: 'box-none' } });

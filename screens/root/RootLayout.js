@@ -8,10 +8,11 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
+import { Keyboard, ScrollView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { fonts, palettes } from '../../constants/theme';
+import { fonts, palettes, space } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
 import { launch, recoverAfterLaunch } from '../../jobs/launch';
 import { describeError } from '../../lib/errors';
@@ -29,6 +30,9 @@ const FONT_FILES = {
   ...Ionicons.font,
 };
 
+// From iOS 26 a swipe anywhere goes back, which would take drags from sliders, pagers and zoomed pages.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function useLaunch() {
   const [outcome, setOutcome] = useState(null);
   useEffect(() => {
@@ -42,6 +46,18 @@ function useLaunch() {
   return { outcome, retry: () => setOutcome(null) };
 }
 
+const LaunchFailure = ({ error, onRetry }) => (
+  <ScrollView contentContainerStyle={{ flexGrow: 1, padding: space.lg }}>
+    <EmptyState
+      icon="alert-circle-outline"
+      title={strings.common.errors.launch}
+      message={describeError(error)}
+    >
+      <Button label={strings.common.tryAgain} onPress={onRetry} />
+    </EmptyState>
+  </ScrollView>
+);
+
 function Screens() {
   const colors = useColors();
   const base = colors === palettes.dark ? DarkTheme : DefaultTheme;
@@ -49,7 +65,7 @@ function Screens() {
     <ThemeProvider value={{ ...base, colors: { ...base.colors, ...colors } }}>
       <PdfRendererHost />
       <OverlayHost>
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack screenOptions={SCREEN_OPTIONS} screenListeners={{ blur: Keyboard.dismiss }}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
         </Stack>
@@ -72,17 +88,7 @@ export function RootLayout() {
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
       <StatusBar style="auto" />
-      {outcome.error ? (
-        <EmptyState
-          icon="alert-circle-outline"
-          title={strings.common.errors.launch}
-          message={describeError(outcome.error)}
-        >
-          <Button label={strings.common.tryAgain} onPress={retry} />
-        </EmptyState>
-      ) : (
-        <Screens />
-      )}
+      {outcome.error ? <LaunchFailure error={outcome.error} onRetry={retry} /> : <Screens />}
     </GestureHandlerRootView>
   );
 }

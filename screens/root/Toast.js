@@ -8,16 +8,15 @@ import { TONE_ICONS } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { radius, shadows, space } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
+import { useToastFloor } from '../../hooks/useToastFloor';
 import { strings } from '../../locales';
 import { hideToast } from '../../stores/overlays';
 
 const VISIBLE_MS = { error: 10_000, other: 5000 };
-// Above a tab bar or a pinned button.
-const LIFT = 84;
 
 export function Toast({ tone, title, detail, action }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const bottom = Math.max(useToastFloor(), useSafeAreaInsets().bottom) + space.md;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(detail ? `${title}. ${detail}` : title);
@@ -30,10 +29,7 @@ export function Toast({ tone, title, detail, action }) {
     action.onPress();
   };
   return (
-    <Animated.View
-      entering={FadeInDown.duration(200)}
-      style={[styles.toast, { bottom: insets.bottom + LIFT }]}
-    >
+    <Animated.View entering={FadeInDown.duration(200)} style={[styles.toast, { bottom }]}>
       <IconDisc name={TONE_ICONS[tone]} tone={tone} />
       <View accessible role={tone === 'error' ? 'alert' : 'status'} style={styles.texts}>
         <Text variant="chip">{title}</Text>

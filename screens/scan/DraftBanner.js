@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { ActionRow, Button } from '../../components/Button';
+import { ActionRow, HalfButton } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { space } from '../../constants/theme';
 import { reportError } from '../../jobs/reportError';
@@ -21,8 +21,8 @@ function DraftNotice({ draft }) {
     <View style={styles.notice}>
       <Notice message={banner.message(draft.title.trim(), count)}>
         <ActionRow>
-          <Button kind="plain" label={strings.common.discard} onPress={discard} style={styles.button} />
-          <Button label={banner.resume} onPress={() => openDraft(draft)} style={styles.button} />
+          <HalfButton kind="plain" label={strings.common.discard} onPress={discard} />
+          <HalfButton label={banner.resume} onPress={() => openDraft(draft)} />
         </ActionRow>
       </Notice>
     </View>
@@ -34,5 +34,4 @@ export const DraftBanner = () => drafts.useAll().map((draft) => <DraftNotice key
 
 const styles = StyleSheet.create({
   notice: { marginBottom: space.md },
-  button: { flex: 1, minHeight: 44 },
 });

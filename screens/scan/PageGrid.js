@@ -1,5 +1,5 @@
 import { createContext, use, useCallback, useLayoutEffect, useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { IconButton } from '../../components/Button';
 import { Text } from '../../components/Text';
@@ -15,6 +15,7 @@ import { haptics } from '../../services/haptics';
 import { DraftPicture } from './DraftPicture';
 
 const { review } = strings.scan;
+const MIN_COLUMNS = 2;
 const MIN_TILE_WIDTH = 170;
 // How many rows above and below the top of the screen get their pictures.
 const ROWS_IN_VIEW = { above: 2, below: 6 };
@@ -73,7 +74,7 @@ function PageTile({ page, index, count, actions }) {
 
 /** `topIndex` is about the page at the top of the screen. */
 export function PageGrid({ draftId, pages, scroller, topIndex, onOpen, onDelete }) {
-  const columns = Math.max(2, Math.floor(useWindowDimensions().width / MIN_TILE_WIDTH));
+  const [columns, setColumns] = useState(MIN_COLUMNS);
   const [failedMoves, setFailedMoves] = useState(0);
   const isDragging = useRef(false);
 
@@ -108,29 +109,34 @@ export function PageGrid({ draftId, pages, scroller, topIndex, onOpen, onDelete 
     [topIndex, columns],
   );
 
+  const fitColumns = ({ nativeEvent: { layout } }) =>
+    setColumns(Math.max(MIN_COLUMNS, Math.floor(layout.width / MIN_TILE_WIDTH)));
+
   return (
     <IsInView value={isInView}>
-      <Sortable.Grid
-        key={failedMoves}
-        data={pages}
-        columns={columns}
-        rowGap={space.md}
-        columnGap={space.md}
-        activeItemScale={1.05}
-        dragActivationDelay={300}
-        scrollableRef={scroller}
-        renderItem={renderItem}
-        onDragStart={() => {
-          isDragging.current = true;
-          haptics.selection();
-        }}
-        onDragEnd={({ key, fromIndex, toIndex }) => {
-          if (fromIndex !== toIndex) move(key, toIndex);
-        }}
-        onActiveItemDropped={() => {
-          isDragging.current = false;
-        }}
-      />
+      <View onLayout={fitColumns}>
+        <Sortable.Grid
+          key={failedMoves}
+          data={pages}
+          columns={columns}
+          rowGap={space.md}
+          columnGap={space.md}
+          activeItemScale={1.05}
+          dragActivationDelay={300}
+          scrollableRef={scroller}
+          renderItem={renderItem}
+          onDragStart={() => {
+            isDragging.current = true;
+            haptics.selection();
+          }}
+          onDragEnd={({ key, fromIndex, toIndex }) => {
+            if (fromIndex !== toIndex) move(key, toIndex);
+          }}
+          onActiveItemDropped={() => {
+            isDragging.current = false;
+          }}
+        />
+      </View>
     </IsInView>
   );
 }
@@ -142,7 +148,7 @@ const useStyles = themedStyles((colors) => ({
     padding: space.sm,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
-    backgroundColor: colors.field,
+    backgroundColor: colors.well,
   },
   bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md },
   number: { flex: 1 },

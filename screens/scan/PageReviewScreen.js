@@ -1,6 +1,6 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { Button, IconButton } from '../../components/Button';
 import { Field } from '../../components/Field';
@@ -83,6 +83,7 @@ function Review({ draft }) {
 
   const save = () =>
     run(async (options) => {
+      Keyboard.dismiss();
       options.onProgress(0, pages.length);
       const saved = await saveDraft(id, title, options);
       haptics.success();
@@ -121,7 +122,12 @@ function Review({ draft }) {
         scrollEventThrottle={16}
         onScroll={noteScroll}
       >
-        <View inert={busy} aria-hidden={busy} style={[styles.content, busy && styles.waiting]}>
+        <View
+          collapsable={false}
+          inert={busy}
+          aria-hidden={busy}
+          style={[styles.content, busy && styles.waiting]}
+        >
           <Field
             label={strings.common.title}
             placeholder={defaultTitle()}

@@ -74,6 +74,6 @@ export function PageSheet({ draftId, pages, index, onClose }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  picture: { overflow: 'hidden', borderRadius: radius.control, backgroundColor: colors.field },
+  picture: { overflow: 'hidden', borderRadius: radius.control, backgroundColor: colors.well },
   tools: { flexDirection: 'row', justifyContent: 'space-around' },
 }));

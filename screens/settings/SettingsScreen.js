@@ -31,7 +31,9 @@ function SettingRow({ name }) {
       const chosen = await choose({ title: text[name], options });
       if (chosen) await settings.update({ [name]: chosen.value });
     });
-  return <Row label={text[name]} value={options.find(({ selected }) => selected)?.label} onPress={change} />;
+  return (
+    <Row label={text[name]} detail={options.find(({ selected }) => selected)?.label} opens onPress={change} />
+  );
 }
 
 function ClearHistoryRow() {

@@ -31,13 +31,12 @@ export function TabsLayout() {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.tertiary,
         tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: typography.badge,
         tabBarStyle: {
           position: 'absolute',
           height,
-          borderTopWidth: 0,
           elevation: 0,
-          backgroundColor: `${colors.card}F2`,
         },
       }}
     >

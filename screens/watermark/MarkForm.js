@@ -1,40 +1,31 @@
-import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { Segments } from '../../components/Segments';
+import { Slider } from '../../components/Slider';
 import { Text } from '../../components/Text';
 import { MARK_OPACITY, MARK_PRESETS } from '../../config/watermark';
-import { space, TOUCH_TARGET } from '../../constants/theme';
-import { useColors } from '../../hooks/useTheme';
+import { space } from '../../constants/theme';
 import { markTextProblem } from '../../lib/watermark/markText';
 import { strings } from '../../locales';
 import { SheetInput } from '../../services/SheetInput';
 import { ColorChoice } from './ColorChoice';
 
 const text = strings.watermark;
+const PRESETS = Object.fromEntries(MARK_PRESETS.map((preset) => [preset, preset]));
 
 function OpacitySlider({ value, onChange }) {
-  const colors = useColors();
   return (
     <View style={styles.opacity}>
       <Text variant="label" tone="secondary" aria-hidden>
         {text.opacity}
       </Text>
       <Slider
-        accessibilityLabel={text.opacity}
-        aria-valuemin={MARK_OPACITY.min}
-        aria-valuemax={MARK_OPACITY.max}
-        aria-valuenow={value}
-        minimumValue={MARK_OPACITY.min}
-        maximumValue={MARK_OPACITY.max}
+        label={text.opacity}
+        min={MARK_OPACITY.min}
+        max={MARK_OPACITY.max}
         step={1}
         value={value}
         onValueChange={(opacity) => onChange(Math.round(opacity))}
-        tapToSeek
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.border}
-        thumbTintColor={colors.primary}
         style={styles.slider}
       />
       <Text variant="label" aria-hidden style={styles.percent}>
@@ -49,16 +40,7 @@ export function MarkForm({ mark, onChange, children }) {
   const set = (field) => (value) => onChange((current) => ({ ...current, [field]: value }));
   return (
     <>
-      <View role="radiogroup" aria-label={text.presets} style={styles.presets}>
-        {MARK_PRESETS.map((preset) => (
-          <Chip
-            key={preset}
-            label={preset}
-            selected={preset === mark.text}
-            onPress={() => set('text')(preset)}
-          />
-        ))}
-      </View>
+      <Segments label={text.presets} options={PRESETS} value={mark.text} onChange={set('text')} />
       <Field
         Input={SheetInput}
         label={text.text}
@@ -77,8 +59,7 @@ export function MarkForm({ mark, onChange, children }) {
 }
 
 const styles = StyleSheet.create({
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   opacity: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  slider: { flex: 1, height: TOUCH_TARGET, minHeight: TOUCH_TARGET },
+  slider: { flex: 1 },
   percent: { minWidth: 40, textAlign: 'right' },
 });

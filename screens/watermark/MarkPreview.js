@@ -63,6 +63,6 @@ export function MarkPreview({ document, mark }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  stage: { padding: space.sm, borderRadius: radius.control, backgroundColor: colors.field },
+  stage: { padding: space.sm, borderRadius: radius.control, backgroundColor: colors.well },
   page: { flex: 1 },
 }));

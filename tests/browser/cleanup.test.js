@@ -8,6 +8,7 @@ import { expect, test } from './support/test';
 test('a browser says that it has no photo library', async ({ launch }) => {
   const { page } = await launch({ path: '/cleanup' });
   await expect(page.getByText('A browser has no access to your photo library.')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('acceptance 10: one of two identical photos is deleted, and the freed bytes are shown', async ({
@@ -31,6 +32,7 @@ test('acceptance 10: one of two identical photos is deleted, and the freed bytes
   await expectAccessible(page);
   await cleanup.view('garden.jpg');
   await expect(page.getByRole('img', { name: 'garden.jpg' })).toBeVisible();
+  await expectAccessible(page);
   await goBack(page);
 
   await cleanup.deleteSelected('dismiss');

@@ -41,6 +41,7 @@ test('acceptance 9: 1,001 characters are refused; a shorter text is drawn, saved
   const { page } = await launch({ path: '/qr', permissions: [] });
   const codes = codesPage(page);
   await expect(button(page, 'Open Settings')).toBeVisible();
+  await expectAccessible(page);
 
   await codes.show('create');
   await codes.type('a'.repeat(1001));

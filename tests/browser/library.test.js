@@ -1,7 +1,7 @@
 import { strings } from '../../locales';
 import { colorName, coloredPages } from '../support/pageImages';
 import { readPdf, renderPdf } from '../support/readPdf';
-import { answerDialog, button, dialog, goBack } from './pages/controls';
+import { answerDialog, button, dialog, goBack, secondClick } from './pages/controls';
 import { documentDetailPage } from './pages/documentDetail';
 import { foldersPage } from './pages/folders';
 import { homePage } from './pages/home';
@@ -33,11 +33,16 @@ async function expectListed(page, titles) {
   await expect(documents).toContainText(titles);
 }
 
-test('acceptance 1: an empty library offers Scan, Import and Record', async ({ page }) => {
+test('acceptance 1: an empty library offers Scan, Import and Record', async ({ launch }) => {
+  const { page } = await launch({ width: 320 });
   await expect(page.getByText('No documents yet')).toBeVisible();
-  for (const name of ['Scan', 'Import', 'Record']) await expect(button(page, name)).toBeInViewport();
+  for (const name of ['Scan', 'Import', 'Record'])
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
   await expect(page).toHaveTitle('Sheaf');
   await expectAccessible(page);
+
+  await page.setViewportSize({ width: 1430, height: 900 });
+  await expect.poll(() => page.getByRole('tablist').boundingBox()).toMatchObject({ x: 500, width: 430 });
 });
 
 test('acceptance 12: a deleted Document leaves Home, and its files are gone', async ({ page }) => {
@@ -45,7 +50,9 @@ test('acceptance 12: a deleted Document leaves Home, and its files are gone', as
   await scanDocument(page, 'Lease');
   await detail.share();
 
-  await detail.remove(common.cancel);
+  await button(page, common.delete).click();
+  await secondClick(page, button(dialog(page), common.delete));
+  await answerDialog(page, common.cancel);
   expect((await storedFiles(page)).filter((file) => file.endsWith('.pdf'))).toHaveLength(2);
 
   await detail.remove();
@@ -137,8 +144,12 @@ for (const [look, options] of Object.entries({ light: { width: 430 }, dark: { da
     const [home, detail] = [homePage(page), documentDetailPage(page)];
     await scanDocument(page, LONGEST_TITLE, ['red', 'green']);
     await detail.moveToNewFolder('Tenancy agreements and their annexes, 14');
-    await expect(detail.shareButton).toBeInViewport({ ratio: 1 });
+    for (const name of ['compress', 'watermark', 'move', 'share'])
+      await expect(button(page, library.document[name])).toBeInViewport({ ratio: 1 });
     await expectAccessible(page);
+    await button(page, library.document.enlargePage(1)).click();
+    await expectAccessible(page);
+    await goBack(page);
 
     for (const [opener, closer] of [
       [common.rename, common.cancel],

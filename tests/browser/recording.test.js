@@ -72,6 +72,8 @@ test('closing the page while recording keeps the sound', async ({ page }) => {
   await recorderPage(page).reach(4);
   await page.goto('/');
   await page.getByRole('radio', { name: 'Recordings' }).click();
+  await page.getByText(/^Recording \d{4}/).waitFor();
+  await expectAccessible(page);
   await page.getByText(/^Recording \d{4}/).click();
   expect((await wordsInPlayer(page)).join(' ')).toContain('starts monday rent');
 });

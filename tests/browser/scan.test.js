@@ -40,6 +40,7 @@ test('a draft outlives a reload, and is saved turned and at one bit a pixel', as
   const review = scanPage(page);
   const drawing = '<rect x="400" y="50" width="200" height="100"/>';
   await review.scan([asFile({ name: 'page.jpg', bytes: await pageJpeg({ drawing }) })]);
+  await review.setTitle('W'.repeat(80));
   await review.rotate(1);
   await review.setFilter('bw');
   await review.tile(1).click();
@@ -47,6 +48,8 @@ test('a draft outlives a reload, and is saved turned and at one bit a pixel', as
   await expectAccessible(page);
 
   await page.goto(app.origin);
+  await button(page, 'Resume').waitFor();
+  await expectAccessible(page);
   await button(page, 'Resume').click();
   await review.save();
   const { bytes } = await documentDetailPage(page).share();

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import { markInk, offCentre } from '../support/markInk';
 import { readPdf, renderPdf } from '../support/readPdf';
-import { samplePdf } from '../support/samplePdfs';
-import { openTab } from './pages/controls';
+import { encrypted, samplePdf } from '../support/samplePdfs';
+import { goBack, openTab } from './pages/controls';
 import { documentDetailPage } from './pages/documentDetail';
 import { homePage } from './pages/home';
 import { importPage } from './pages/importing';
@@ -27,7 +27,12 @@ test('the preview matches the shared file, in any script', async ({ launch }) =>
   const sheet = watermarkPage(app.page);
   await importPage(app.page).importFiles([
     { name: 'Lease.pdf', mimeType: 'application/pdf', buffer: Buffer.from(original) },
+    { name: 'Locked.pdf', mimeType: 'application/pdf', buffer: encrypted(original, 'secret') },
   ]);
+  await homePage(app.page).open('Locked');
+  await app.page.getByText(/so it has no preview/).waitFor();
+  await expectAccessible(app.page);
+  await goBack(app.page);
   await homePage(app.page).open('Lease');
 
   for (const [index, mark] of [

@@ -17,3 +17,10 @@ export async function fillDialog(page, text, answer = strings.common.save) {
 export const goBack = (page) => button(page, strings.common.back).click();
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+/** The second click of a double click, landing on `control`. */
+export async function secondClick(page, control) {
+  await control.hover();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+}

@@ -33,11 +33,26 @@ function smallTargets(page) {
     );
 }
 
-/** Checks what is on screen against WCAG 2.1 AA (contrast, roles, names) and the 44-point target size. */
+function textOutOfItsBox(page) {
+  return page
+    .locator('[dir=auto]')
+    .filter({ visible: true })
+    .evaluateAll((texts) =>
+      texts
+        .filter(
+          (text) => text.getBoundingClientRect().right > text.parentElement.getBoundingClientRect().right + 1,
+        )
+        .map((text) => `overflow: "${text.textContent}"`),
+    );
+}
+
+const CHECKS = [axeFaults, smallTargets, textOutOfItsBox];
+
+/** Checks what is on screen against WCAG 2.1 AA (contrast, roles, names), the 44-point target size and overflow. */
 export async function expectAccessible(page) {
   await page.evaluate(axe.source);
   // Polled, because a sheet that is still fading in has the wrong colours and size.
   await expect
-    .poll(async () => [...(await axeFaults(page)), ...(await smallTargets(page))], { timeout: 8000 })
+    .poll(async () => (await Promise.all(CHECKS.map((check) => check(page)))).flat(), { timeout: 8000 })
     .toEqual([]);
 }

@@ -15,7 +15,8 @@ async function deviceArguments(folder, { camera, microphone }) {
   if (camera) {
     // One JPEG is a whole Motion JPEG film, which Chromium plays in a loop.
     const film = path.join(folder, 'camera.mjpeg');
-    const frame = sharp(camera).resize(1280, 720, { fit: 'contain', background: 'white' });
+    // Bars beside the picture would upset the decoder's threshold.
+    const frame = sharp(camera).resize(1280, 720, { fit: 'inside' });
     await frame.flatten({ background: 'white' }).jpeg({ quality: 95 }).toFile(film);
     args.push(`--use-file-for-fake-video-capture=${film}`);
   }

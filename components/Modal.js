@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useBackButton } from '../hooks/useBackButton';
+import { useColors } from '../hooks/useTheme';
+import { onSingleTap } from './Touchable';
+
+/**
+ * Covers its parent with a dimmed layer, which Back and VoiceOver's escape gesture close. It puts the
+ * keyboard away, unless it `opensKeyboard` itself.
+ */
+export function Modal({ label, onClose, onTapOutside, opensKeyboard, children }) {
+  useBackButton(onClose);
+  useEffect(() => {
+    if (!opensKeyboard) Keyboard.dismiss();
+  }, [opensKeyboard]);
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      onAccessibilityEscape={() => onClose()}
+      style={StyleSheet.absoluteFill}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onTapOutside && onSingleTap(onTapOutside)}
+        style={[StyleSheet.absoluteFill, { backgroundColor: useColors().scrim }]}
+      />
+      {children}
+    </View>
+  );
+}
