@@ -13,5 +13,8 @@ export const MIN_SAVING_PERCENT = 5;
 /** The largest PDF that Compress and Watermark load whole. */
 export const MAX_EDITABLE_BYTES = 100e6;
 
-/** How a scan's pages are worked through: `atOnce` at a time, and for an estimate `maxExact` at every level. */
-export const SCAN_PACE = { colour: { atOnce: 3, maxExact: 6 }, bilevel: { atOnce: 3, maxExact: 3 } };
+/** The pages of a scan that are compressed, or encoded for an estimate, at one time. */
+export const SCAN_PAGES_AT_ONCE = 3;
+
+/** How many of a scan's pages an estimate encodes at every level. One-bit sizes follow the dpi closely. */
+export const SCAN_PAGES_EXACT = { colour: 6, bilevel: 3 };

@@ -1,5 +1,6 @@
+import { SCAN_PAGES_AT_ONCE } from '../../config/compression';
 import { encodingOf } from '../../lib/compression/levels';
-import { canShrink, paceOf } from '../../lib/compression/storedPages';
+import { canShrink } from '../../lib/compression/storedPages';
 import { parentOf } from '../../lib/locations';
 import { writeFile } from '../../services/files';
 import { encodePage } from '../pages/encodePage';
@@ -23,7 +24,7 @@ export async function compressStoredPages(document, { level, bilevel }, toPath, 
     return image;
   }
 
-  await writePagesPdf(toPath, document.pages, smallerImage, { ...options, atOnce: paceOf(bilevel).atOnce });
+  await writePagesPdf(toPath, document.pages, smallerImage, { ...options, atOnce: SCAN_PAGES_AT_ONCE });
   // No image file is as small as a one-bit page, so the PDF is then the only copy of its pages.
   return { renderedPages: renderedPages.sort((a, b) => a - b), pages: bilevel ? [] : pages };
 }

@@ -1,4 +1,4 @@
-import { SCAN_PACE } from '../../config/compression';
+import { SCAN_PAGES_AT_ONCE, SCAN_PAGES_EXACT } from '../../config/compression';
 import { STORED_PAGE } from '../../config/scan';
 import { scaleForDpi } from '../pdf/pageSize';
 import { byLevel, encodingOf } from './levels';
@@ -8,8 +8,6 @@ const JPEG_SHARE = { low: 0.85, medium: 0.58, strong: 0.45 };
 const JPEG_SCALE_POWER = 1.4;
 const JPEG_CARRY_OVER = { low: 0.45, medium: 0.87 };
 const BILEVEL_SHARE = 0.12;
-
-export const paceOf = (bilevel) => SCAN_PACE[bilevel ? 'bilevel' : 'colour'];
 
 export function canShrink(page, { dpi, bilevel }) {
   // A one-bit page is smaller than any JPEG of it, so only fewer dots can shrink it.
@@ -37,6 +35,8 @@ export function describeStoredPages({ pages, sizeBytes }, bilevel) {
       bytes: page.encodedBytes,
       guess: byLevel((level) => guessBytes(page, level, bilevel)),
     })),
+    atOnce: SCAN_PAGES_AT_ONCE,
+    maxExact: SCAN_PAGES_EXACT[bilevel ? 'bilevel' : 'colour'],
     carryOver: bilevel ? undefined : JPEG_CARRY_OVER,
     sizeWith: (sizes, level) =>
       candidates.reduce((total, page, index) => total - savingOf(page, sizes[index], level), sizeBytes),
