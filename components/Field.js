@@ -1,5 +1,6 @@
 import { TextInput, View } from 'react-native';
 import { fonts, radius, shadows, space, textScale } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { themedStyles, useColors } from '../hooks/useTheme';
 import { strings } from '../locales';
 import { IconButton } from './Button';
@@ -9,6 +10,7 @@ import { Text } from './Text';
 /** A labelled text input, with its `error`, or else its `hint`, underneath. */
 export function Field({ label, error, hint, Input = TextInput, style, ...props }) {
   const styles = useStyles();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="label" tone="secondary" aria-hidden>

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBackButton } from '../hooks/useBackButton';
 import { useColors } from '../hooks/useTheme';
 import { onSingleTap } from './Touchable';
@@ -10,6 +11,7 @@ import { onSingleTap } from './Touchable';
  */
 export function Modal({ label, onClose, onTapOutside, opensKeyboard, children }) {
   useBackButton(onClose);
+  useAnnouncement(label);
   useEffect(() => {
     if (!opensKeyboard) Keyboard.dismiss();
   }, [opensKeyboard]);
@@ -22,6 +24,7 @@ export function Modal({ label, onClose, onTapOutside, opensKeyboard, children })
       style={StyleSheet.absoluteFill}
     >
       <Pressable
+        accessible={false}
         aria-hidden
         tabIndex={-1}
         onPress={onTapOutside && onSingleTap(onTapOutside)}

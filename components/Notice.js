@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, space, tint } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -13,6 +14,7 @@ export const TONE_ICONS = {
 
 /** A tinted message within a screen; its children are its buttons. */
 export function Notice({ message, tone = 'primary', children }) {
+  useAnnouncement(tone === 'error' && message);
   return (
     <View style={[styles.notice, tint(useColors(), tone)]}>
       <View style={styles.line}>

@@ -28,12 +28,14 @@ function Dialog({ title, message, dismiss, buttons, opensKeyboard, children }) {
             </Text>
             {message && <Text tone="secondary">{message}</Text>}
             {children}
+          </ScrollView>
+          <View style={styles.buttons}>
             <ActionRow>
               {buttons.map((button) => (
                 <HalfButton key={button.label} {...button} />
               ))}
             </ActionRow>
-          </ScrollView>
+          </View>
         </View>
       </View>
     </Modal>
@@ -99,5 +101,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  content: { gap: space.lg, padding: space.xl },
+  content: { gap: space.md, padding: space.xl },
+  buttons: { padding: space.xl, paddingTop: 0 },
 }));

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from '../../components/Button';
@@ -7,6 +7,7 @@ import { IconDisc } from '../../components/Icon';
 import { TONE_ICONS } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { radius, shadows, space } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { themedStyles } from '../../hooks/useTheme';
 import { useToastFloor } from '../../hooks/useToastFloor';
 import { strings } from '../../locales';
@@ -18,11 +19,11 @@ export function Toast({ tone, title, detail, action }) {
   const styles = useStyles();
   const bottom = Math.max(useToastFloor(), useSafeAreaInsets().bottom) + space.md;
 
+  useAnnouncement(detail ? `${title}. ${detail}` : title);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(detail ? `${title}. ${detail}` : title);
     const timer = setTimeout(hideToast, VISIBLE_MS[tone] ?? VISIBLE_MS.other);
     return () => clearTimeout(timer);
-  }, [tone, title, detail]);
+  }, [tone]);
 
   const act = () => {
     hideToast();

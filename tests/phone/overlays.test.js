@@ -1,6 +1,6 @@
 // How sheets, dialogs and toasts meet the keyboard and the system's ways of going back.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter, Keyboard, Platform, StyleSheet } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform, StyleSheet } from 'react-native';
 import { scans } from 'react-native-document-scanner-plugin';
 import { showToast } from '../../stores/overlays';
 import { openApp, see, tap } from '../support/app';
@@ -26,6 +26,7 @@ test('a sheet puts the keyboard away, holds its screen against a swipe, and clos
   const dismiss = jest.spyOn(Keyboard, 'dismiss');
   await tap('Page 1 of 1');
   expect(dismiss).toHaveBeenCalled();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Page 1 of 1');
   expect(topScreen().props.gestureEnabled).toBe(false);
 
   await fireEvent(screen.getByRole('heading', { name: 'Page 1 of 1' }), 'accessibilityEscape');
