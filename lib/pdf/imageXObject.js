@@ -1,8 +1,11 @@
 import { JpegEmbedder } from 'pdf-lib';
 
+// Our encoders' headers are far shorter.
+const HEADER_BYTES = 16_384;
+
 async function jpegEntries(bytes) {
-  // pdf-lib reads from the start of the underlying buffer.
-  const jpeg = await JpegEmbedder.for(bytes.byteOffset === 0 ? bytes : new Uint8Array(bytes));
+  // A copy of the header alone: pdf-lib reads from the start of the buffer, and is slow to let go of it.
+  const jpeg = await JpegEmbedder.for(new Uint8Array(bytes.subarray(0, HEADER_BYTES)));
   // The header decides the colour space: iOS writes one channel when a picture has no colour.
   return { Filter: 'DCTDecode', ColorSpace: jpeg.colorSpace, BitsPerComponent: jpeg.bitsPerComponent };
 }
