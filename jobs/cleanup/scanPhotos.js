@@ -12,6 +12,8 @@ import { addAssets, resetCleanup, useCleanup } from '../../stores/cleanup';
 import { examinePhoto, examineVideo } from './examineAsset';
 import { openFingerprintCache } from './fingerprintCache';
 
+// Decoding is native and off the main thread, so a few photos take little longer than one.
+const ASSETS_AT_ONCE = 3;
 const PROGRESS_EVERY_MS = 100;
 const RESULTS_EVERY_MS = 15_000;
 
@@ -54,15 +56,17 @@ async function scanLibrary(signal) {
   await runStage('videos', videos, (video) => collect(video, () => examineVideo(video)));
 
   const photos = listed.filter((asset) => !asset.isVideo);
-  const others = [];
+  const others = new Set();
   await runStage('screenshots', photos, async (photo) => {
     // Hashed at once, so that a screenshot is never offered for deleting before its copies are known.
     const isOne = cache.get(photo)?.isScreenshot ?? (await isScreenshot(photo));
-    if (isOne) await collectPhoto(photo, { isScreenshot: true });
-    else others.push(photo);
+    if (isOne) return collectPhoto(photo, { isScreenshot: true });
+    others.add(photo);
+    return null;
   });
 
-  await runStage('photos', others, (photo) => collectPhoto(photo, { isScreenshot: false }));
+  const inOrder = photos.filter((photo) => others.has(photo));
+  await runStage('photos', inOrder, (photo) => collectPhoto(photo, { isScreenshot: false }));
 }
 
 function createStages(cache, signal) {
@@ -71,8 +75,9 @@ function createStages(cache, signal) {
   let publishedAt = Date.now();
 
   async function collect(asset, examine) {
-    if (await isInCloud(asset)) skipped.inCloud++;
-    else found.push({ ...asset, ...(await examine()) });
+    if (!(await isInCloud(asset))) return { ...asset, ...(await examine()) };
+    skipped.inCloud++;
+    return null;
   }
 
   async function publish() {
@@ -85,7 +90,7 @@ function createStages(cache, signal) {
   async function runStage(stage, assets, visit) {
     let reportedAt = 0;
     try {
-      for (const [done, asset] of assets.entries()) {
+      for (let done = 0; done < assets.length; done += ASSETS_AT_ONCE) {
         if (Date.now() - reportedAt >= PROGRESS_EVERY_MS) {
           useCleanup.setState({ progress: { stage, done, total: assets.length } });
           // Cached assets need no native call, and would otherwise leave no turn for drawing or for Cancel.
@@ -93,7 +98,12 @@ function createStages(cache, signal) {
           reportedAt = Date.now();
         }
         throwIfCancelled(signal);
-        await visit(asset).catch(() => skipped.unreadable++);
+        for (const visited of await Promise.allSettled(
+          assets.slice(done, done + ASSETS_AT_ONCE).map(visit),
+        )) {
+          if (visited.status === 'rejected') skipped.unreadable++;
+          else if (visited.value) found.push(visited.value);
+        }
         if (Date.now() - publishedAt >= RESULTS_EVERY_MS) await publish();
       }
     } finally {

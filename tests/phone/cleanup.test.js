@@ -230,6 +230,8 @@ describe('scanning', () => {
 
   test('Cancel stops the scan and keeps what it found', async () => {
     await addTwins();
+    // Newer, and so examined first, along with the copy.
+    for (const seed of [2, 3]) addAsset(`${seed}.jpg`, await photoJpeg(seed));
     addAsset('trip.mov', 150e6);
     const release = holdAt('copy.jpg');
     await startScan();
