@@ -26,8 +26,16 @@ async function handleOf(path, options) {
   return parent.getFileHandle(name, options);
 }
 
-export const readBlob = async (location) =>
-  isUri(location) ? (await fetch(location)).blob() : (await handleOf(location)).getFile();
+// Each fetch copies the whole file, and a header is read in several steps.
+let lastFetched = {};
+
+export async function readBlob(location) {
+  if (!isUri(location)) return (await handleOf(location)).getFile();
+  if (lastFetched.uri !== location) {
+    lastFetched = { uri: location, blob: fetch(location).then((response) => response.blob()) };
+  }
+  return lastFetched.blob;
+}
 
 function forgetUrls(path) {
   for (const [known, url] of objectUrls) {
@@ -90,6 +98,7 @@ export async function moveFile(from, toPath) {
 }
 
 export async function removeFile(location) {
+  if (lastFetched.uri === location) lastFetched = {};
   if (isUri(location)) return URL.revokeObjectURL(location);
   forgetUrls(location);
   await unlessMissing(
