@@ -34,6 +34,40 @@ const frameworks = {
   regex: '^(@[^/]+/)?(react|expo)|^@(expo|react-native)',
   message: 'lib/ is pure logic.',
 };
+const forbid = (message, names) => names.map((property) => ({ property, message }));
+// Tests run on V8, which would hide these.
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    'crypto',
+    'Buffer',
+    'WebAssembly',
+    'FinalizationRegistry',
+    'MessageChannel',
+    'CompressionStream',
+    'DecompressionStream',
+    'Iterator',
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...forbid('A phone lacks it.', [
+      'toSorted',
+      'throwIfAborted',
+      'fromAsync',
+      'Segmenter',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'ListFormat',
+      'DisplayNames',
+      'Locale',
+      'formatToParts',
+    ]),
+    ...forbid('Hermes sets up a native object for each call: share one from Intl.', [
+      'localeCompare',
+      'toLocaleString',
+    ]),
+  ],
+};
 const within = (names) => names.map((name) => `${name}/**`);
 
 module.exports = [
@@ -56,6 +90,11 @@ module.exports = [
   {
     files: within(['app', 'screens', 'components', 'hooks', 'jobs', 'stores']),
     rules: { 'no-restricted-imports': ['error', { paths: [platform], patterns: [devicePackages] }] },
+  },
+  {
+    files: within([...LAYERS, ...TABLES]),
+    ignores: ['**/*.web.js', 'services/pdfRenderer/view/**'],
+    rules: hermesRules,
   },
   { files: ['lib/**'], rules: { 'no-restricted-imports': ['error', { patterns: [frameworks] }] } },
   {

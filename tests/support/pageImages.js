@@ -1,7 +1,7 @@
 // Pictures of pages, made on the spot. Each can be told by the colour of its top left corner.
 import sharp from 'sharp';
 
-export const PAGE_COLORS = {
+const PAGE_COLORS = {
   red: [220, 30, 30],
   green: [30, 170, 60],
   blue: [30, 60, 220],
