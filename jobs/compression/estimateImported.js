@@ -6,7 +6,7 @@ import { dpiFor, leastSizes, pixelsOf } from '../../lib/compression/planPages';
 import { encodeShownPage, pageIndexesOf } from '../pdfs/writeRenderedCopy';
 import { openImported } from './openImported';
 
-// Each measured page has to be drawn, so a long file is sampled; a one-bit page takes several times longer.
+// Each measured page has to be drawn, so a long file is sampled; a one-bit page is drawn with more dots.
 const SAMPLES = { jpeg: { maxProbed: 30, maxExact: 6 }, bilevel: { maxProbed: 10, maxExact: 2 } };
 const A4 = { size: { width: 595, height: 842 } };
 // What a file made of page pictures needs beside them.

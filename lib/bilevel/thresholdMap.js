@@ -1,10 +1,10 @@
 // Decides, for each cell of a page, how dark a pixel must be to count as ink. A grid is
 // `{ values, columns, rows }`, with a shade a cell.
 
-// A cell is about a millimetre of an A4 page. Radii are in cells.
-const SMALL_CELL = 8;
+// A cell is about a millimetre of an A4 page, and the widest stroke seven. Radii are in cells.
+const SMALL_CELLS = { side: 8, strokeRadius: 3 };
+const LARGE_CELLS = { side: 16, strokeRadius: 2 };
 const MAX_PIXELS_FOR_SMALL_CELLS = 6e6;
-const WIDEST_STROKE_RADIUS = 3;
 const INK_RADIUS = 1;
 const CELLS_ACROSS_A_BLOCK = 16;
 const SURROUNDINGS_RADIUS_IN_BLOCKS = 4;
@@ -103,10 +103,11 @@ function blocksOf({ values, columns, rows }) {
 
 /** A grid of the shade below which a grey picture is ink, with the `side` of a cell in pixels. */
 export function thresholdMap(gray) {
-  const side = gray.width * gray.height > MAX_PIXELS_FOR_SMALL_CELLS ? 2 * SMALL_CELL : SMALL_CELL;
+  const { side, strokeRadius } =
+    gray.width * gray.height > MAX_PIXELS_FOR_SMALL_CELLS ? LARGE_CELLS : SMALL_CELLS;
   const { average, ink } = sampleCells(gray, side);
   // Lightening wipes out the strokes; darkening again puts the edge of a hard shadow back in its place.
-  const papers = spread(spread(average, LIGHTEST, WIDEST_STROKE_RADIUS), DARKEST, WIDEST_STROKE_RADIUS);
+  const papers = spread(spread(average, LIGHTEST, strokeRadius), DARKEST, strokeRadius);
   const inks = spread(ink, DARKEST, INK_RADIUS).values;
   const surroundings = spread(blocksOf(papers), LIGHTEST, SURROUNDINGS_RADIUS_IN_BLOCKS);
   const { columns, rows } = papers;

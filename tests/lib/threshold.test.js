@@ -47,6 +47,11 @@ test.each([
   expect(mistakes(400, 300, shadeAt, isStroke)).toBe(0);
 });
 
+test('a page of 300 dpi keeps lines and dots of one pixel', () => {
+  const isInk = (x, y) => y % 501 === 7 || (x % 97 === 3 && y % 89 === 5);
+  expect(mistakes(2481, 2500, (x, y) => (isInk(x, y) ? 40 : 230), isInk)).toBe(0);
+});
+
 test('white print on a wide black panel stays so', () => {
   const isInk = (x, y) => x > 60 && x < 340 && y > 60 && y < 240 && !(y > 140 && y < 170 && isStroke(x, y));
   expect(mistakes(400, 300, (x, y) => (isInk(x, y) ? 25 : 235), isInk)).toBe(0);
