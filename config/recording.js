@@ -11,7 +11,7 @@ export const METER = { intervalMs: 100, floorDb: -60, noSignalDb: -160, noSignal
 
 // The recogniser gets a piece at a time, ended at the quietest moment of its last seconds.
 // One that the recogniser gives up on is halved, unless it is this short already.
-export const PIECE = { seconds: 60, searchSeconds: 10, shortestSeconds: 4 };
+export const PIECE = { seconds: 60, searchSeconds: 10, shortestSeconds: 2 };
 
 export const RECOGNIZER = { chunkDelayMs: 50, stallMs: 60000, endMs: 2000, attempts: 3, retryMs: 500 };
 

@@ -146,6 +146,13 @@ describe('without a screen', () => {
     expect(storedTranscriptOf(current())).toBe('lease starts rent is paid');
   });
 
+  test('nor does one that gives up after three seconds', async () => {
+    await makeRecording(['lease', 5, 'rent', 5, 'is', 5, 'paid', 5, 'every', 5, 'month']);
+    recognizer.patienceSeconds = 3;
+    await transcribeWhole();
+    expect(storedTranscriptOf(current())).toBe('lease rent is paid every month');
+  });
+
   test('a silent minute between two pieces does not end the transcript', async () => {
     await makeRecording(['lease', 125, 'rent']);
     await transcribeWhole();
