@@ -19,6 +19,9 @@ export function Modal({ label, onClose, onTapOutside, opensKeyboard, children })
     <View
       role="dialog"
       aria-modal
+      // A plain View ignores aria-modal on a phone, and would be flattened along with its escape handler.
+      accessibilityViewIsModal
+      collapsable={false}
       aria-label={label}
       onAccessibilityEscape={() => onClose()}
       style={StyleSheet.absoluteFill}

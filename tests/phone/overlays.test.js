@@ -29,7 +29,9 @@ test('a sheet puts the keyboard away, holds its screen against a swipe, and clos
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Page 1 of 1');
   expect(topScreen().props.gestureEnabled).toBe(false);
 
-  await fireEvent(screen.getByRole('heading', { name: 'Page 1 of 1' }), 'accessibilityEscape');
+  const [sheet] = screen.container.queryAll(({ props }) => props.onAccessibilityEscape);
+  expect(sheet.props).toMatchObject({ collapsable: false, accessibilityViewIsModal: true });
+  await fireEvent(sheet, 'accessibilityEscape');
   await screen.findByRole('heading', { name: 'Review pages' });
   expect(topScreen().props.gestureEnabled).toBe(Platform.OS === 'ios');
 });
