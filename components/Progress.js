@@ -1,13 +1,16 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { radius, space } from '../constants/theme';
 import { themedStyles } from '../hooks/useTheme';
 import { strings } from '../locales';
+import { holdScreenOn } from '../services/keepAwake';
 import { Button } from './Button';
 import { Text } from './Text';
 
-/** `progress` is `{ done, total }`, or null before the first step. */
+/** `progress` is `{ done, total }`, or null before the first step. The screen stays on while it shows. */
 export function Progress({ label, progress, onCancel }) {
   const styles = useStyles();
+  useEffect(() => holdScreenOn(), []);
   const percent = progress?.total ? Math.round((100 * progress.done) / progress.total) : 0;
   return (
     <View style={styles.row}>

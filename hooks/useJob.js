@@ -1,13 +1,11 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { reportError } from '../jobs/reportError';
-import { whileAwake } from '../services/keepAwake';
 
 const IDLE = { busy: false, progress: null };
 
 /**
  * Runs one job at a time for a screen: `run(({ signal, onProgress }) => ...)`. A second `run` while
  * busy does nothing, a failure goes to `onError`, and both give undefined. Leaving cancels the job.
- * The screen stays on meanwhile, since a phone that locks itself suspends the app.
  */
 export function useJob() {
   const [state, setState] = useState(IDLE);
@@ -23,7 +21,7 @@ export function useJob() {
     };
     setState({ busy: true, progress: null });
     try {
-      return await whileAwake(() => job({ signal: controller.signal, onProgress }));
+      return await job({ signal: controller.signal, onProgress });
     } catch (error) {
       onError(error);
       return undefined;

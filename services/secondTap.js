@@ -3,7 +3,7 @@ const WITHIN_POINTS = 30;
 
 /**
  * Whether two touches make a double tap. It goes by their own clock, since the first may keep JavaScript
- * busy for longer than that. A screen reader's press has no place, and is never one.
+ * busy for longer than that. TalkBack's press has no place, and is never one.
  */
 export const isSecondTap = (tap, before) =>
   tap.timestamp - before.timestamp < WITHIN_MS &&

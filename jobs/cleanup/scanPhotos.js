@@ -1,6 +1,5 @@
 import { throwIfCancelled } from '../../lib/errors';
 import { pause } from '../../lib/pause';
-import { whileAwake } from '../../services/keepAwake';
 import {
   forgetDecodedPhotos,
   isInCloud,
@@ -29,7 +28,7 @@ export async function scanPhotos() {
     const access = await requestPhotoAccess();
     if (access === 'none') return resetCleanup({ status: 'denied' });
     resetCleanup({ status: 'scanning', isLimited: access === 'limited' });
-    await whileAwake(() => scanLibrary(running.signal));
+    await scanLibrary(running.signal);
     useCleanup.setState({ status: 'done' });
   } catch (error) {
     useCleanup.setState({ status: 'stopped' });

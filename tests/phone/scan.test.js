@@ -47,7 +47,10 @@ test('acceptance 2: three scanned pages are saved with the third moved first', a
 
 test('the screen stays on while a scan is saved, and no longer', async () => {
   await scan('red', 'green');
-  await waitFor(() => expect(screenHolds.size).toBe(0));
+  await tap('Delete page 1');
+  await see('Delete page 1?');
+  expect(screenHolds.size).toBe(0);
+  await tap('Cancel');
   let holdsAtSave;
   const unsubscribe = documents.useStore.subscribe(() => (holdsAtSave = screenHolds.size));
   await tap('Save');
