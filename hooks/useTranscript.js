@@ -19,11 +19,13 @@ export function useTranscript({ id, transcriptUri }) {
     );
   }, [id, transcriptUri]);
 
+  // Not put off by each key, or steady typing would never be saved.
+  const isUnsaved = Boolean(draft) && !draft.isSaved;
   useEffect(() => {
-    if (!draft || draft.isSaved) return undefined;
-    const timer = setTimeout(save, TRANSCRIPT_SAVE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [draft, save]);
+    if (!isUnsaved) return undefined;
+    const timer = setInterval(save, TRANSCRIPT_SAVE_DELAY_MS);
+    return () => clearInterval(timer);
+  }, [isUnsaved, save]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', save);

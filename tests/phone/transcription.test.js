@@ -102,6 +102,17 @@ describe('on screen', () => {
     await screen.findByDisplayValue('rent paid');
   });
 
+  test('text is saved while the typing goes on', async () => {
+    await openRecordingOf(['rent']);
+    await screen.findByDisplayValue('');
+    let typed = '';
+    await waitFor(async () => {
+      await type('Transcript', (typed += 'a'));
+      expect(current().transcriptEdited).toBe(true);
+    });
+    expect(storedTranscriptOf(current())).toMatch(/^a+$/);
+  });
+
   test('each obstacle has its own message', async () => {
     await openRecordingOf([2]);
     await tap('Transcribe');
