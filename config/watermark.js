@@ -17,3 +17,6 @@ export const MARK_COLORS = {
 export const FIRST_OTHER_COLOR = '#9000C8';
 
 export const DEFAULT_MARK = { text: MARK_PRESETS[0], opacity: 30, angle: 'diagonal', color: MARK_COLORS.red };
+
+/** For an unmarked version written after its marked one, which recovery must not take for the newer. */
+export const UNMARKED_EXTENSION = 'unmarked.pdf';

@@ -1,3 +1,4 @@
+import { UNMARKED_EXTENSION } from '../../config/watermark';
 import { UserError } from '../../lib/errors';
 import { editRulesOf } from '../../lib/protection';
 import { fittedTitle } from '../../lib/titles';
@@ -25,7 +26,7 @@ async function storeFiles({ compressed, original }, { id, fileUri, newPath }) {
       isOwn ? page : { ...page, id: pageId, documentId: id, imageUri: await stored(page.imageUri, 'jpg') },
     );
   }
-  const unmarkedUri = compressed.unmarkedUri && (await stored(compressed.unmarkedUri, 'pdf'));
+  const unmarkedUri = compressed.unmarkedUri && (await stored(compressed.unmarkedUri, UNMARKED_EXTENSION));
   await copyFile(compressed.fileUri, fileUri);
   return { pages, unmarkedUri, pageCount: compressed.pageCount };
 }

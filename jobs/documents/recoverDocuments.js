@@ -1,3 +1,4 @@
+import { UNMARKED_EXTENSION } from '../../config/watermark';
 import { formatStamp } from '../../lib/format';
 import { strings } from '../../locales';
 import { sizeOf } from '../../services/files';
@@ -9,7 +10,7 @@ import { newDocumentRecord } from './newDocumentRecord';
 const { recovered, recoveredDetail, recoveredTitle } = strings.library;
 
 async function recordForNewestPdf(id, paths) {
-  for (const fileUri of paths.filter((path) => path.endsWith('.pdf'))) {
+  for (const fileUri of paths.filter((path) => path.endsWith('.pdf') && !path.endsWith(UNMARKED_EXTENSION))) {
     // Only a write that a kill interrupted is passed over. Any other failure waits for the next launch.
     if (await isCutShort(fileUri)) continue;
     const facts = await inspectPdf(fileUri);

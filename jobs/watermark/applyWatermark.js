@@ -1,31 +1,25 @@
+import { UNMARKED_EXTENSION } from '../../config/watermark';
 import { throwIfCancelled, UserError } from '../../lib/errors';
 import { editRulesOf, throwIfRefused } from '../../lib/protection';
 import { singleLine } from '../../lib/text';
 import { fittedTitle } from '../../lib/titles';
 import { markTextProblem } from '../../lib/watermark/markText';
 import { strings } from '../../locales';
-import { sizeOf } from '../../services/files';
+import { copyFile, sizeOf } from '../../services/files';
 import { createDocument } from '../documents/createDocument';
 import { reviseDocument } from '../documents/reviseDocument';
 import { writeRenderedCopy } from '../pdfs/writeRenderedCopy';
 import { countAction } from '../premium/freeActions';
-import { withScratchFolder } from '../scratch';
 import { drawMarks, drawMarksOnAnyPdf } from './drawMarks';
 
 /** A Document as it was before its first mark. Only for one that has an `unmarkedUri`. */
 export const unmarkedVersionOf = (document) => ({ ...document, fileUri: document.unmarkedUri, marks: [] });
 
 async function writeMarkedFile(document, toPath, mark, options) {
-  if (document.protection === 'encrypted') {
-    await withScratchFolder(async (folder) => {
-      const rendered = `${folder}/rendered.pdf`;
-      await writeRenderedCopy(document, rendered, options);
-      await drawMarks(rendered, toPath, [mark]);
-    });
-  } else {
-    const draw = document.pages.length > 0 ? drawMarks : drawMarksOnAnyPdf;
-    await draw(document.fileUri, toPath, [mark]);
-  }
+  // An encrypted file is marked on its rendered copy, which is written as a scan is.
+  const draw =
+    document.pages.length > 0 || document.protection === 'encrypted' ? drawMarks : drawMarksOnAnyPdf;
+  await draw(document.fileUri, toPath, [mark]);
   throwIfCancelled(options.signal);
   return { watermark: mark.text, marks: [...document.marks, mark] };
 }
@@ -39,9 +33,15 @@ const markInPlace = (document, mark, options) =>
 function markCopy(document, mark, options) {
   const { source, folderId, pageCount } = document;
   const title = fittedTitle(document.title, strings.watermark.copySuffix);
-  return createDocument({ title, source, folderId, pageCount }, ({ fileUri }) =>
-    writeMarkedFile(document, fileUri, mark, options),
-  );
+  return createDocument({ title, source, folderId, pageCount }, async ({ fileUri, newPath }) => {
+    const unmarkedUri = newPath(UNMARKED_EXTENSION);
+    if (document.protection === 'encrypted') await writeRenderedCopy(document, unmarkedUri, options);
+    else await copyFile(document.fileUri, unmarkedUri);
+    return {
+      ...(await writeMarkedFile({ ...document, fileUri: unmarkedUri }, fileUri, mark, options)),
+      unmarkedUri,
+    };
+  });
 }
 
 /**

@@ -21,7 +21,7 @@ export const compression = {
   rasterizeWarning:
     'Pages are turned into pictures where that makes them smaller. Their text will no longer be selectable.',
   fixedMarkWarning:
-    'Black and white may remove this document’s watermark. Check the pages before you keep it.',
+    'Black and white may remove or blacken this document’s watermark. Check the pages before you keep it.',
   estimating: 'Estimating…',
   refining: 'Refining the estimates…',
   noEstimate: 'No estimate',

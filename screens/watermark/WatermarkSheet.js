@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { ActionsLeft } from '../../components/ActionsLeft';
 import { Button } from '../../components/Button';
@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { Progress } from '../../components/Progress';
 import { Segments } from '../../components/Segments';
 import { Sheet } from '../../components/Sheet';
-import { DEFAULT_MARK, MARK_PRESETS } from '../../config/watermark';
+import { DEFAULT_MARK } from '../../config/watermark';
 import { useJob } from '../../hooks/useJob';
 import { applyWatermark, unmarkedVersionOf } from '../../jobs/watermark/applyWatermark';
 import { editRulesOf } from '../../lib/protection';
@@ -20,10 +20,14 @@ import { MarkPreview } from './MarkPreview';
 
 const text = strings.watermark;
 
+// By record, so that a sheet closed by accident opens as it was left, and never on another Document.
+const unapplied = new WeakMap();
+
 export function WatermarkSheet({ document: current, onClose }) {
   // Held, so that the sheet does not show the new mark twice in the moment before it closes.
   const [document] = useState(current);
-  const [mark, setMark] = useState(DEFAULT_MARK);
+  const [mark, setMark] = useState(unapplied.get(document) ?? DEFAULT_MARK);
+  useEffect(() => void unapplied.set(document, mark), [document, mark]);
   const [version, setVersion] = useState('marked');
   const job = useJob();
   const { warning } = editRulesOf(document, 'watermark');
@@ -44,8 +48,7 @@ export function WatermarkSheet({ document: current, onClose }) {
     <Sheet
       title={text.title}
       onClose={onClose}
-      // A stray tap or swipe must not lose typed text or a job under way.
-      dismissible={!job.busy && MARK_PRESETS.includes(mark.text)}
+      dismissible={!job.busy}
       // It would take the sliders' drags.
       enableContentPanningGesture={false}
       footer={

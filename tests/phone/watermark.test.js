@@ -95,6 +95,14 @@ describe('the Watermark sheet', () => {
       expect(documents.get(original.id)).toEqual(original);
     },
   );
+
+  test('a sheet that is closed opens again with its text', async () => {
+    await openSheetOf(await addScannedDocument(await coloredPages('green')));
+    await type('Watermark text', 'For the buyer');
+    await tap('Close');
+    await tap('Watermark');
+    expect(await screen.findByLabelText('Watermark text')).toHaveDisplayValue('For the buyer');
+  });
 });
 
 describe('the watermark job', () => {
@@ -105,6 +113,21 @@ describe('the watermark job', () => {
     );
     expect(textsIn(bytesOf(replaced))).toEqual([['DRAFT', 'COPY']]);
     expect(textsIn(bytesOf(await mark(replaced, 'VOID')))).toEqual([['DRAFT', 'COPY', 'VOID']]);
+  });
+
+  test.each([
+    ['signed', (pages) => samplePdf(pages, sign)],
+    ['encrypted', async (pages) => encrypted(await samplePdf(pages))],
+  ])('the marked copy of a PDF that is %s keeps its mark in black and white', async (_, make) => {
+    const copy = await mark(await addImportedDocument(await make([{ image: await photo('green') }])), 'COPY');
+    const replaced = await replaceOriginal(await compressDocument(copy, { level: 'medium', bilevel: true }));
+    expect(readPdf(bytesOf(replaced)).pages[0].images[0].bitsPerComponent).toBe(1);
+    expect(textsIn(bytesOf(replaced))).toEqual([['COPY']]);
+
+    // Nor does the repair of a damaged record list the unmarked version.
+    device.savedRecords.set(`document:${copy.id}`, '{');
+    await restart();
+    expect(textsIn(bytesOf(documents.get(copy.id)))).toEqual([['COPY']]);
   });
 
   test('a mark on rasterized pages is no darker after compression', async () => {

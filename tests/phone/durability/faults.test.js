@@ -24,7 +24,7 @@ import { speak } from '../../support/microphone';
 import { pageJpeg } from '../../support/pageImages';
 import { makeRecording, setAndroidVersion } from '../../support/recordings';
 import { restart } from '../../support/restart';
-import { samplePdf } from '../../support/samplePdfs';
+import { samplePdf, sign } from '../../support/samplePdfs';
 import { addScannedDocument } from '../../support/scannedDocument';
 
 const STRONG = { level: 'strong', bilevel: false };
@@ -91,6 +91,7 @@ describe('a failure, a full disk or a kill at any operation leaves the old state
   test.each([
     ['a scan', addScan],
     ['an imported PDF', addPdf],
+    ['a signed PDF, on a copy', async () => addImportedDocument(await samplePdf([{ text: 'Deed' }], sign))],
   ])('watermarking %s', async (_, add) => {
     const document = await add();
     await sweepFaults({ job: () => applyWatermark(document, DEFAULT_MARK) });
