@@ -27,6 +27,13 @@ const ask = (kind, whenDismissed) => (request) =>
     useOverlays.setState({ dialogs: [...dialogs, dialog] });
   });
 
+/** Withdraws the questions of a screen that has gone. Notices and typed text still hold on the next one. */
+export function dismissQuestions() {
+  for (const { kind, dismiss } of useOverlays.getState().dialogs) {
+    if (kind === 'confirm' || kind === 'choice') dismiss();
+  }
+}
+
 /** `{ title, message }`, with an OK button. */
 export const inform = ask('inform');
 

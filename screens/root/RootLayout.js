@@ -18,6 +18,7 @@ import { launch, recoverAfterLaunch } from '../../jobs/launch';
 import { describeError } from '../../lib/errors';
 import { strings } from '../../locales';
 import { PdfRendererHost } from '../../services/PdfRendererHost';
+import { dismissQuestions } from '../../stores/overlays';
 import { OverlayHost } from './OverlayHost';
 
 preventAutoHideAsync();
@@ -32,6 +33,8 @@ const FONT_FILES = {
 
 // From iOS 26 a swipe anywhere goes back, which would take drags from sliders, pagers and zoomed pages.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
+const SCREEN_LISTENERS = { blur: Keyboard.dismiss, focus: dismissQuestions };
 
 function useLaunch() {
   const [outcome, setOutcome] = useState(null);
@@ -65,7 +68,7 @@ function Screens() {
     <ThemeProvider value={{ ...base, colors: { ...base.colors, ...colors } }}>
       <PdfRendererHost />
       <OverlayHost>
-        <Stack screenOptions={SCREEN_OPTIONS} screenListeners={{ blur: Keyboard.dismiss }}>
+        <Stack screenOptions={SCREEN_OPTIONS} screenListeners={SCREEN_LISTENERS}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
         </Stack>

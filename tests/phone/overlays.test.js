@@ -1,5 +1,6 @@
 // How sheets, dialogs and toasts meet the keyboard and the system's ways of going back.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform, StyleSheet } from 'react-native';
 import { scans } from 'react-native-document-scanner-plugin';
 import { showToast } from '../../stores/overlays';
@@ -34,6 +35,18 @@ test('a sheet puts the keyboard away, holds its screen against a swipe, and clos
   await fireEvent(sheet, 'accessibilityEscape');
   await screen.findByRole('heading', { name: 'Review pages' });
   expect(topScreen().props.gestureEnabled).toBe(Platform.OS === 'ios');
+});
+
+test('a question goes with its screen', async () => {
+  scans.push(await coloredPages('red'));
+  await openApp();
+  await tap('Scan');
+  await tap('Save');
+  await tap('Delete');
+  await see(/cannot be undone/);
+  await act(() => router.back());
+  await see('Library');
+  expect(screen.queryByText(/cannot be undone/)).toBeNull();
 });
 
 test('a toast and a dialog keep above a keyboard that was open before them', async () => {
