@@ -80,6 +80,19 @@ test('Restore in Settings says when there is no subscription', async () => {
   await see('Free plan');
 });
 
+test('Settings shows an expiry when it is opened again', async () => {
+  const entitlement = entitlementUntil('weekly', new Date(Date.now() + 3_600_000));
+  await premium.update({ entitlement });
+  setStore({ result: 'offline' });
+  await launchAt('/settings');
+  await see(/^Weekly plan, until/);
+  await goTo('/');
+  // As time passing would: no store hears of it.
+  premium.get().entitlement.expiresAt = new Date(0).toISOString();
+  await goTo('/settings');
+  await see('Free plan');
+});
+
 test('offline, the cached Entitlement holds until it expires; online, a renewal is picked up', async () => {
   const relaunchWith = async (hoursLeft) => {
     await cleanup();
