@@ -1,4 +1,4 @@
-const WITHIN_MS = 500;
+const WITHIN_MS = 400;
 const WITHIN_POINTS = 30;
 
 /**
