@@ -1,4 +1,5 @@
 const fs = require('node:fs');
+const os = require('node:os');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
@@ -15,6 +16,9 @@ function withStandIn(resolution, importer) {
 }
 
 config.resolver.assetExts.push('wasm');
+
+// Metro's default is a single worker on two cores.
+config.maxWorkers = Math.max(config.maxWorkers, Math.min(os.availableParallelism(), 2));
 
 // Checkouts share Metro's cache, but a phone bundle has the DOM component's absolute path compiled in.
 if (!process.env.SHEAF_WEB_BUILD) config.cacheVersion = __dirname;
