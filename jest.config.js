@@ -25,6 +25,8 @@ const PUBLISHED_UNCOMPILED = [
 
 const shared = {
   roots: ['<rootDir>/tests'],
+  // Globals are slow to reach from a test, and pixel loops call this one.
+  sandboxInjectedGlobals: ['Math'],
   transformIgnorePatterns: [
     `/node_modules/(?!${PUBLISHED_UNCOMPILED.join('|')})`,
     '/node_modules/react-native-reanimated/plugin/',

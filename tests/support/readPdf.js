@@ -1,32 +1,18 @@
-import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
-const READER = path.join(__dirname, 'mupdfReader.mjs');
-
-// MuPDF is an ES module with top-level await, which Jest cannot load, so it runs in its own process.
-function askReader(source, request) {
-  const answer = execFileSync(process.execPath, [READER, JSON.stringify(request)], {
-    input: typeof source === 'string' ? readFileSync(source) : Buffer.from(source),
-    maxBuffer: Infinity,
-    stdio: 'pipe',
-  });
-  return JSON.parse(answer.toString());
-}
+import { askMupdf } from './askMupdf';
 
 /**
  * Describes a PDF (bytes or a path) with MuPDF, which shares no code with the app.
  * Sizes and boxes are in points from the top left of the page as it is shown.
  */
 export function readPdf(source, { password } = {}) {
-  return askReader(source, { task: 'describe', password });
+  return JSON.parse(askMupdf(source, { task: 'describe', password }));
 }
 
 /** Renders pages (all, unless `pages` lists indexes) to RGB on white. */
 export function renderPdf(source, { dpi = 72, pages, annotations = true, password } = {}) {
-  const renders = askReader(source, { task: 'render', dpi, pages, annotations, password });
-  return renders.map(({ width, height, pixels: encodedPixels, png }) => {
-    const pixels = Buffer.from(encodedPixels, 'base64');
+  const renders = askMupdf(source, { task: 'render', dpi, pages, annotations, password });
+  return renders.map(({ width, height, pixels: rgb, png }) => {
+    const pixels = Buffer.from(rgb);
     /** [red, green, blue] at a place given as fractions of the width and height. */
     const colorAt = (across, down) => {
       const x = Math.min(width - 1, Math.floor(across * width));
@@ -34,11 +20,11 @@ export function renderPdf(source, { dpi = 72, pages, annotations = true, passwor
       const start = (y * width + x) * 3;
       return [...pixels.subarray(start, start + 3)];
     };
-    return { width, height, pixels, png: Buffer.from(png, 'base64'), colorAt };
+    return { width, height, pixels, png: Buffer.from(png), colorAt };
   });
 }
 
 /** The streams of a page's images as the file stores them, in the order of `readPdf`'s `images`. */
 export function readPdfImages(source, pageIndex) {
-  return askReader(source, { task: 'images', pageIndex }).map((bytes) => Buffer.from(bytes, 'base64'));
+  return askMupdf(source, { task: 'images', pageIndex }).map((bytes) => Buffer.from(bytes));
 }

@@ -1,5 +1,5 @@
-import { execFileSync } from 'node:child_process';
 import { PDFDocument, PDFName, PDFString, StandardFonts } from 'pdf-lib';
+import { askMupdf } from './askMupdf';
 import { pageJpeg } from './pageImages';
 
 const PAGE = [288, 360];
@@ -38,20 +38,8 @@ export function sign(pdf) {
   pdf.catalog.set(PDFName.of('AcroForm'), context.obj({ SigFlags: 3, Fields: [field] }));
 }
 
-const ENCRYPT = `
-  import { buffer } from 'node:stream/consumers';
-  import { Document } from 'mupdf';
-  const pdf = Document.openDocument(await buffer(process.stdin), 'application/pdf');
-  process.stdout.write(pdf.saveToBuffer(process.argv[1]).asUint8Array().slice());`;
-
 /** Encrypts with MuPDF. Without a `password` the file opens freely, as bank statements do. */
 export function encrypted(bytes, password = '') {
   const options = `encrypt=aes-128,owner-password=owner${password && `,user-password=${password}`}`;
-  const run = ['--input-type=module', '--eval', ENCRYPT, options];
-  return execFileSync(process.execPath, run, {
-    input: Buffer.from(bytes),
-    cwd: __dirname,
-    stdio: 'pipe',
-    maxBuffer: Infinity,
-  });
+  return Buffer.from(askMupdf(bytes, { task: 'save', options }));
 }

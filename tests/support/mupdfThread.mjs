@@ -1,19 +1,17 @@
-// The process behind readPdf.js: a PDF on standard input, a request as the argument, JSON out.
-import { buffer } from 'node:stream/consumers';
+// The thread behind askMupdf.js: each task takes an open PDF and the request.
 import * as mupdf from 'mupdf';
+import { runAsWorker } from 'synckit';
 
-const warnings = [];
+let warnings = [];
 mupdf.setLog((message) => warnings.push(message));
 
-const request = JSON.parse(process.argv[2]);
-const pdf = mupdf.Document.openDocument(await buffer(process.stdin), 'application/pdf');
-const needsPassword = pdf.needsPassword();
-if (needsPassword && !pdf.authenticatePassword(request.password ?? '')) {
-  throw new Error('The PDF needs a password');
+// MuPDF holds back a warning that repeats its last one, even another file's. So it is given a different one.
+function forgetWarnings() {
+  mupdf.Document.openDocument(Buffer.from('1 0 obj <<>> endobj'), 'application/pdf').destroy();
+  warnings = [];
 }
 
-const base64 = (bytes) => Buffer.from(bytes).toString('base64');
-const allIndexes = () => Array.from({ length: pdf.countPages() }, (_, index) => index);
+const allIndexes = (pdf) => Array.from({ length: pdf.countPages() }, (_, index) => index);
 
 /** The last name of a filter chain, or the family of a colour space. */
 function nameOf(object, position) {
@@ -61,7 +59,7 @@ function linesOf(text) {
   return lines;
 }
 
-function describePage(index) {
+function describePage(pdf, index) {
   const page = pdf.loadPage(index);
   const [left, top, right, bottom] = page.getBounds();
   const lines = linesOf(page.toStructuredText('preserve-whitespace'));
@@ -85,30 +83,38 @@ function describePage(index) {
 }
 
 const tasks = {
-  describe: () => ({
-    pageCount: pdf.countPages(),
-    pages: allIndexes().map(describePage),
-    title: pdf.getMetaData('info:Title') ?? null,
-    outline: pdf.loadOutline() ?? [],
-    attachments: Object.keys(pdf.getEmbeddedFiles()),
-    encrypted: !pdf.getTrailer().get('Encrypt').isNull(),
-    needsPassword,
-    repaired: pdf.wasRepaired(),
-    warnings,
-  }),
-  render: ({ dpi, pages = allIndexes(), annotations }) =>
+  describe: (pdf, { needsPassword }) =>
+    JSON.stringify({
+      pageCount: pdf.countPages(),
+      pages: allIndexes(pdf).map((index) => describePage(pdf, index)),
+      title: pdf.getMetaData('info:Title') ?? null,
+      outline: pdf.loadOutline() ?? [],
+      attachments: Object.keys(pdf.getEmbeddedFiles()),
+      encrypted: !pdf.getTrailer().get('Encrypt').isNull(),
+      needsPassword,
+      repaired: pdf.wasRepaired(),
+      warnings,
+    }),
+  render: (pdf, { dpi, pages = allIndexes(pdf), annotations }) =>
     pages.map((index) => {
       const scale = mupdf.Matrix.scale(dpi / 72, dpi / 72);
       const pixmap = pdf.loadPage(index).toPixmap(scale, mupdf.ColorSpace.DeviceRGB, false, annotations);
       return {
         width: pixmap.getWidth(),
         height: pixmap.getHeight(),
-        pixels: base64(pixmap.getPixels()),
-        png: base64(pixmap.asPNG()),
+        pixels: pixmap.getPixels().slice(),
+        png: pixmap.asPNG(),
       };
     }),
-  images: ({ pageIndex }) =>
-    imagesOf(pdf.loadPage(pageIndex)).map((image) => base64(image.readRawStream().asUint8Array())),
+  images: (pdf, { pageIndex }) =>
+    imagesOf(pdf.loadPage(pageIndex)).map((image) => image.readRawStream().asUint8Array().slice()),
+  save: (pdf, { options }) => pdf.saveToBuffer(options).asUint8Array().slice(),
 };
 
-process.stdout.write(JSON.stringify(tasks[request.task](request)));
+runAsWorker((bytes, { task, password = '', ...request }) => {
+  forgetWarnings();
+  const pdf = mupdf.Document.openDocument(bytes, 'application/pdf');
+  const needsPassword = pdf.needsPassword();
+  if (needsPassword && !pdf.authenticatePassword(password)) throw new Error('The PDF needs a password');
+  return tasks[task](pdf, { ...request, needsPassword });
+});
