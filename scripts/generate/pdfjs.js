@@ -23,23 +23,33 @@ function classicScript(contents, define) {
   return outputFiles[0].text;
 }
 
+function edit(source, pattern, replace) {
+  if (!pattern.test(source)) throw new Error(`pdf.js no longer holds ${pattern}`);
+  return source.replace(pattern, replace);
+}
+
 /** WebKit rejects the JPEG 2000 wasm, and pdf.js then imports a plain decoder by URL: build those in. */
-function workerWithDecoders() {
-  const source = read('legacy/build/pdf.worker.mjs', 'utf8');
+function withDecoders(source) {
   const importByUrl = /await import\([^`]*`\$\{WasmImage\.#wasmUrl\}\$\{this\._noWasmFilename\}`\)/;
-  if (!importByUrl.test(source)) throw new Error('pdf.js no longer imports its plain decoders as expected');
   const files = DECODERS.map((name) => `${name}_nowasm_fallback.js`);
   const table = files.map((file) => `'${file}': () => require('./wasm/${file}')`).join(',');
-  return source.replace(importByUrl, () => `({${table}})[this._noWasmFilename]()`);
+  return edit(source, importByUrl, () => `({${table}})[this._noWasmFilename]()`);
 }
 
 /** Closing a file that is still loading makes the worker throw where nothing can catch it. */
 function closingQuietly(source) {
   const throwsWhenClosed =
     /(loadDocument\(false\)\.then\(onSuccess, function \(reason\) \{\s*)ensureNotTerminated\(\);/;
-  if (!throwsWhenClosed.test(source)) throw new Error('pdf.js no longer handles a closed file as expected');
-  return source.replace(throwsWhenClosed, '$1if (terminated) return;');
+  return edit(source, throwsWhenClosed, '$1if (terminated) return;');
 }
+
+/** pdf.js looks for signatures only in a form with SigFlags, which signers may leave out. */
+const findingEverySignature = (source) =>
+  edit(source, /!formInfo\.hasSignatures \|\| (!formInfo\.hasFields)/, '$1');
+
+const worker = findingEverySignature(
+  closingQuietly(withDecoders(read('legacy/build/pdf.worker.mjs', 'utf8'))),
+);
 
 const filesIn = (folder) =>
   fs
@@ -61,7 +71,7 @@ fs.writeFileSync(
       'window.requestAnimationFrame': 'pdfjsHost.soon',
       'window.cancelAnimationFrame': 'pdfjsHost.ignore',
     }),
-    worker: classicScript(closingQuietly(workerWithDecoders())),
+    worker: classicScript(worker),
     files: Object.fromEntries(data.map((file) => [path.basename(file), read(file, 'base64')])),
   }),
 );

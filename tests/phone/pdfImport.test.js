@@ -41,6 +41,28 @@ test.each([
   expect(await addImportedDocument(await make())).toMatchObject({ protection, pageCount });
 });
 
+test('a signature counts without the optional SigFlags', async () => {
+  const signed = await twoPages((pdf) => {
+    sign(pdf);
+    pdf.catalog.AcroForm().delete(PDFName.of('SigFlags'));
+  });
+  expect((await addImportedDocument(signed)).protection).toBe('signed');
+});
+
+test.each([
+  [0, null],
+  [3, 'signed'],
+])('a form with a broken field is taken, and SigFlags %i makes it %s', async (SigFlags, protection) => {
+  let field;
+  const form = await twoPages(({ catalog, context }) => {
+    field = context.register(context.obj({ FT: 'Tx' }));
+    catalog.set(PDFName.of('AcroForm'), context.obj({ SigFlags, Fields: [{ FT: 'Tx' }, field] }));
+  });
+  const bytes = Buffer.from(form);
+  bytes.write('?', bytes.indexOf(`\n${field.objectNumber} 0 obj`) + 1);
+  expect(await addImportedDocument(bytes)).toMatchObject({ protection, pageCount: 2 });
+});
+
 test('a form that is waiting for its signature is not signed', async () => {
   const unsigned = await twoPages((pdf) =>
     pdf.catalog.set(PDFName.of('AcroForm'), pdf.context.obj({ SigFlags: 1, Fields: [{ FT: 'Sig' }] })),

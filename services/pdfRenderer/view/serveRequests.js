@@ -25,16 +25,13 @@ export async function serveRequests(environment, { exchange, readRange }) {
   }
 
   async function describe(pdf) {
-    const [{ info }, signatures] = await Promise.all([
-      pdf.getMetadata(),
-      pdf.getSignatures(),
-      pdf.getPage(1),
-      pdf.getPage(pdf.numPages),
-    ]);
+    const [{ info }] = await Promise.all([pdf.getMetadata(), pdf.getPage(1), pdf.getPage(pdf.numPages)]);
+    // A broken field is no reason to refuse a file; the form's own flag then decides.
+    const signed = await pdf.getSignatures().then(Boolean, () => info.IsSignaturesPresent);
     return {
       pageCount: pdf.numPages,
       encrypted: Boolean(info.EncryptFilterName),
-      signed: signatures?.length > 0,
+      signed,
       repaired: warnings.some((warning) => warning.includes('Indexing all PDF objects')),
     };
   }
