@@ -1,5 +1,10 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { isUri, parentOf, splitPath } from '../lib/locations';
+import { SCRATCH_FOLDER, fileOf, isPart, isUri, parentOf, splitPart, splitPath } from '../lib/locations';
+import { pause } from '../lib/pause';
+import { newId } from './ids';
+
+// Android holds whatever is read twice in the Java heap, which is small.
+const PIECE_BYTES = 4_000_000;
 
 // The library's own joining leaves brackets unescaped, which the native URL parsers reject.
 function toUri(location) {
@@ -8,7 +13,7 @@ function toUri(location) {
   return (inCache ? Paths.cache : Paths.document).uri + names.map(encodeURIComponent).join('/');
 }
 
-const fileAt = (location) => new File(toUri(location));
+const fileAt = (location) => new File(toUri(fileOf(location)));
 const folderAt = (location) => new Directory(toUri(location));
 
 function fileToWrite(path) {
@@ -28,21 +33,39 @@ async function withHandle(file, mode, work) {
 /** A URI that image views and native libraries can open. */
 export const uriOf = async (location) => toUri(location);
 
-export const readBytes = async (location) => fileAt(location).bytes();
-
 export const readText = async (location) => fileAt(location).text();
 
 /** Gives fewer bytes where the file ends. */
-export const readRange = async (location, start, length) =>
-  withHandle(fileAt(location), FileMode.ReadOnly, (handle) => {
-    handle.offset = start;
-    return handle.readBytes(length);
+export async function readRange(location, start, length) {
+  const part = splitPart(location);
+  return withHandle(fileAt(location), FileMode.ReadOnly, (handle) => {
+    handle.offset = part.start + start;
+    return handle.readBytes(Math.max(0, Math.min(length, (part.length ?? Infinity) - start)));
   });
+}
+
+/** Hands `take(bytes, start)` a file piece by piece, and lets the screen respond in between. */
+async function readInPieces(location, take) {
+  for (let start = 0; ; start += PIECE_BYTES) {
+    const piece = await readRange(location, start, PIECE_BYTES);
+    await take(piece, start);
+    if (piece.length < PIECE_BYTES) return;
+    await pause();
+  }
+}
+
+export async function readBytes(location) {
+  const size = await sizeOf(location);
+  if (size <= PIECE_BYTES) return isPart(location) ? readRange(location, 0, size) : fileAt(location).bytes();
+  const bytes = new Uint8Array(size);
+  await readInPieces(location, (piece, start) => bytes.set(piece, start));
+  return bytes;
+}
 
 /** Null when there is no such file. */
 export async function sizeOf(location) {
   const file = fileAt(location);
-  return file.exists ? file.size : null;
+  return file.exists ? (splitPart(location).length ?? file.size) : null;
 }
 
 export async function writeFile(path, content) {
@@ -73,7 +96,22 @@ export const overwriteRange = async (path, start, bytes) =>
     handle.writeBytes(bytes);
   });
 
-export const copyFile = async (from, toPath) => fileAt(from).copy(fileToWrite(toPath), { overwrite: true });
+export async function copyFile(from, toPath) {
+  if (isPart(from)) return writeInPieces(toPath, (write) => readInPieces(from, write));
+  return fileAt(from).copy(fileToWrite(toPath), { overwrite: true });
+}
+
+/** Native libraries open only whole files, so `work` is given a copy of a part for as long as it runs. */
+export async function withWholeFile(location, work) {
+  if (!isPart(location)) return work(location);
+  const copy = `${SCRATCH_FOLDER}/${newId()}`;
+  try {
+    await copyFile(location, copy);
+    return await work(copy);
+  } finally {
+    await removeFile(copy);
+  }
+}
 
 export const moveFile = async (from, toPath) => fileAt(from).move(fileToWrite(toPath), { overwrite: true });
 

@@ -1,5 +1,5 @@
 import { fromBase64 } from '../lib/base64';
-import { isUri, splitPath } from '../lib/locations';
+import { isPart, isUri, splitPart, splitPath } from '../lib/locations';
 
 // Files live in the browser's origin-private file system; a URI is a blob: or data: address.
 
@@ -30,6 +30,8 @@ async function handleOf(path, options) {
 let lastFetched = {};
 
 export async function readBlob(location) {
+  const { file, start, length } = splitPart(location);
+  if (isPart(location)) return (await readBlob(file)).slice(start, start + length);
   if (!isUri(location)) return (await handleOf(location)).getFile();
   if (lastFetched.uri !== location) {
     lastFetched = { uri: location, blob: fetch(location).then((response) => response.blob()) };
@@ -89,6 +91,8 @@ export const writeFile = (path, content) => writeInPieces(path, (write) => write
 export const writeBase64 = (path, text) => writeFile(path, fromBase64(text));
 
 export const copyFile = async (from, toPath) => writeFile(toPath, await readBlob(from));
+
+export const withWholeFile = async (location, work) => work(location);
 
 export async function moveFile(from, toPath) {
   if (isUri(from)) return copyFile(from, toPath).then(() => removeFile(from));

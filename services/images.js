@@ -8,7 +8,7 @@ import { drawImage, jpegOf, sizeOfImage, withDisposal, withLongSide } from '../l
 import { readFileHeader } from '../lib/images/fileHeader';
 import { toGray } from '../lib/images/grayscale';
 import { throwUndecodable } from '../lib/images/UndecodableImage';
-import { readBytes, removeFile, uriOf } from './files';
+import { readBytes, removeFile, uriOf, withWholeFile } from './files';
 import { loadSkia } from './skia';
 
 // On Android the manipulator reports success for a file that a full disk cut off.
@@ -27,7 +27,9 @@ async function transform(location, { longSide, rotation }, saveOptions) {
   try {
     // The manipulator alone would decode at full size. A square bound holds for any orientation.
     const bounds = { maxWidth: longSide, maxHeight: longSide };
-    const decoded = hold(await Image.loadAsync(await uriOf(location), bounds).catch(throwUndecodable));
+    const decode = async (file) =>
+      hold(await Image.loadAsync(await uriOf(file), bounds).catch(throwUndecodable));
+    const decoded = await withWholeFile(location, decode);
     const context = hold(ImageManipulator.manipulate(decoded));
     // Even at the same size: redrawing is what turns a CMYK picture into RGB on iOS.
     context.resize(withLongSide(decoded, longSide));
