@@ -6,10 +6,10 @@ export const REPEAT_MS = 2000;
 
 export const MAX_CODE_CHARACTERS = 1000;
 
-/** UTF-8 bytes that the largest QR code holds at each error-correction level, sturdiest first. */
+/** Bytes that the largest QR code holds beside its UTF-8 marker, by error-correction level, sturdiest first. */
 export const QR_CAPACITIES = [
-  { level: 'M', bytes: 2331 },
-  { level: 'L', bytes: 2953 },
+  { level: 'M', bytes: 2330 },
+  { level: 'L', bytes: 2952 },
 ];
 
 /** The blank border that readers need, in modules. */

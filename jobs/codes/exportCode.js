@@ -1,4 +1,4 @@
-// The three ways out for a created code. Each adds it to the history once it has worked.
+// The three ways out for a created code. The first to work adds it to the history.
 import { codePng } from '../../lib/codes/codePng';
 import { qrSymbol } from '../../lib/codes/qrSymbol';
 import { fileNameFor } from '../../lib/fileNames';
@@ -8,6 +8,7 @@ import { strings } from '../../locales';
 import { writeFile } from '../../services/files';
 import { saveImage } from '../../services/savedImages';
 import { loadSkia } from '../../services/skia';
+import { codes } from '../../stores/codes';
 import { createDocument } from '../documents/createDocument';
 import { withScratchFolder } from '../scratch';
 import { shareFile } from '../shareFile';
@@ -16,7 +17,10 @@ import { writeCodePdf } from './writeCodePdf';
 
 const { name } = strings.codes.create;
 
-const remember = (value) => addToHistory({ value, format: 'qr' }, 'created');
+async function remember(value) {
+  const isListed = codes.all().some((item) => item.origin === 'created' && item.value === value);
+  if (!isListed) await addToHistory({ value, format: 'qr' }, 'created');
+}
 
 const withImageFile = (text, work) =>
   withScratchFolder(async (folder) => {

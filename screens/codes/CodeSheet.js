@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { ActionButton, ActionRow, Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { useJob } from '../../hooks/useJob';
 import { copyCode, openCodeLink } from '../../jobs/codes/actOnCode';
 import { addToHistory } from '../../jobs/codes/addToHistory';
@@ -10,6 +9,8 @@ import { deleteCode } from '../../jobs/codes/deleteCode';
 import { kindOf, linkIn } from '../../lib/codes/content';
 import { strings } from '../../locales';
 import { CodeBadges } from './CodeBadges';
+import { CodeContent } from './CodeContent';
+import { ExportActions } from './ExportActions';
 import { QrPicture } from './QrPicture';
 
 const words = strings.codes;
@@ -47,11 +48,13 @@ export function SavedCodeSheet({ item, onClose }) {
 function CodeSheet({ title, code, onClose, children }) {
   const { run } = useJob();
   const link = linkIn(code.value);
+  const isCreated = code.origin === 'created';
   const actions = (
     <>
       {link && (
         <Button icon="open-outline" label={words.result.open} onPress={() => run(() => openCodeLink(link))} />
       )}
+      {isCreated && <ExportActions text={code.value} />}
       <ActionRow>
         <TickingAction
           icon="copy-outline"
@@ -66,8 +69,8 @@ function CodeSheet({ title, code, onClose, children }) {
   return (
     <Sheet title={title} onClose={onClose} footer={actions}>
       <CodeBadges kind={kindOf(code)} format={code.format} />
-      <Text selectable>{code.value}</Text>
-      {code.origin === 'created' && <QrPicture text={code.value} />}
+      <CodeContent code={code} />
+      {isCreated && <QrPicture text={code.value} />}
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import { radius } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { deleteCode } from '../../jobs/codes/deleteCode';
 import { reportError } from '../../jobs/reportError';
+import { fieldsOf } from '../../lib/codes/fields';
 import { formatDate } from '../../lib/format';
 import { newestFirst } from '../../lib/ordering';
 import { firstCharacters, singleLine } from '../../lib/text';
@@ -37,7 +38,7 @@ export function HistoryPane({ onOpen }) {
 
 function HistoryCard({ item, onOpen }) {
   const styles = useStyles();
-  const title = firstCharacters(singleLine(item.value), TITLE_CHARACTERS);
+  const title = firstCharacters(singleLine(fieldsOf(item)[0]?.text ?? item.value), TITLE_CHARACTERS);
   const remove = () => deleteCode(item).catch(reportError);
   // The end of a drag with a mouse, and a tap that closes the row, also count as presses.
   const isSwiped = useRef(false);

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { QUIET_ZONE } from '../../config/codes';
 import { radius, space } from '../../constants/theme';
-import { correctionLevel, moduleCount } from '../../lib/codes/qrSymbol';
+import { correctionLevel, encodable, moduleCount } from '../../lib/codes/qrSymbol';
 import { strings } from '../../locales';
 
 const LARGEST = 280;
@@ -16,7 +16,7 @@ export const QrPicture = memo(function QrPicture({ text }) {
   return (
     <View accessible role="img" aria-label={strings.codes.create.preview} style={styles.picture}>
       <QRCode
-        value={text}
+        value={encodable(text)}
         ecl={correctionLevel(text)}
         size={side}
         quietZone={(QUIET_ZONE * side) / moduleCount(text)}

@@ -5,14 +5,14 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { PermissionNeeded } from '../../components/PermissionNeeded';
 import { Text } from '../../components/Text';
-import { fixedColors, palettes, radius, space } from '../../constants/theme';
+import { palettes, radius, space } from '../../constants/theme';
 import { strings } from '../../locales';
 import { isCameraAllowed, requestCamera } from '../../services/cameraPermission';
 import { CodeCamera } from '../../services/CodeCamera';
 import { prepareDecoder } from '../../services/codeDecoder';
+import { AimingFrame } from './AimingFrame';
 
 const words = strings.codes.scan;
-const CROSSHAIR = 30;
 
 /** The camera's state is 'starting', 'ready', 'denied' or 'failed'. */
 function useCamera() {
@@ -57,8 +57,7 @@ export function ScanPane({ onCode }) {
   return (
     <View style={[styles.viewfinder, { marginBottom: bottom + space.lg }]}>
       {state === 'ready' && <CodeCamera onCode={onCode} onError={fail} style={StyleSheet.absoluteFill} />}
-      <View style={[styles.hair, styles.across]} />
-      <View style={[styles.hair, styles.down]} />
+      <AimingFrame />
       <View style={styles.hint}>
         <Text variant="label" centered style={styles.hintText}>
           {words.aim}
@@ -80,9 +79,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     backgroundColor: palettes.dark.card,
   },
-  hair: { position: 'absolute', borderRadius: 1, backgroundColor: fixedColors.crosshair },
-  across: { width: CROSSHAIR, height: 2 },
-  down: { width: 2, height: CROSSHAIR },
   hint: {
     position: 'absolute',
     bottom: space.lg,

@@ -1,4 +1,4 @@
-import { codePicture, decodeCodes } from '../support/barcodes';
+import { codePicture, decodeTwice } from '../support/barcodes';
 import { codesPage } from './pages/codes';
 import { button } from './pages/controls';
 import { expectAccessible } from './support/accessibility';
@@ -48,12 +48,14 @@ test('acceptance 9: 1,001 characters are refused; a shorter text is drawn, saved
   await expect(page.getByRole('alert')).toHaveText(/Too long: 1,001 characters/);
   await expect(button(page, 'Save as image')).toBeDisabled();
 
-  const text = 'Квартира 4 🏠';
+  const text = 'Café Квартира 公寓 🏠';
   await codes.type(text);
   const preview = await page.getByRole('img', { name: 'Your QR code' }).screenshot();
-  expect(await decodeCodes(preview)).toEqual([text]);
+  expect(await decodeTwice(preview)).toEqual([text, text]);
   await expectAccessible(page);
-  expect(await decodeCodes((await codes.saveImage()).bytes)).toEqual([text]);
+  expect(await decodeTwice((await codes.saveImage()).bytes)).toEqual([text, text]);
+  const toast = await page.getByRole('status').filter({ hasText: 'Image saved' }).boundingBox();
+  expect(toast.y + toast.height).toBeLessThan((await button(page, 'Add to PDF').boundingBox()).y);
 
   await codes.show('history');
   const { x, y, width, height } = await codes.historyCard(text).boundingBox();

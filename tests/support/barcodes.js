@@ -1,6 +1,8 @@
-// An independent reader and writer of barcodes: ZXing, where the app draws with the qrcode package.
+// Independent readers and a writer of barcodes: ZXing and ZBar, where the app draws with the qrcode package.
 import fs from 'node:fs';
 import { TextDecoder } from 'node:util';
+import { scanGrayBuffer } from '@undecaf/zbar-wasm';
+import sharp from 'sharp';
 import { prepareZXingModule, readBarcodes, writeBarcode } from 'zxing-wasm/full';
 
 // ZXing makes a UTF-16 decoder as it starts. Phone tests keep Expo's, which knows only UTF-8.
@@ -15,6 +17,13 @@ globalThis.TextDecoder = ownDecoder;
 /** The text of every code in a PNG or JPEG. */
 export const decodeCodes = async (bytes) =>
   (await readBarcodes(new Uint8Array(bytes), { textMode: 'Plain' })).map(({ text }) => text);
+
+/** What ZXing reads, then what ZBar reads. They guess differently at a character set that is not named. */
+export async function decodeTwice(bytes) {
+  const { data, info } = await sharp(bytes).flatten().grayscale().raw().toBuffer({ resolveWithObject: true });
+  const symbols = await scanGrayBuffer(new Uint8Array(data).buffer, info.width, info.height);
+  return [...(await decodeCodes(bytes)), ...symbols.map((symbol) => Buffer.from(symbol.data).toString())];
+}
 
 /** A picture of a code, as SVG bytes. `format` is ZXing's name for it. */
 export const codePicture = async (text, format = 'QRCode') =>
