@@ -2,7 +2,7 @@ const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 // Top to bottom: a layer may import from itself and from those after it.
-const LAYERS = ['app', 'screens', 'components', 'hooks', 'jobs', 'stores', 'services', 'lib'];
+const LAYERS = ['app', 'screens', 'components', 'hooks', 'jobs', 'stores', 'services', 'engine', 'lib'];
 const TABLES = ['config', 'constants', 'locales'];
 const NOT_SHIPPED = ['tests', 'bench', 'scripts'];
 
@@ -22,6 +22,11 @@ const recordsOutsideStores = {
   from: './services/records.js',
   message: 'Only stores write records.',
 };
+const engineOutsideViews = {
+  target: folders(LAYERS.slice(0, LAYERS.indexOf('services'))),
+  from: './engine',
+  message: 'engine/ runs in a web view: call it through services/engine.',
+};
 
 const devicePackages = {
   regex:
@@ -32,7 +37,7 @@ const devicePackages = {
 const platform = { name: 'react-native', importNames: ['Platform'], message: 'Platform lives in services/.' };
 const frameworks = {
   regex: '^(@[^/]+/)?(react|expo)|^@(expo|react-native)',
-  message: 'lib/ is pure logic.',
+  message: 'lib/ and engine/ are plain JavaScript.',
 };
 const forbid = (message, names) => names.map((property) => ({ property, message }));
 // Tests run on V8, which would hide these.
@@ -79,7 +84,7 @@ module.exports = [
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import/no-restricted-paths': [
         'error',
-        { zones: [...upwardImports, storageFromViews, recordsOutsideStores] },
+        { zones: [...upwardImports, storageFromViews, recordsOutsideStores, engineOutsideViews] },
       ],
       // These parse every imported package, which takes minutes and fails on Flow sources.
       'import/namespace': 'off',
@@ -93,10 +98,13 @@ module.exports = [
   },
   {
     files: within([...LAYERS, ...TABLES]),
-    ignores: ['**/*.web.js', 'services/pdfRenderer/view/**'],
+    ignores: ['**/*.web.js', 'services/pdfRenderer/view/**', 'engine/**'],
     rules: hermesRules,
   },
-  { files: ['lib/**'], rules: { 'no-restricted-imports': ['error', { patterns: [frameworks] }] } },
+  {
+    files: within(['lib', 'engine']),
+    rules: { 'no-restricted-imports': ['error', { patterns: [frameworks] }] },
+  },
   {
     files: [...within([...NOT_SHIPPED, 'plugins']), '*.js'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },

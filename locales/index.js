@@ -2,6 +2,7 @@ import { cleanup } from './en/cleanup';
 import { codes } from './en/codes';
 import { common } from './en/common';
 import { compression } from './en/compression';
+import { engine } from './en/engine';
 import { library } from './en/library';
 import { pdfs } from './en/pdfs';
 import { premium } from './en/premium';
@@ -16,6 +17,7 @@ export const strings = {
   codes,
   common,
   compression,
+  engine,
   library,
   pdfs,
   premium,

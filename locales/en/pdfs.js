@@ -4,5 +4,9 @@ export const pdfs = {
   cannotRewrite: 'Parts of this PDF cannot be read, so it cannot be changed safely.',
   noPreview: 'This page cannot be shown here. It is unchanged in the file.',
   notDrawnWhole: (page) => `Page ${page} cannot be drawn in full, so no copy was made.`,
-  rendererStopped: 'Drawing this PDF took too long or ran out of memory. The file is unchanged.',
+  renderer: {
+    stopped: 'Drawing this PDF took too long or ran out of memory. The file is unchanged.',
+    cannotStart:
+      'Sheaf cannot open PDFs here. Update the system, and on Android also Android System WebView.',
+  },
 };

@@ -17,7 +17,7 @@ import { useColors } from '../../hooks/useTheme';
 import { launch, recoverAfterLaunch } from '../../jobs/launch';
 import { describeError } from '../../lib/errors';
 import { strings } from '../../locales';
-import { PdfRendererHost } from '../../services/PdfRendererHost';
+import { HiddenViews } from '../../services/hiddenViews/HiddenViews';
 import { dismissQuestions } from '../../stores/overlays';
 import { OverlayHost } from './OverlayHost';
 
@@ -66,7 +66,7 @@ function Screens() {
   const base = colors === palettes.dark ? DarkTheme : DefaultTheme;
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, ...colors } }}>
-      <PdfRendererHost />
+      <HiddenViews />
       <OverlayHost>
         <Stack screenOptions={SCREEN_OPTIONS} screenListeners={SCREEN_LISTENERS}>
           <Stack.Screen name="(tabs)" />

@@ -5,7 +5,7 @@ const path = require('node:path');
 const { ROOT, runExpo } = require('../support/commands');
 const { sourcesOf } = require('../support/sourceMaps');
 const { buildWeb } = require('../support/webBuild');
-const { checkPhoneRenderer } = require('./phoneRenderer');
+const { checkPhoneViews } = require('./phoneViews');
 
 const PHONE_EXPORT = 'build/phones';
 const NOT_SHIPPED = /^(tests|bench|scripts)\//;
@@ -41,7 +41,7 @@ async function checkBundles() {
     assertHoldsNone(folder, /^services\/.*\.web\.js$/, "the browser's services");
   }
   assertHoldsNone(buildWeb(), NOT_SHIPPED, 'test code');
-  await checkPhoneRenderer(path.join(ROOT, PHONE_EXPORT));
+  await checkPhoneViews(path.join(ROOT, PHONE_EXPORT));
 }
 
 module.exports = { checkBundles };

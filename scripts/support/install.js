@@ -5,8 +5,9 @@ const { ROOT, run, runNpm, runPackage } = require('./commands');
 const { filesUnder, fingerprint, readStamp, writeStamp } = require('./stamps');
 
 const INSTALL_STAMP = 'node_modules/.sheaf-installed.json';
-const GENERATE_STAMP = 'generated/.stamp.json';
 const GENERATE_STEPS = path.join('scripts', 'generate');
+// The app's own folders that a step packs.
+const PACKED_SOURCES = { engine: ['engine', 'lib', 'config'] };
 
 function wantedInstall() {
   return {
@@ -26,11 +27,15 @@ function removeStalePatchedPackages(installed, wanted) {
 }
 
 function generateIfChanged() {
-  const inputs = fingerprint([GENERATE_STEPS, INSTALL_STAMP]);
-  if (readStamp(GENERATE_STAMP) === inputs) return;
   const steps = filesUnder(GENERATE_STEPS).filter((file) => path.dirname(file) === GENERATE_STEPS);
-  for (const step of steps) run(process.execPath, [step]);
-  writeStamp(GENERATE_STAMP, inputs);
+  for (const step of steps) {
+    const name = path.basename(step, '.js');
+    const stamp = `generated/.${name}.stamp.json`;
+    const inputs = fingerprint([GENERATE_STEPS, INSTALL_STAMP, ...(PACKED_SOURCES[name] ?? [])]);
+    if (readStamp(stamp) === inputs) continue;
+    run(process.execPath, [step]);
+    writeStamp(stamp, inputs);
+  }
 }
 
 /** What follows every `npm install`. */

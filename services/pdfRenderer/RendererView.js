@@ -1,19 +1,13 @@
 'use dom';
 
-import { useEffect, useState } from 'react';
+import { useServer } from '../hiddenViews/useServer';
 import { serveRequests } from './view/serveRequests';
 import { startPdfjs } from './view/startPdfjs';
 
+const start = async (stopSignal) => serveRequests(await startPdfjs(stopSignal));
+
 /** Shows nothing. On a phone this file and view/ run in a web view; in a browser, in the page itself. */
-export default function RendererView({ exchange, readRange }) {
-  // Expo makes new proxies of the same functions at each update, which must not restart the work.
-  const [app] = useState({ exchange, readRange });
-
-  useEffect(() => {
-    const { stop, ...environment } = startPdfjs();
-    serveRequests(environment, app);
-    return stop;
-  }, [app]);
-
+export default function RendererView(actions) {
+  useServer(actions, start);
   return null;
 }

@@ -1,12 +1,18 @@
+import { RENDERER } from '../../config/pdfs';
+import { toBase64 } from '../../lib/base64';
 import { UserError } from '../../lib/errors';
 import { strings } from '../../locales';
-import { sizeOf, writeBase64 } from '../files';
-import { askRenderer } from './connection';
+import { readRange, sizeOf, writeBase64 } from '../files';
+import { connectToView } from '../hiddenViews/connection';
+
+const askRenderer = connectToView('pdfRenderer', RENDERER, strings.pdfs.renderer);
+
+const read = async (location, start, length) => toBase64(await readRange(location, start, length));
 
 async function ask(location, request, signal) {
   const size = await sizeOf(location);
   if (size === null) throw new UserError(strings.common.errors.fileMissing);
-  const answer = await askRenderer({ ...request, file: { location, size } }, signal);
+  const answer = await askRenderer({ ...request, file: { location, size } }, { read, signal });
   if (answer.failure === 'read') throw new Error(answer.message);
   return answer;
 }

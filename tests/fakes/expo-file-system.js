@@ -98,6 +98,10 @@ export class File extends Entry {
     return operate('read', {}, () => fs.readFileSync(this.path, 'utf8'));
   }
 
+  async base64() {
+    return operate('read', {}, () => fs.readFileSync(this.path, 'base64'));
+  }
+
   async copy(target, { overwrite } = {}) {
     if (target.exists && !overwrite) throw new Error('Destination already exists');
     const halfDone = () => fs.writeFileSync(target.path, firstHalf(fs.readFileSync(this.path)));

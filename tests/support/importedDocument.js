@@ -1,6 +1,5 @@
 import { importPdf } from '../../jobs/pdfs/importPdf';
 import { putFile } from './libraryFiles';
-import './screenlessRenderer';
 
 let picked = 0;
 

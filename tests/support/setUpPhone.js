@@ -1,6 +1,7 @@
 import { format } from 'node:util';
 import { hideToast, useOverlays } from '../../stores/overlays';
 import { discardDevice, newDevice } from './device';
+import './views/screenless';
 
 require('react-native-reanimated').setUpTests();
 

@@ -10,14 +10,13 @@ function failureOf(error) {
   return isLocked(error) ? 'password' : 'damaged';
 }
 
-/**
- * Answers the app's requests one at a time, for ever. `exchange(answer)` hands over the last answer
- * and resolves with the next request; both are plain JSON, since they cross to a web view.
- */
-export async function serveRequests(environment, { exchange, readRange }) {
+/** A server for engine/bridge/serve that answers the app's requests one at a time. */
+export function serveRequests(environment) {
   const { warnings } = environment;
   let file = null;
   let lastPage = null;
+  // A file stays open from one request to the next, and is read through the latest.
+  let readRange;
 
   function closeFile() {
     file?.close();
@@ -44,12 +43,13 @@ export async function serveRequests(environment, { exchange, readRange }) {
     return drawPage(environment, page, request, () => !warnings.some(losesContent));
   }
 
-  async function answer(request) {
+  async function answer(request, { read }) {
+    readRange = read;
     // Opening is what tells whether a file had to be repaired.
     if (request.task === 'describe' || !file?.serves(request.file)) closeFile();
     warnings.length = 0;
     try {
-      file ??= openFile(environment, readRange, request.file);
+      file ??= openFile(environment, (...range) => readRange(...range), request.file);
       const result = await file.use((pdf) => ({ describe, render })[request.task](pdf, request));
       // pdf.js warns of a broken font or image once, and from then on uses it silently.
       if (result.whole === false) closeFile();
@@ -60,5 +60,5 @@ export async function serveRequests(environment, { exchange, readRange }) {
     }
   }
 
-  for (let last = null; ;) last = await answer(await exchange(last));
+  return { atOnce: 1, answer };
 }

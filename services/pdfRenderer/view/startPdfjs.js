@@ -1,3 +1,4 @@
+import { startWorker } from '../../../engine/bridge/startWorker';
 import packed from '../../../generated/pdfjs.json';
 
 // pdf.js ignores a message that is not addressed to it, and the order of messages is kept.
@@ -18,6 +19,7 @@ function loadLibrary() {
   script.textContent = packed.library;
   document.head.append(script);
   script.remove();
+  if (!globalThis.pdfjsLib) throw new Error('The script of pdf.js failed');
   return globalThis.pdfjsLib;
 }
 
@@ -26,14 +28,12 @@ function createCanvas(width, height) {
 }
 
 /** Starts pdf.js in this document, and gives what `serveRequests` needs of its surroundings. */
-export function startPdfjs() {
+export async function startPdfjs(stopSignal) {
   const warnings = [];
   globalThis.pdfjsHost = { soon, ignore() {}, warn: (text) => warnings.push(String(text)) };
   const pdfjs = globalThis.pdfjsLib ?? loadLibrary();
 
-  // A module worker does not start from file://.
-  const url = URL.createObjectURL(new Blob([WORKER_HOST, packed.worker], { type: 'text/javascript' }));
-  const port = new Worker(url);
+  const port = await startWorker([WORKER_HOST, packed.worker], stopSignal);
   port.addEventListener('message', ({ data }) => data.warning && warnings.push(data.warning));
 
   return {
@@ -42,9 +42,5 @@ export function startPdfjs() {
     createCanvas,
     files: packed.files,
     options: { worker: new pdfjs.PDFWorker({ port }) },
-    stop() {
-      port.terminate();
-      URL.revokeObjectURL(url);
-    },
   };
 }

@@ -1,40 +1,32 @@
 import { useEffect, useImperativeHandle, useRef } from 'react';
-import { connectToRendererThread, rendererFaults } from '../../support/pdfRenderer';
-// Finishes what the screens leave under way when a test ends.
-import '../../support/screenlessRenderer';
+import { openPage } from '../../support/views/threads';
 
 // Expo's wrapper asks where the page would be served from; nothing is loaded.
 jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
   default: () => ({ url: 'file:///' }),
 }));
 
-/**
- * The web view that holds the PDF renderer. Expo's own wrapper talks to it, in Expo's messages; on the
- * other side, the app's renderer and pdf.js run in a thread and draw real pixels.
- */
+const ENDED = process.env.EXPO_OS === 'ios' ? 'onContentProcessDidTerminate' : 'onRenderProcessGone';
+
+/** The web view that holds the engine or the PDF renderer. Expo's own wrapper talks to it. */
 export function WebView({ ref, ...props }) {
   const latest = useRef(props);
-  const port = useRef(null);
+  const page = useRef(null);
   useEffect(() => {
     latest.current = props;
   });
 
   useEffect(() => {
-    port.current = connectToRendererThread();
-    port.current.on('message', (data) => latest.current.onMessage({ nativeEvent: { data } }));
-    return () => port.current.close();
+    const { source, injectedJavaScriptBeforeContentLoaded } = latest.current;
+    page.current = openPage(source.uri.includes('EngineView') ? 'engine' : 'pdfRenderer', {
+      injectedScript: injectedJavaScriptBeforeContentLoaded,
+      onMessage: (data) => latest.current.onMessage({ nativeEvent: { data } }),
+      onKilled: () => latest.current[ENDED]({ nativeEvent: {} }),
+    });
+    return page.current.close;
   }, []);
 
-  useImperativeHandle(ref, () => ({
-    injectJavaScript(script) {
-      const request = /"task":"(\w+)"/.exec(script)?.[1];
-      const fault = request && rendererFaults.next(request);
-      if (!fault) return port.current.postMessage(script);
-      if (fault !== 'killed') return;
-      const ended = process.env.EXPO_OS === 'ios' ? 'onContentProcessDidTerminate' : 'onRenderProcessGone';
-      latest.current[ended]({ nativeEvent: {} });
-    },
-  }));
+  useImperativeHandle(ref, () => ({ injectJavaScript: (script) => page.current.injectJavaScript(script) }));
 
   return null;
 }

@@ -1,10 +1,8 @@
 // What the web view is to the renderer on a phone: pdf.js as generated for the app, and a canvas.
-const path = require('node:path');
 const vm = require('node:vm');
-const { parentPort } = require('node:worker_threads');
 const { DOMMatrix, Path2D, createCanvas } = require('@napi-rs/canvas');
-const { buildSync } = require('esbuild');
-const packed = require('../../generated/pdfjs.json');
+const packed = require('../../../generated/pdfjs.json');
+const { load, servePages } = require('./servePages.cjs');
 
 // Every supported web view has these two, and Node 20 has neither.
 Promise.withResolvers ??= () => {
@@ -24,13 +22,7 @@ Object.assign(globalThis, { DOMMatrix, Path2D, pdfjsHost: { warn: (text) => warn
 vm.runInThisContext(packed.library);
 vm.runInThisContext(packed.worker);
 
-const [bundle] = buildSync({
-  entryPoints: [path.join(__dirname, '../../services/pdfRenderer/view/serveRequests.js')],
-  bundle: true,
-  write: false,
-  globalName: 'view',
-}).outputFiles;
-const { serveRequests } = vm.runInThisContext(`${bundle.text}; view`);
+const { serveRequests } = load('services/pdfRenderer/view/serveRequests.js');
 
 class CanvasFactory {
   create(width, height) {
@@ -51,20 +43,4 @@ const environment = {
   createCanvas,
 };
 
-parentPort.on('message', (port) => {
-  const calls = new Map();
-  let callsMade = 0;
-
-  const action =
-    (actionId) =>
-    (...args) =>
-      new Promise((resolve, reject) => {
-        const uid = ++callsMade;
-        calls.set(uid, ({ result, error }) => (error ? reject(new Error(error.message)) : resolve(result)));
-        port.postMessage(JSON.stringify({ type: '$$native_action', data: { uid, actionId, args } }));
-      });
-
-  const window = { dispatchEvent: ({ detail }) => calls.get(detail.data.uid)?.(detail.data) };
-  port.on('message', (script) => vm.compileFunction(script, ['window'])(window));
-  serveRequests(environment, { exchange: action('exchange'), readRange: action('readRange') });
-});
+servePages(() => serveRequests(environment));

@@ -1,0 +1,10 @@
+import { encodePicture } from './encodePicture';
+
+/**
+ * What `runInEngine` can run. A task is `(params, { read }) => result`, where `read(name)` resolves with
+ * the bytes of one of the request's files. The result is an object of JSON values and Uint8Arrays. What a
+ * task keeps in its module lasts as long as its worker.
+ */
+export const TASKS = {
+  encodePicture,
+};

@@ -1,0 +1,20 @@
+const path = require('node:path');
+const { buildSync } = require('esbuild');
+
+/** engine/worker.js as one classic script, in which an imported .wasm file is its bytes. */
+function workerScript() {
+  const { outputFiles } = buildSync({
+    entryPoints: [path.join(__dirname, '../../../engine/worker.js')],
+    bundle: true,
+    minify: true,
+    write: false,
+    format: 'iife',
+    target: 'es2020',
+    logLevel: 'error',
+    loader: { '.wasm': 'binary' },
+    define: { 'import.meta.url': '""' },
+  });
+  return outputFiles[0].text;
+}
+
+module.exports = { workerScript };
