@@ -1,1 +1,3 @@
+import '../services/secureRandom';
+
 export { RootLayout as default } from '../screens/root/RootLayout';

@@ -1,10 +1,12 @@
 import { PDFArray, PDFDict, PDFDocument, PDFName, PDFNull, PDFRawStream, PDFRef } from 'pdf-lib';
 import { strings } from '../../locales';
 import { UserError } from '../errors';
+import { setPassword } from './encryption';
 import { allObjects, numberOf, unparsedText, valueAt } from './objects';
+import { PasswordError } from './PasswordError';
 
 // pdf-lib yields through timers, so rarely: about every tenth of a second on a phone.
-export const OBJECTS_PER_TICK = 500;
+const OBJECTS_PER_TICK = 500;
 
 /** Where /Length is a reference, pdf-lib guesses the end and takes a last byte of CR or LF for a line break. */
 function restoreLastBytes(stream) {
@@ -30,10 +32,29 @@ function dropDangling(object, context) {
   }
 }
 
-/** Opens an unencrypted PDF for changing. Its streams share memory with `bytes`. */
-export async function loadPdf(bytes) {
+// pdf-lib gives these no class of their own.
+const isPasswordRefusal = (error) => ['NEEDS PASSWORD', 'Password incorrect'].includes(error?.message);
+
+async function parse(bytes, password) {
   try {
-    const pdf = await PDFDocument.load(bytes, { parseSpeed: OBJECTS_PER_TICK, updateMetadata: false });
+    const options = { password, parseSpeed: OBJECTS_PER_TICK, updateMetadata: false, preserveXFA: true };
+    const pdf = await PDFDocument.load(bytes, options);
+    if (pdf.context.isDecrypted) setPassword(pdf, password);
+    return pdf;
+  } catch (error) {
+    // The file may need no password at all.
+    if (password && isPasswordRefusal(error)) return parse(bytes, '');
+    throw error;
+  }
+}
+
+/**
+ * Opens a PDF for changing. Unless it is encrypted, its streams share memory with `bytes`. If it needs a
+ * password, so does every file written from it; a missing or wrong one is a `PasswordError`.
+ */
+export async function loadPdf(bytes, { password } = {}) {
+  try {
+    const pdf = await parse(bytes, password ?? '');
     const { context } = pdf;
     if (isDangling(context.trailerInfo.Info, context)) delete context.trailerInfo.Info;
     for (const object of allObjects(context)) {
@@ -45,6 +66,7 @@ export async function loadPdf(bytes) {
     if (pdf.getPageCount() === 0) throw new Error('No pages');
     return pdf;
   } catch (cause) {
+    if (isPasswordRefusal(cause)) throw new PasswordError(password);
     throw new UserError(strings.pdfs.cannotRewrite, { cause });
   }
 }

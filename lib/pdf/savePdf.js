@@ -1,55 +1,38 @@
-import { PDFDict, PDFName, PDFRawStream, PDFStreamWriter } from 'pdf-lib';
-import { OBJECTS_PER_TICK } from './loadPdf';
-import { allObjects, dictAt, listOf, reachable, refsIn, valueAt } from './objects';
+import { zlibSync } from 'fflate';
+import { mergeUint8Arrays } from 'pdf-lib';
+import { cipherOf, encryptedLength } from './encryption';
+import { removeSignatures } from './removeSignatures';
+import { serialize } from './serialize';
 
-const OBJECTS_PER_STREAM = 250;
-
-const HIDDEN = 2;
-
-/** Keeps how a signature looks. Left as an empty field, some readers would show "Sign here" instead. */
-function turnIntoStamps(field, form) {
-  const { context } = field;
-  const siblings = valueAt(field, 'Parent', 'Kids') ?? valueAt(form, 'Fields');
-  const index = listOf(siblings).indexOf(field);
-  if (index >= 0) siblings.remove?.(index);
-  for (const widget of [field, ...listOf(valueAt(field, 'Kids'))]) {
-    if (!(widget instanceof PDFDict)) continue;
-    for (const key of ['V', 'FT', 'Parent', 'Lock']) widget.delete(PDFName.of(key));
-    widget.set(PDFName.of('Subtype'), PDFName.of('Stamp'));
-    if (!valueAt(widget, 'AP')) widget.set(PDFName.of('F'), context.obj(HIDDEN));
-  }
-}
-
-/** Any rewrite breaks a signature, and readers would then report the file as tampered with. */
-function removeSignatures({ context, catalog }) {
-  catalog.delete(PDFName.of('Perms'));
-  catalog.delete(PDFName.of('DSS'));
-  const form = dictAt(catalog, 'AcroForm');
-  if (!form) return;
-  form.delete(PDFName.of('SigFlags'));
-  for (const field of allObjects(context)) {
-    if (valueAt(field, 'V', 'ByteRange')) turnIntoStamps(field, form);
-  }
-}
-
-/** pdf-lib writes every object that it holds, including those that nothing refers to any more. */
-function sweep(context) {
-  // Lengths are written in place, which leaves their objects unused.
-  for (const object of allObjects(context)) if (object instanceof PDFRawStream) object.updateDict();
-  const { Root, Info, ID } = context.trailerInfo;
-  const used = reachable(refsIn(context.obj([Root, Info, ID])), (ref) => refsIn(context.lookup(ref)));
-  for (const ref of [...context.indirectObjects.keys()]) if (!used.has(ref)) context.delete(ref);
-}
-
-async function writerFor(pdf) {
+async function writeWith(cipher, pdf, write, { substitutes = new Map(), deflate = zlibSync } = {}) {
   await pdf.flush();
   removeSignatures(pdf);
-  sweep(pdf.context);
-  return PDFStreamWriter.forContext(pdf.context, OBJECTS_PER_TICK, true, OBJECTS_PER_STREAM);
+  return serialize(pdf.context, write, { cipher, substitutes, deflate });
 }
 
-/** The bytes of a pdf-lib document, with form appearances and metadata left as they are. */
-export const savePdf = async (pdf) => (await writerFor(pdf)).serializeToBuffer();
+/**
+ * Writes a pdf-lib document in pieces through `await write(bytes)`, with form appearances and metadata as
+ * they are and without unused objects. A stream's `getContents()` is called once and may give a promise, so
+ * its bytes need not be in memory before. Gives a Map from each stream to the offset of its contents in the
+ * file, which is empty if the document has a password.
+ *
+ * Options: `substitutes`, a Map from references to the objects to write in place of the document's, and
+ * `deflate(bytes)`, which may give a promise.
+ */
+export const writePdf = async (pdf, write, options) => writeWith(cipherOf(pdf), pdf, write, options);
 
-/** The length that `savePdf` would give, without making the bytes. */
-export const savedSize = async (pdf) => (await (await writerFor(pdf)).computeBufferSize()).size;
+/** What `writePdf` writes, as one array. */
+export async function savePdf(pdf, options) {
+  const pieces = [];
+  await writePdf(pdf, (piece) => pieces.push(piece), options);
+  return mergeUint8Arrays(pieces);
+}
+
+/** The length that `savePdf` would give, without keeping or encrypting the bytes. */
+export async function savedSize(pdf, options) {
+  const cipher = cipherOf(pdf);
+  const sizing = cipher && { ...cipher, encrypt: ({ length }) => new Uint8Array(encryptedLength(length)) };
+  let size = 0;
+  await writeWith(sizing, pdf, (piece) => (size += piece.length), options);
+  return size;
+}

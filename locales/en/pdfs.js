@@ -2,6 +2,8 @@ export const pdfs = {
   damaged: 'The PDF is damaged or incomplete.',
   tooLarge: (limit) => `The file is over the limit of ${limit} MB.`,
   cannotRewrite: 'Parts of this PDF cannot be read, so it cannot be changed safely.',
+  needsPassword: 'This PDF needs its password.',
+  wrongPassword: 'That password does not open this PDF.',
   noPreview: 'This page cannot be shown here. It is unchanged in the file.',
   notDrawnWhole: (page) => `Page ${page} cannot be drawn in full, so no copy was made.`,
   renderer: {

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-export { randomUUID } from 'node:crypto';
+export { getRandomValues, randomUUID } from 'node:crypto';
 
 export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
 

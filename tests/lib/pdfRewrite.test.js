@@ -4,10 +4,10 @@ import { fromBase64, toBase64 } from '../../lib/base64';
 import { loadPdf } from '../../lib/pdf/loadPdf';
 import { valueAt } from '../../lib/pdf/objects';
 import { pageGeometry } from '../../lib/pdf/pageGeometry';
-import { savePdf, savedSize } from '../../lib/pdf/savePdf';
+import { savePdf, savedSize, writePdf } from '../../lib/pdf/savePdf';
 import { colorName } from '../support/pageImages';
 import { readPdf, renderPdf } from '../support/readPdf';
-import { encrypted, samplePdf, sign } from '../support/samplePdfs';
+import { photo, samplePdf, sign } from '../support/samplePdfs';
 
 const SEEDED = { seed: 3, numRuns: 200 };
 const latin1 = (bytes) => Buffer.from(bytes).toString('latin1');
@@ -71,7 +71,6 @@ test.each([
     'an unreadable object stream',
     () => fileWith(['<< /Type /ObjStm /Filter /Odd /Length 1 >>\nstream\nx\nendstream']),
   ],
-  ['encryption', () => encrypted(fileWith(['null']))],
   ['no pages', () => Buffer.from('%PDF-1.7\n%%EOF')],
 ])('a file with %s is not rewritten', async (_, make) => {
   await expect(resaved(make())).rejects.toThrow('cannot be changed safely');
@@ -84,6 +83,16 @@ test('a rewritten file has the foretold size, and no broken signature', async ()
   expect(valueAt(catalog, 'AcroForm', 'Fields').size()).toBe(0);
   expect(context.enumerateIndirectObjects().some(([, object]) => valueAt(object, 'ByteRange'))).toBe(false);
   expect(await savedSize(await loadPdf(signed))).toBe(bytes.length);
+});
+
+test('writing in pieces hands on a large stream uncopied, and tells where each stream lies', async () => {
+  const pdf = await loadPdf(await samplePdf([{ text: 'Lease', image: await photo() }]));
+  const pieces = [];
+  const offsets = await writePdf(pdf, async (piece) => pieces.push(piece));
+  const file = Buffer.concat(pieces);
+  expect(readPdf(file)).toMatchObject({ repaired: false, warnings: [], pages: [{ text: 'Lease' }] });
+  offsets.forEach((offset, { contents }) => expect(file.indexOf(contents)).toBe(offset));
+  expect([...offsets.keys()].some(({ contents }) => pieces.includes(contents))).toBe(true);
 });
 
 test('the geometry of a page is that of the page as shown', async () => {

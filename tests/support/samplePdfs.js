@@ -39,7 +39,7 @@ export function sign(pdf) {
 }
 
 /** Encrypts with MuPDF. Without a `password` the file opens freely, as bank statements do. */
-export function encrypted(bytes, password = '') {
-  const options = `encrypt=aes-128,owner-password=owner${password && `,user-password=${password}`}`;
+export function encrypted(bytes, password = '', method = 'aes-128') {
+  const options = `encrypt=${method},owner-password=owner${password && `,user-password=${password}`}`;
   return Buffer.from(askMupdf(bytes, { task: 'save', options }));
 }
