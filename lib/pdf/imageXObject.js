@@ -10,18 +10,21 @@ async function jpegEntries(bytes) {
   return { Filter: 'DCTDecode', ColorSpace: jpeg.colorSpace, BitsPerComponent: jpeg.bitsPerComponent };
 }
 
-function bilevelEntries(width, height) {
-  return {
+const ONE_BIT = { ColorSpace: 'DeviceGray', BitsPerComponent: 1 };
+
+const ENTRIES = {
+  jpeg: ({ bytes }) => jpegEntries(bytes),
+  bilevel: ({ width, height }) => ({
     Filter: 'CCITTFaxDecode',
     DecodeParms: { K: -1, Columns: width, Rows: height },
-    ColorSpace: 'DeviceGray',
-    BitsPerComponent: 1,
-  };
-}
+    ...ONE_BIT,
+  }),
+  jbig2: () => ({ Filter: 'JBIG2Decode', ...ONE_BIT }),
+};
 
 /** An encoded page as an image stream of a pdf-lib context, not yet registered. */
 export async function imageXObject(context, { kind, bytes, width, height }) {
-  const entries = kind === 'jpeg' ? await jpegEntries(bytes) : bilevelEntries(width, height);
+  const entries = await ENTRIES[kind]({ bytes, width, height });
   return context.stream(bytes, {
     Type: 'XObject',
     Subtype: 'Image',

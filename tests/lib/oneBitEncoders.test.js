@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import { encodeGroup4 } from '../../lib/bilevel/group4';
+import { encodeJbig2 } from '../../lib/bilevel/jbig2';
+import { pictureOfRows, rowsOfPicture } from '../../lib/bilevel/rows';
 import { startPdf } from '../../lib/pdf/pdfWriter';
 import { readPdf, renderPdf } from '../support/readPdf';
+
+const ENCODERS = { bilevel: encodeGroup4, jbig2: (rows) => encodeJbig2(pictureOfRows(rows)) };
 
 // The unused bits of each row are set, to show that they are ignored.
 function pack(rows, spareBytes = 0) {
@@ -15,12 +19,12 @@ function pack(rows, spareBytes = 0) {
 }
 
 /** Each picture as MuPDF decodes it from a page of one point a pixel. */
-async function roundTrip(pictures) {
+async function roundTrip(pictures, kind = 'bilevel') {
   const parts = [];
   const pdf = await startPdf(async (bytes) => parts.push(bytes));
   for (const packed of pictures) {
     const size = { width: packed.width, height: packed.height };
-    await pdf.addPage({ kind: 'bilevel', bytes: encodeGroup4(packed), ...size, size });
+    await pdf.addPage({ kind, bytes: ENCODERS[kind](packed), ...size, size });
   }
   await pdf.finish();
   const file = Buffer.concat(parts);
@@ -41,7 +45,7 @@ const rowOf = (runs, width) =>
     .padEnd(width, String(runs.length % 2))
     .slice(0, width);
 
-test('random pictures survive an independent decoder', async () => {
+test.each(Object.keys(ENCODERS))('random pictures survive an independent decoder: %s', async (kind) => {
   const runs = fc.array(fc.oneof(fc.nat(3), fc.nat(12), fc.nat(90)), { maxLength: 60, size: 'max' });
   // A row like the one above it takes the vertical and pass modes; a fresh one the horizontal.
   const band = fc.tuple(runs, fc.array(fc.array(fc.integer({ min: -4, max: 4 })), { maxLength: 4 }));
@@ -59,7 +63,10 @@ test('random pictures survive an independent decoder', async () => {
       ),
     }));
   const pictures = fc.sample(picture, { seed: 4, numRuns: 300 });
-  const decoded = await roundTrip(pictures.map(({ rows, spareBytes }) => pack(rows, spareBytes)));
+  const decoded = await roundTrip(
+    pictures.map(({ rows, spareBytes }) => pack(rows, spareBytes)),
+    kind,
+  );
   expect(decoded).toEqual(pictures.map(({ rows }) => rows));
 });
 
@@ -70,6 +77,21 @@ test('every run-length code of both colours is right', async () => {
   const width = 10_500;
   const rows = lengths.flatMap((run) => [rowOf([run, run || 9], width), '0'.repeat(width)]);
   expect(await roundTrip([pack(rows)])).toEqual([rows]);
+});
+
+test('JBIG2 keeps noise of every density, which takes its coder through all states and carries', async () => {
+  const draws = fc.sample(fc.noBias(fc.nat(999)), { seed: 2, numRuns: 997 });
+  const rows = Array.from({ length: 400 }, (_, y) =>
+    Array.from({ length: 500 }, (__, x) =>
+      Number(draws[(x * x * 7 + x * y + y * y * y) % 997] < 3 * y - 200),
+    ).join(''),
+  );
+  expect(await roundTrip([pack(rows)], 'jbig2')).toEqual([rows]);
+});
+
+test('rows come back from a picture as they were', () => {
+  const rows = { bits: Uint8Array.of(0xa5, 0x80, 0x01, 0x40), width: 10, height: 2, stride: 2 };
+  expect(rowsOfPicture(pictureOfRows(rows))).toEqual(rows);
 });
 
 test('the worst picture, a checkerboard, fits its buffer', async () => {
