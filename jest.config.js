@@ -1,6 +1,8 @@
 const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
+const { filesUnder } = require('./scripts/support/stamps');
+const { hasAndroidTests } = require('./tests/support/jest/platformTags');
 
 const FAKES = path.join(__dirname, 'tests/fakes');
 
@@ -31,14 +33,27 @@ const shared = {
     `/node_modules/(?!${PUBLISHED_UNCOMPILED.join('|')})`,
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
+    '/node_modules/@react-native/jest-preset/jest/react-native-env',
     '<rootDir>/generated/',
+    '<rootDir>/tests/support/jest/',
   ],
 };
+
+const compiledFor = (platform) => ({
+  '\\.[jt]sx?$': ['<rootDir>/tests/support/jest/transformer.js', { platform }],
+});
+
+const PHONE_TESTS = filesUnder('tests/phone')
+  .filter((file) => file.endsWith('.test.js'))
+  .map((file) => file.replaceAll(path.sep, '/'));
+const IOS_ALONE = PHONE_TESTS.filter((file) => !hasAndroidTests(path.join(__dirname, file)));
 
 const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  transform: compiledFor(platform),
+  testEnvironment: '<rootDir>/tests/support/jest/PhoneEnvironment.js',
   testMatch: ['<rootDir>/tests/phone/**/*.test.js'],
   resolver: 'react-native-worklets/jest/resolver',
   // The sheet's source, as Metro takes it: the worklets of its CommonJS build capture all of React Native.
@@ -52,8 +67,13 @@ module.exports = {
   // Jest's default leaves one core idle, which doubles the time on two. Each worker takes about 1 GB.
   maxWorkers: Math.min(os.availableParallelism(), 4),
   projects: [
-    { ...shared, displayName: 'lib', testMatch: ['<rootDir>/tests/lib/**/*.test.js'] },
+    {
+      ...shared,
+      displayName: 'lib',
+      transform: compiledFor('ios'),
+      testMatch: ['<rootDir>/tests/lib/**/*.test.js'],
+    },
     phone('ios'),
-    phone('android'),
+    { ...phone('android'), testPathIgnorePatterns: IOS_ALONE },
   ],
 };

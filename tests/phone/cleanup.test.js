@@ -1,3 +1,4 @@
+// Also as @android: its photo library has other ids, permissions and confirmations.
 import fs from 'node:fs';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';

@@ -51,7 +51,7 @@ describe('scanning', () => {
     expect(codes.all()).toMatchObject([{ value, format: 'qr', kind: 'url', origin: 'scanned' }]);
   });
 
-  test('every format is named, copied whole, and offers no link', async () => {
+  test('every format is named, copied whole, and offers no link @android', async () => {
     await openHub();
     for (const [code, ...badges] of [
       [{ value: 'WIFI:S:Home;P:secret;;', displayValue: 'Home secret' }, 'QR code', 'Wi-Fi'],
@@ -166,7 +166,7 @@ describe('creating', () => {
     expect(screen.getByRole('button', { name: 'Save as image' })).toBeEnabled();
   });
 
-  test('the three actions add one created item between them', async () => {
+  test('the three actions add one created item between them @android', async () => {
     const value = 'https://example.com';
     await enter(value);
     await tap('Save as image');
@@ -182,7 +182,7 @@ describe('creating', () => {
     expect(codes.all()).toMatchObject([{ value, kind: 'url', origin: 'created' }]);
   });
 
-  test('refusing photo access saves nothing and keeps the text', async () => {
+  test('refusing photo access saves nothing and keeps the text @android', async () => {
     if (Platform.OS === 'android') jest.spyOn(Platform, 'Version', 'get').mockReturnValueOnce(29);
     photoLibrary.answer = 'none';
     await enter('Flat 4');

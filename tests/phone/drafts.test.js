@@ -27,7 +27,7 @@ test('a kill just after the Document is stored does not offer the scan again', a
   expect(filesOnDisk().filter((path) => !path.startsWith('documents/'))).toEqual([]);
 });
 
-test('pages that the scanner left before a kill become a draft, in order', async () => {
+test('pages that the scanner left before a kill become a draft, in order @android', async () => {
   const [red, green] = await coloredPages('red', 'green');
   asScanned([...Array(10).fill(red), green]);
   await restart();
@@ -35,7 +35,7 @@ test('pages that the scanner left before a kill become a draft, in order', async
   expect(cornerMarks(diskPath(document.fileUri)).indexOf('green top left')).toBe(10);
 });
 
-test('a kill before the scanner’s files are removed does not make a second draft', async () => {
+test('a kill before the scanner’s files are removed does not make a second draft @android', async () => {
   const stop = drafts.useStore.subscribe(() => injectFault('kill'));
   const draft = await startDraft(asScanned(await coloredPages('red', 'green')));
   stop();

@@ -49,7 +49,7 @@ describe.each([
     await waitFor(() => expect(line()).toBeNull());
   });
 
-  test('is replaced when the system ends it, and the work done again', async () => {
+  test('is replaced when the system ends it, and the work done again @android', async () => {
     strike('killed');
     expect(await work()).toMatchObject(result);
   });

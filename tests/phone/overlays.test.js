@@ -19,7 +19,7 @@ function keyboardRoomAround(node) {
 
 afterEach(() => jest.spyOn(Keyboard, 'dismiss').mockRestore());
 
-test('a sheet puts the keyboard away, holds its screen against a swipe, and closes on escape', async () => {
+test('a sheet puts the keyboard away, holds its screen against a swipe, and closes on escape @android', async () => {
   scans.push(await coloredPages('red'));
   await openApp();
   await tap('Scan');
@@ -49,7 +49,7 @@ test('a question goes with its screen', async () => {
   expect(screen.queryByText(/cannot be undone/)).toBeNull();
 });
 
-test('a toast and a dialog keep above a keyboard that was open before them', async () => {
+test('a toast and a dialog keep above a keyboard that was open before them @android', async () => {
   await openApp();
   await act(() => showToast({ title: 'Saved' }));
   const room = keyboardRoomAround(await see('Saved'));

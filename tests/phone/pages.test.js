@@ -75,7 +75,7 @@ test('black and white whitens a hard shadow, keeps pencil in and out of it, and 
   }
 });
 
-test('a full disk gives an error, never half a picture', async () => {
+test('a full disk gives an error, never half a picture @android', async () => {
   const imageUri = putFile('cache', 'page.jpg', await pageJpeg());
   injectFault('full', 0);
   await expect(encodePage({ imageUri }, STORED_PAGE)).rejects.toThrow('ENOSPC');

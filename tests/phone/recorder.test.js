@@ -1,3 +1,4 @@
+// Also as @android: its recorder has another format, and other interruptions.
 import fs from 'node:fs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';

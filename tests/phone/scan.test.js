@@ -31,7 +31,7 @@ async function saveAndShare() {
 const moveWithScreenReader = (name, actionName) =>
   fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', { nativeEvent: { actionName } });
 
-test('acceptance 2: three scanned pages are saved with the third moved first', async () => {
+test('acceptance 2: three scanned pages are saved with the third moved first @android', async () => {
   await scan('red', 'green', 'blue');
   await moveWithScreenReader('Page 3 of 3', 'first');
   const { name, bytes } = await saveAndShare();
@@ -78,7 +78,7 @@ test('pages are encoded during the review, so that Save only stores them', async
   expect(prepared()).toEqual([]);
 });
 
-test('acceptance 3: with the camera denied, Scan offers Open Settings and makes nothing', async () => {
+test('acceptance 3: with the camera denied, Scan offers Open Settings and makes nothing @android', async () => {
   cameraPermission.answer = 'denied';
   await openApp();
   await tap('Scan');
@@ -90,7 +90,7 @@ test('acceptance 3: with the camera denied, Scan offers Open Settings and makes 
   await see('No documents yet');
 });
 
-test('a cancelled scanner leaves nothing, and an unavailable one offers photos', async () => {
+test('a cancelled scanner leaves nothing, and an unavailable one offers photos @android', async () => {
   await openApp();
   await tap('Scan');
   await waitFor(() => expect(scanner.scanDocument).toHaveBeenCalledTimes(1));

@@ -1,3 +1,4 @@
+// Also as @android: it fails in other ways on a full disk.
 import { randomBytes } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { launchImageLibraryAsync } from 'expo-image-picker';

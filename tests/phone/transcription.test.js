@@ -1,3 +1,4 @@
+// Also as @android: its recogniser has other languages, events and errors.
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { RECOGNIZER } from '../../config/recording';

@@ -1,3 +1,4 @@
+// Also as @android: its files and records fail in other ways.
 import { addCodeToPdf } from '../../../jobs/codes/exportCode';
 import { compressDocument } from '../../../jobs/compression/compressDocument';
 import { keepCopy, replaceOriginal } from '../../../jobs/compression/keepResult';

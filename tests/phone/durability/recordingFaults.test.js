@@ -1,3 +1,4 @@
+// Also as @android: its recorder writes other files.
 import { Platform } from 'react-native';
 import { exportTranscript } from '../../../jobs/recording/exportTranscript';
 import { deleteRecording } from '../../../jobs/recording/organizeRecording';
