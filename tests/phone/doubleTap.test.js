@@ -3,7 +3,6 @@ import { camera } from 'expo-camera';
 import { filePicks } from 'expo-document-picker';
 import { openURL } from 'expo-linking';
 import { addAsset, assetNames, photoLibrary } from 'expo-media-library';
-import { Platform } from 'react-native';
 import scanner, { scans } from 'react-native-document-scanner-plugin';
 import { closeRecorder } from '../../jobs/recording/recorder';
 import { codes } from '../../stores/codes';
@@ -12,53 +11,35 @@ import { documents, folders } from '../../stores/library';
 import { premium } from '../../stores/premium';
 import { recordings } from '../../stores/recordings';
 import { settings } from '../../stores/settings';
-import { goTo, openApp, see, type } from '../support/app';
+import { goTo, openApp, see, tap, type } from '../support/app';
 import { device } from '../support/device';
+import { touch, whyOutOfReach } from '../support/finger';
 import { speak } from '../support/microphone';
 import { coloredPages, pageJpeg } from '../support/pageImages';
 import { photoJpeg } from '../support/photos';
 import { recognizer } from '../support/recognizer';
-import { setAndroidVersion } from '../support/recordings';
 
 jest.mock('../../services/billing', () => require('../standIns/billing'));
-
-// The touches' own clock, so that the test's speed plays no part.
-let clock = 0;
-
-const touch = (control, pageY = 400) =>
-  control.props.onClick({
-    nativeEvent: { timestamp: clock, pageX: 200, pageY },
-    currentTarget: 1,
-    target: 1,
-  });
 
 const find = (name, role = 'button') => screen.findByRole(role, { name, disabled: false });
 const until = (isSo) => () => waitFor(() => expect(isSo()).toBeTruthy());
 const heading = (name) => () => screen.findByRole('heading', { name });
 const text = (words) => () => see(words);
 
-async function tapAfter(ms, name, { role, pageY } = {}) {
-  const control = await find(name, role);
-  clock += ms;
-  await act(async () => touch(control, pageY));
-}
-
 /** The second tap may land anywhere, so it goes to every control: at once, and again after the `effect`. */
 async function doubleTap(name, effect, role) {
   const tapEverything = () =>
     act(async () =>
       screen.container
-        .queryAll((node) => node.props.onClick && node.type === 'View')
-        .forEach((control) => touch(control)),
+        .queryAll((node) => node.props.onClick && node.type === 'View' && !whyOutOfReach(node))
+        .forEach((control, index) => touch(control, { afterMs: index === 0 ? 150 : 0 })),
     );
-  await tapAfter(1000, name, { role });
-  clock += 200;
+  await tap(name, role);
   await tapEverything();
   await effect();
   await tapEverything();
 }
 
-beforeEach(() => Platform.OS === 'android' && setAndroidVersion(34));
 afterEach(() => act(closeRecorder));
 
 test('a scan is made, compressed, marked, shared, filed and deleted, each once', async () => {
@@ -173,8 +154,8 @@ test('codes, Cleanup, the Paywall and Settings act once', async () => {
 test('quick taps count where they are meant to repeat, or are in another place', async () => {
   scans.push(await coloredPages('red'));
   await openApp();
-  await tapAfter(1000, 'Scan');
-  await tapAfter(100, 'Rotate page 1', { pageY: 500 });
-  await tapAfter(100, 'Rotate page 1', { pageY: 500 });
+  await tap('Scan');
+  await tap('Rotate page 1', 'button', { afterMs: 100, pageY: 500 });
+  await tap('Rotate page 1', 'button', { afterMs: 100, pageY: 500 });
   await waitFor(() => expect(drafts.all()[0].pages[0].rotation).toBe(180));
 });

@@ -3,6 +3,7 @@ import { act, cleanup, configure, fireEvent, render, screen, waitFor } from '@te
 import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { device, powerOn } from './device';
+import { touch, whyOutOfReach } from './finger';
 
 // The router's own renderRouter forces fake timers, under which real files and images never finish.
 
@@ -27,10 +28,23 @@ export async function restartApp() {
 /** Tabs are native on iOS and cannot be pressed here. */
 export const goTo = (href) => act(() => router.navigate(href));
 
-/** Waits for the control to be there and enabled, then presses it. Does not wait for what that starts. */
-export async function tap(name, role = 'button') {
-  const control = await waitFor(() => screen.getByRole(role, { name, disabled: false }));
-  await act(async () => control.props.onClick({ nativeEvent: {}, currentTarget: 1, target: 1 }));
+function withTextsOnScreen(error) {
+  const texts = screen.queryAllByText(/./).flatMap(({ children }) => children);
+  error.message += `\nOn screen: ${texts.filter((text) => typeof text === 'string').join(' | ')}`;
+  return error;
+}
+
+/** Waits until a finger can press the control, then presses it. Does not wait for what that starts. */
+export async function tap(name, role = 'button', touchOptions) {
+  function findInReach() {
+    // A `getBy` that fails prints the whole screen, which is too slow to do at every try.
+    const control = screen.queryByRole(role, { name, disabled: false });
+    const obstacle = control ? whyOutOfReach(control) : 'it is missing, hidden or disabled';
+    if (obstacle) throw new Error(`A finger cannot press the ${role} ${name}: ${obstacle}.`);
+    return control;
+  }
+  const control = await waitFor(findInReach, { onTimeout: withTextsOnScreen });
+  await act(async () => touch(control, touchOptions));
 }
 
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
