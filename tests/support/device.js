@@ -1,7 +1,7 @@
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { QUICK_DISK } from './quickDisk';
 
 /**
  * The phone under the fakes: a real folder for its files, a map for its records, and faults that strike
@@ -32,7 +32,7 @@ export function discardDevice() {
 
 export function newDevice() {
   discardDevice();
-  const root = fs.mkdtempSync(path.join(os.tmpdir(), 'sheaf-phone-'));
+  const root = fs.mkdtempSync(path.join(QUICK_DISK, 'sheaf-phone-'));
   for (const folder of ['document', 'cache', 'outside']) fs.mkdirSync(path.join(root, folder));
   Object.assign(device, { root, savedRecords: new Map(), shared: [] });
   powerOn();

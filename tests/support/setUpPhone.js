@@ -3,6 +3,9 @@ import { hideToast, useOverlays } from '../../stores/overlays';
 import { discardDevice, newDevice } from './device';
 import './views/screenless';
 
+// React takes a stack trace for each element that it makes, and Jest asks for 100 frames.
+Error.stackTraceLimit = 15;
+
 require('react-native-reanimated').setUpTests();
 
 jest.mock('expo-linking', () => ({
