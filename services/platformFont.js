@@ -6,9 +6,11 @@ import { loadSkia } from './skia';
 const MEASURING_SIZE = 100;
 // Wider than any line, so that none wraps.
 const ROOM = 1e5;
-const HALF_COVERED = 0.5;
 
-/** The system's fonts, with its shaping and fallback. `widthOf` is in ems, and `draw` gives one-bit rows. */
+/**
+ * The system's fonts, with its shaping and fallback. `widthOf` is in ems. `draw` gives one-bit rows for each
+ * of its thresholds, which run from 0 for black to 1 for white.
+ */
 export async function loadPlatformFont(weight) {
   const skia = await loadSkia();
   const { Skia, FontWeight, TextAlign, TextDirection } = skia;
@@ -35,7 +37,7 @@ export async function loadPlatformFont(weight) {
     widthOf: (text) =>
       withDisposal((keep) => layOut(text, MEASURING_SIZE, keep).getMaxIntrinsicWidth() / MEASURING_SIZE),
 
-    draw: (text, { size, x, baseline, width, height }) =>
+    draw: (text, { size, x, baseline, width, height }, thresholds) =>
       withDisposal((keep) => {
         const paragraph = layOut(text, size, keep);
         const [line] = paragraph.getLineMetrics();
@@ -43,7 +45,8 @@ export async function loadPlatformFont(weight) {
           canvas.clear(Skia.Color('white'));
           paragraph.paint(canvas, x - line.left, baseline - line.baseline);
         });
-        return toBitRows(skia, keep(image), HALF_COVERED);
+        keep(image);
+        return thresholds.map((threshold) => toBitRows(skia, image, threshold));
       }),
   };
 }

@@ -1,15 +1,14 @@
 import { startsRightToLeft } from '../lib/pdfText/scripts';
 
 const MEASURING_SIZE = 100;
-const HALF_COVERED = 128;
 
-function toBitRows({ data, width, height }) {
+function toBitRows({ data, width, height }, threshold) {
   const stride = Math.ceil(width / 8);
   const bits = new Uint8Array(stride * height);
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       const green = data[(y * width + x) * 4 + 1];
-      if (green < HALF_COVERED) bits[y * stride + (x >> 3)] |= 0x80 >> (x & 7);
+      if (green < threshold * 255) bits[y * stride + (x >> 3)] |= 0x80 >> (x & 7);
     }
   }
   return { bits, width, height, stride };
@@ -24,7 +23,7 @@ export async function loadPlatformFont(weight) {
   return {
     widthOf: (text) => ruler.measureText(text).width / MEASURING_SIZE,
 
-    draw(text, { size, x, baseline, width, height }) {
+    draw(text, { size, x, baseline, width, height }, thresholds) {
       const canvas = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
       canvas.fillStyle = 'white';
       canvas.fillRect(0, 0, width, height);
@@ -33,7 +32,8 @@ export async function loadPlatformFont(weight) {
       canvas.direction = startsRightToLeft(text) ? 'rtl' : 'ltr';
       canvas.textAlign = 'left';
       canvas.fillText(text, x, baseline);
-      return toBitRows(canvas.getImageData(0, 0, width, height));
+      const pixels = canvas.getImageData(0, 0, width, height);
+      return thresholds.map((threshold) => toBitRows(pixels, threshold));
     },
   };
 }

@@ -15,6 +15,10 @@ const CLOSING = '、。，．！？：；」』）》〉】”ー…';
 const HAS_IDEOGRAPH = new RegExp(`[${IDEOGRAPH}]`, 'u');
 const UNBREAKABLE = new RegExp(`[${OPENING}]*(?:[${IDEOGRAPH}]\\p{M}*|[^${IDEOGRAPH}]+)[${CLOSING}]*`, 'gu');
 
+// With flags and keycaps.
+const EMOJI = /[\p{Extended_Pictographic}\u{1F1E6}-\u{1F1FF}\u{1F3FB}-\u{1F3FF}\u20E3]/u;
+
+export const hasEmoji = (text) => EMOJI.test(text);
 export const hasRightToLeft = (text) => RTL_CHARACTER.test(text);
 export const startsRightToLeft = (text) => RTL_BEFORE_ANY_LETTER.test(text);
 export const clustersOf = (text) => text.match(CLUSTER) ?? [];

@@ -1,4 +1,5 @@
-import { clustersOf, drawable, hasRightToLeft } from './scripts';
+import { createGlyphTest, maskOf } from './platformMasks';
+import { clustersOf, drawable, hasEmoji, hasRightToLeft } from './scripts';
 
 const NEEDS_SHAPING = /[\p{M}\p{Cf}]/u;
 
@@ -8,7 +9,7 @@ const NEEDS_SHAPING = /[\p{M}\p{Cf}]/u;
  */
 export function createTypeface(font, loadPlatformFont) {
   const glyphs = new Map();
-  let platformFont;
+  let platformFont, platformLacks;
 
   function glyphOf(character) {
     if (!glyphs.has(character)) {
@@ -31,23 +32,30 @@ export function createTypeface(font, loadPlatformFont) {
     return width;
   }
 
+  function kindOf(cluster) {
+    if (ownWidth(cluster) !== null) return 'own';
+    return hasEmoji(cluster) ? 'emoji' : 'letter';
+  }
+
   // The platform gets a right-to-left line whole, since only it can order the words.
   function splitByFont(line) {
     if (ownWidth(line) !== null || hasRightToLeft(line)) return [line];
     const stretches = [];
-    let wasOwn;
+    let lastKind;
     for (const cluster of clustersOf(line)) {
-      const isOwn = ownWidth(cluster) !== null;
-      if (isOwn === wasOwn) stretches[stretches.length - 1] += cluster;
+      const kind = kindOf(cluster);
+      if (kind === lastKind) stretches[stretches.length - 1] += cluster;
       else stretches.push(cluster);
-      wasOwn = isOwn;
+      lastKind = kind;
     }
     return stretches;
   }
 
   // The platform's fonts load only for text that needs them.
   async function prepare(text) {
-    if (!platformFont && ownWidth(text) === null) platformFont = await loadPlatformFont();
+    if (platformFont || ownWidth(text) !== null) return;
+    platformFont = await loadPlatformFont();
+    platformLacks = createGlyphTest(platformFont);
   }
 
   function runsOf(line) {
@@ -67,6 +75,14 @@ export function createTypeface(font, loadPlatformFont) {
     widthOf: (line) => ownWidth(line) ?? runsOf(line).reduce((sum, run) => sum + run.width, 0),
     platformWidthOf: (line) => platformFont.widthOf(line),
 
+    /** The characters of `text` that no font on this device has, once each. */
+    async undrawableIn(text) {
+      const line = drawable(text);
+      await prepare(line);
+      const isMissing = (character) => !glyphOf(character) && platformLacks(character);
+      return [...new Set(clustersOf(line))].filter((cluster) => [...cluster].some(isMissing));
+    },
+
     /** Gives `{ width, runs }`. A run that the font cannot draw has a `mask`, at `pixelsPerEm(width)`. */
     async setLine(text, pixelsPerEm) {
       const line = drawable(text);
@@ -79,16 +95,4 @@ export function createTypeface(font, loadPlatformFont) {
       return { width, runs };
     },
   };
-}
-
-// Room around the baseline for stacked vowel signs, deep tails and overhangs.
-const MARGIN = { side: 0.25, above: 1.4, below: 0.7 };
-
-function maskOf(platformFont, run, pixelsPerEm) {
-  const x = Math.ceil(MARGIN.side * pixelsPerEm);
-  const baseline = Math.ceil(MARGIN.above * pixelsPerEm);
-  const width = Math.ceil(run.width * pixelsPerEm) + 2 * x;
-  const height = baseline + Math.ceil(MARGIN.below * pixelsPerEm);
-  const bitmap = platformFont.draw(run.text, { size: pixelsPerEm, x, baseline, width, height });
-  return { bitmap, pixelsPerEm, left: run.x - x / pixelsPerEm, top: baseline / pixelsPerEm };
 }

@@ -1,3 +1,4 @@
+import { remembered } from './remembered';
 import {
   clustersOf,
   drawable,
@@ -54,12 +55,4 @@ function wrapParagraph(paragraph, widthOf, maxWidth, lines) {
     }
   });
   lines.push(inDirection(line, isRightToLeft));
-}
-
-function remembered(measure) {
-  const widths = new Map();
-  return (text) => {
-    if (!widths.has(text)) widths.set(text, measure(text));
-    return widths.get(text);
-  };
 }

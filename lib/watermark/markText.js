@@ -11,6 +11,12 @@ export function markTextProblem(typed) {
   return countCharacters(text) > MAX_MARK_LENGTH ? strings.watermark.errors.tooLong(MAX_MARK_LENGTH) : null;
 }
 
+/** Refuses text that would be saved as boxes, and names the characters. */
+export async function throwIfUndrawable(typeface, text) {
+  const missing = await typeface.undrawableIn(text);
+  if (missing.length > 0) throw new UserError(strings.watermark.errors.noFont(missing));
+}
+
 /**
  * Sets a mark's text and finds its ink. A mask is at most `pixels` long, and finer than a sixth of that to
  * the em would be wasted, since a short mark does not span the page.

@@ -23,5 +23,7 @@ export const watermark = {
   errors: {
     empty: 'Enter the text of the watermark.',
     tooLong: (limit) => `A watermark can have up to ${limit} characters.`,
+    noFont: (characters) =>
+      `This device has no font for ${characters.join(' ')}. Remove or replace ${characters.length === 1 ? 'it' : 'them'}.`,
   },
 };

@@ -45,6 +45,22 @@ test('a character that Inter lacks is drawn solid by the platform, in its place 
   expect(page.colorAt(0.4, 0.5)).toEqual([255, 255, 255]);
 });
 
+test('light emoji are outlined and shaded, and keep what is drawn on them', async () => {
+  const [white, yellow, green, ticked] = renderPdf(await pdfOf([...'⚪🟡🟢✅'], { size: 50 }));
+  const darknessOf = ({ pixels }) => pixels.reduce((sum, value) => sum + 255 - value, 0) / (3 * 255);
+  expect(darknessOf(white)).toBeGreaterThan(50);
+  expect(darknessOf(yellow)).toBeGreaterThan(darknessOf(white) * 1.2);
+  expect(darknessOf(green)).toBeGreaterThan(darknessOf(yellow) * 1.2);
+  expect(darknessOf(ticked)).toBeGreaterThan(darknessOf(white));
+  expect(ticked.pixels).not.toEqual(green.pixels);
+});
+
+test('characters that no font has are named, and no others', async () => {
+  const { undrawableIn } = await loadTypeface('bold');
+  expect(await undrawableIn('Zażółć █ ╬ ✅\ufe0f')).toEqual([]);
+  expect(await undrawableIn('机密 copy 机 🦊 █')).toEqual(['机', '密', '🦊']);
+});
+
 test('right-to-left text starts at the right', async () => {
   const [left, right] = readPdf(await pdfOf(['one', 'سري'])).pages.map((page) => page.lines[0].box);
   expect(left[0]).toBeCloseTo(20, 0);

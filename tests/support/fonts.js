@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { Asset } from 'expo-asset';
+import { emojiFontFrom } from './emojiFont';
 
 const installed = (file) => path.join(__dirname, '../../node_modules', file);
 
@@ -12,17 +13,20 @@ export function bundledFile(file) {
   return uri;
 }
 
-/** Skia finds the system's fonts on a phone, but has none in WebAssembly. This gives it one. */
+/** Skia finds the system's fonts on a phone, but has none in WebAssembly. This gives it two. */
 export function addSystemFonts(Skia) {
   const fonts = Skia.TypefaceFontProvider.Make();
   const file = fs.readFileSync(installed('pdfjs-dist/standard_fonts/LiberationSans-Regular.ttf'));
-  const data = Skia.Data.fromBytes(new Uint8Array(file));
-  fonts.registerFont(Skia.Typeface.MakeFreeTypeFaceFromData(data), 'System');
+  const families = { System: file, Emoji: emojiFontFrom(file) };
+  for (const [family, bytes] of Object.entries(families)) {
+    const data = Skia.Data.fromBytes(new Uint8Array(bytes));
+    fonts.registerFont(Skia.Typeface.MakeFreeTypeFaceFromData(data), family);
+  }
   const make = Skia.ParagraphBuilder.Make.bind(Skia.ParagraphBuilder);
   Skia.ParagraphBuilder.Make = (paragraphStyle) => {
     const builder = make(paragraphStyle, fonts);
     const pushStyle = builder.pushStyle.bind(builder);
-    builder.pushStyle = (style) => pushStyle({ fontFamilies: ['System'], ...style });
+    builder.pushStyle = (style) => pushStyle({ fontFamilies: Object.keys(families), ...style });
     return builder;
   };
 }
