@@ -2,15 +2,23 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const { buildSync } = require('esbuild');
+const standIns = require('../../services/pdfRenderer/additions/standInFonts.json');
+const { DECODERS, EDITS } = require('./pdfjs/edits');
 
 const PDFJS = path.dirname(require.resolve('pdfjs-dist/package.json'));
+const ADDITIONS = path.join(__dirname, '../../services/pdfRenderer/additions');
 const OUTPUT = path.join(__dirname, '../../generated/pdfjs.json');
-const DECODERS = ['openjpeg', 'jbig2'];
 
-const read = (file, encoding) => fs.readFileSync(path.join(PDFJS, file), encoding);
+function edit(source, [pattern, replacement]) {
+  const edited = source.replace(pattern, replacement);
+  if (edited === source) throw new Error(`pdf.js no longer holds ${pattern}`);
+  return edited;
+}
 
 /** A classic script. `define` swaps globals for members of `pdfjsHost`, which the renderer provides. */
-function classicScript(contents, define) {
+function classicScript(part, file, define) {
+  const source = EDITS[part].reduce(edit, fs.readFileSync(path.join(PDFJS, 'legacy/build', file), 'utf8'));
+  const contents = `import * as additions from ${JSON.stringify(path.join(ADDITIONS, part))};\n${source}`;
   const { outputFiles } = buildSync({
     stdin: { contents, resolveDir: PDFJS },
     bundle: true,
@@ -23,55 +31,33 @@ function classicScript(contents, define) {
   return outputFiles[0].text;
 }
 
-function edit(source, pattern, replace) {
-  if (!pattern.test(source)) throw new Error(`pdf.js no longer holds ${pattern}`);
-  return source.replace(pattern, replace);
-}
+const characterMaps = fs.readdirSync(path.join(PDFJS, 'cmaps')).filter((name) => name.endsWith('.bcmap'));
 
-/** WebKit rejects the JPEG 2000 wasm, and pdf.js then imports a plain decoder by URL: build those in. */
-function withDecoders(source) {
-  const importByUrl = /await import\([^`]*`\$\{WasmImage\.#wasmUrl\}\$\{this\._noWasmFilename\}`\)/;
-  const files = DECODERS.map((name) => `${name}_nowasm_fallback.js`);
-  const table = files.map((file) => `'${file}': () => require('./wasm/${file}')`).join(',');
-  return edit(source, importByUrl, () => `({${table}})[this._noWasmFilename]()`);
-}
-
-/** Closing a file that is still loading makes the worker throw where nothing can catch it. */
-function closingQuietly(source) {
-  const throwsWhenClosed =
-    /(loadDocument\(false\)\.then\(onSuccess, function \(reason\) \{\s*)ensureNotTerminated\(\);/;
-  return edit(source, throwsWhenClosed, '$1if (terminated) return;');
-}
-
-/** pdf.js looks for signatures only in a form with SigFlags, which signers may leave out. */
-const findingEverySignature = (source) =>
-  edit(source, /!formInfo\.hasSignatures \|\| (!formInfo\.hasFields)/, '$1');
-
-const worker = findingEverySignature(
-  closingQuietly(withDecoders(read('legacy/build/pdf.worker.mjs', 'utf8'))),
-);
-
-const filesIn = (folder) =>
-  fs
-    .readdirSync(path.join(PDFJS, folder))
-    .filter((name) => !name.startsWith('LICENSE'))
-    .map((name) => `${folder}/${name}`);
-
-const data = [
-  ...filesIn('cmaps'),
-  ...filesIn('standard_fonts'),
+const ownData = [
+  ...characterMaps.map((name) => `cmaps/${name}`),
+  ...['Symbol', 'Dingbats'].map((name) => `standard_fonts/Foxit${name}.pfb`),
   ...DECODERS.map((name) => `wasm/${name}.wasm`),
-];
+].map((file) => path.join(PDFJS, file));
+
+const standInFonts = Object.values(standIns.families).flatMap((family) =>
+  standIns.subsets.flatMap((subset) =>
+    ['400-normal', '400-italic', '700-normal', '700-italic'].map((style) =>
+      require.resolve(`@fontsource/${family}/files/${family}-${subset}-${style}.woff2`),
+    ),
+  ),
+);
 
 fs.mkdirSync(path.dirname(OUTPUT), { recursive: true });
 fs.writeFileSync(
   OUTPUT,
   JSON.stringify({
-    library: classicScript(read('legacy/build/pdf.mjs', 'utf8'), {
+    library: classicScript('library', 'pdf.mjs', {
       'window.requestAnimationFrame': 'pdfjsHost.soon',
       'window.cancelAnimationFrame': 'pdfjsHost.ignore',
     }),
-    worker: classicScript(worker),
-    files: Object.fromEntries(data.map((file) => [path.basename(file), read(file, 'base64')])),
+    worker: classicScript('worker', 'pdf.worker.mjs'),
+    files: Object.fromEntries(
+      [...ownData, ...standInFonts].map((file) => [path.basename(file), fs.readFileSync(file, 'base64')]),
+    ),
   }),
 );

@@ -7,7 +7,7 @@ const { filesUnder, fingerprint, readStamp, writeStamp } = require('./stamps');
 const INSTALL_STAMP = 'node_modules/.sheaf-installed.json';
 const GENERATE_STEPS = path.join('scripts', 'generate');
 // The app's own folders that a step packs.
-const PACKED_SOURCES = { engine: ['engine', 'lib', 'config'] };
+const PACKED_SOURCES = { engine: ['engine', 'lib', 'config'], pdfjs: ['services/pdfRenderer/additions'] };
 
 function wantedInstall() {
   return {

@@ -134,7 +134,7 @@ test('a preview is upright and shows annotations', async () => {
   expect([picture.colorAt(0.95, 0.05), picture.colorAt(0.05, 0.05)]).toEqual(['green', 'blue']);
 });
 
-test('a page that is one oversized image says so instead of showing white', async () => {
+test('a page that is one oversized, undecodable image says so instead of showing white', async () => {
   const bytes = await samplePdf([{}], (pdf) => {
     const huge = {
       Subtype: 'Image',

@@ -1,5 +1,6 @@
 import { startWorker } from '../../../engine/bridge/startWorker';
 import packed from '../../../generated/pdfjs.json';
+import { fromBase64 } from '../../../lib/base64';
 
 // pdf.js ignores a message that is not addressed to it, and the order of messages is kept.
 const WORKER_HOST = 'self.pdfjsHost = { warn: (text) => postMessage({ warning: String(text) }) };';
@@ -27,10 +28,20 @@ function createCanvas(width, height) {
   return Object.assign(document.createElement('canvas'), { width, height });
 }
 
+async function addFont(family, file, descriptors) {
+  document.fonts.add(await new FontFace(family, fromBase64(packed.files[file]), descriptors).load());
+}
+
 /** Starts pdf.js in this document, and gives what `serveRequests` needs of its surroundings. */
 export async function startPdfjs(stopSignal) {
   const warnings = [];
-  globalThis.pdfjsHost = { soon, ignore() {}, warn: (text) => warnings.push(String(text)) };
+  globalThis.pdfjsHost = {
+    soon,
+    createCanvas,
+    addFont,
+    ignore() {},
+    warn: (text) => warnings.push(String(text)),
+  };
   const pdfjs = globalThis.pdfjsLib ?? loadLibrary();
 
   const port = await startWorker([WORKER_HOST, packed.worker], stopSignal);

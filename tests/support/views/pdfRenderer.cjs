@@ -1,6 +1,6 @@
 // What the web view is to the renderer on a phone: pdf.js as generated for the app, and a canvas.
 const vm = require('node:vm');
-const { DOMMatrix, Path2D, createCanvas } = require('@napi-rs/canvas');
+const { DOMMatrix, GlobalFonts, Path2D, createCanvas } = require('@napi-rs/canvas');
 const packed = require('../../../generated/pdfjs.json');
 const { load, servePages } = require('./servePages.cjs');
 
@@ -18,7 +18,12 @@ ArrayBuffer.prototype.transferToFixedLength ??= function (length = this.byteLeng
 };
 
 const warnings = [];
-Object.assign(globalThis, { DOMMatrix, Path2D, pdfjsHost: { warn: (text) => warnings.push(String(text)) } });
+const pdfjsHost = {
+  createCanvas,
+  addFont: (family, file) => GlobalFonts.register(Buffer.from(packed.files[file], 'base64'), family),
+  warn: (text) => warnings.push(String(text)),
+};
+Object.assign(globalThis, { DOMMatrix, Path2D, pdfjsHost });
 vm.runInThisContext(packed.library);
 vm.runInThisContext(packed.worker);
 
@@ -38,7 +43,7 @@ class CanvasFactory {
 const environment = {
   pdfjs: globalThis.pdfjsLib,
   files: packed.files,
-  options: { CanvasFactory },
+  options: { CanvasFactory, worker: new globalThis.pdfjsLib.PDFWorker() },
   warnings,
   createCanvas,
 };

@@ -1,0 +1,2 @@
+export { reviewGlyphs } from './glyphs';
+export { loadStandIn, standInFor } from './standInFonts';
