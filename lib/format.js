@@ -12,6 +12,16 @@ export function formatSize(bytes) {
   }
 }
 
+const MOST_RANGES = 12;
+
+/** Rising numbers as "2, 5–7". A long list ends in an ellipsis. */
+export function formatRanges(numbers) {
+  const starts = numbers.filter((number, index) => numbers[index - 1] !== number - 1);
+  const ends = numbers.filter((number, index) => numbers[index + 1] !== number + 1);
+  const ranges = starts.map((start, index) => (start === ends[index] ? start : `${start}–${ends[index]}`));
+  return ranges.slice(0, MOST_RANGES).join(', ') + (ranges.length > MOST_RANGES ? '…' : '');
+}
+
 export const formatDate = (date) => format(date, 'd MMM yyyy, HH:mm');
 
 /** The time as it stands in default titles. */

@@ -1,14 +1,22 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
+import { asCopies } from './pickedCopies';
 
-export const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/heic', 'image/heif'];
+export const IMAGE_TYPES = ['jpeg', 'png', 'heic', 'heif', 'webp', 'avif', 'x-adobe-dng'].map(
+  (subtype) => `image/${subtype}`,
+);
 
-/** `[{ uri, name }]`, empty on Cancel. Each is a temporary copy, for the caller to remove. */
-export async function pickFiles(type = ['application/pdf', ...IMAGE_TYPES]) {
+/**
+ * `[{ uri, name }]`, empty on Cancel. Each is a temporary copy, for the caller to remove; one that could not
+ * be made has `isUnread`.
+ */
+export async function pickFiles({ types = ['application/pdf', ...IMAGE_TYPES], ...options } = {}) {
   const { assets } = await getDocumentAsync({
-    type,
+    type: types,
     multiple: true,
-    copyToCacheDirectory: true,
+    // On Android the picker would copy on the UI thread, and a large or cloud file would freeze the app.
+    copyToCacheDirectory: Platform.OS !== 'android',
     base64: false,
   });
-  return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
+  return asCopies(assets ?? [], options);
 }

@@ -9,7 +9,8 @@ const ANDROID_SCANS = 'mlkit_docscan_ui_client';
 // Where the scanner on Android, the pickers and the manipulator put their copies.
 const LIBRARY_CACHES = [ANDROID_SCANS, 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 
-const asFiles = (uris) => uris.map((uri, index) => ({ uri, name: strings.scan.review.page(index + 1) }));
+const asFiles = (uris) =>
+  uris.map((uri, index) => ({ uri, name: strings.scan.review.page(index + 1), isScanned: true }));
 
 /**
  * Opens the system's document camera. Gives `{ files }` as `pickFiles` does, or `{ obstacle }`, which is

@@ -6,18 +6,21 @@ import { strings } from '../../locales';
 import { newId } from '../../services/ids';
 import { createPagesDocument } from '../pages/createPagesDocument';
 import { importPdf } from '../pdfs/importPdf';
+import { damageNoticeFor } from './findDamage';
 import { discardPicked, sortFiles } from './sortFiles';
 
-const withoutExtension = (name) => name.replace(/\.(jpe?g|png|hei[cf])$/i, '');
+const withoutExtension = (name) => name.replace(/\.(jpe?g|png|hei[cf]|webp|avif|dng)$/i, '');
 const asPage = ({ uri, name }) => ({ id: newId(), imageUri: uri, rotation: 0, filter: 'original', name });
 
 /**
  * Imports picked files: the images as one Document in their order, and each PDF as its own. A bad file
- * becomes a refusal and the rest carry on. Gives `{ documents, refusals, imageParts }`, also after Cancel.
+ * becomes a refusal and the rest carry on; a PDF that is partly readable is imported and listed in
+ * `damaged`. Gives `{ documents, refusals, damaged, imageParts }`, also after Cancel.
  */
 export async function importFiles(files, { folderId = null, signal, onProgress } = {}) {
   const documents = [];
   const refusals = [];
+  const damaged = [];
   let imageParts = 0;
   let done = 0;
   const report = (more = 0) => onProgress?.(done + more, files.length);
@@ -41,7 +44,10 @@ export async function importFiles(files, { folderId = null, signal, onProgress }
   async function importOnePdf(file) {
     report();
     try {
-      documents.push(await importPdf(file, { folderId, signal }));
+      const document = await importPdf(file, { folderId, signal });
+      documents.push(document);
+      const cause = await damageNoticeFor(document, { signal });
+      if (cause) damaged.push({ name: file.name, cause });
     } catch (error) {
       if (error instanceof Cancelled || isDiskFull(error)) throw error;
       refusals.push({ name: file.name, cause: describeError(error) });
@@ -51,7 +57,7 @@ export async function importFiles(files, { folderId = null, signal, onProgress }
 
   try {
     report();
-    const sorted = await sortFiles(files, { withPdfs: true });
+    const sorted = await sortFiles(files, { withPdfs: true, signal });
     done = refusals.push(...sorted.refusals);
     await importImages(sorted.images);
     for (const file of sorted.pdfs) await importOnePdf(file);
@@ -60,5 +66,5 @@ export async function importFiles(files, { folderId = null, signal, onProgress }
   } finally {
     await discardPicked(files);
   }
-  return { documents, refusals, imageParts };
+  return { documents, refusals, damaged, imageParts };
 }

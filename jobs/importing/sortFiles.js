@@ -4,10 +4,11 @@ import { strings } from '../../locales';
 import { removeFile } from '../../services/files';
 import { encodePage } from '../pages/encodePage';
 import { inspectFile } from '../pages/inspectFile';
+import { isDamagedImage } from './findDamage';
 
 const { refused } = strings.scan;
 
-// Most browsers and older Android phones have no HEIC decoder, and only trying tells.
+// Beyond JPEG and PNG, decoders differ from device to device, and only trying tells.
 const canDecode = (imageUri) =>
   encodePage({ imageUri }, { dpi: 10, quality: 0.5 }).then(
     () => true,
@@ -17,7 +18,8 @@ const canDecode = (imageUri) =>
     },
   );
 
-async function causeOfRefusal(uri, header, withPdfs) {
+async function causeOfRefusal({ uri, isUnread, isScanned }, header, { withPdfs, signal }) {
+  if (isUnread) return refused.notCopied;
   if (!header) return strings.common.errors.fileMissing;
   if (header.size === 0) return refused.empty;
   if (header.type === 'pdf' && withPdfs) return null;
@@ -26,15 +28,21 @@ async function causeOfRefusal(uri, header, withPdfs) {
   if (pixels > MAX_IMAGE_PIXELS) return refused.tooLarge(MAX_IMAGE_PIXELS / 1e6);
   if (!header.isWhole) return refused.cutOff;
   if (!pixels) return strings.scan.undecodable;
-  return header.type === 'heic' && !(await canDecode(uri)) ? refused.heic : null;
+  if (header.isAnimated) return refused.animated;
+  const format = refused.formats[header.type];
+  if (format) return (await canDecode(uri)) ? null : refused.noDecoder(format);
+  return !isScanned && (await isDamagedImage(uri, header.type, { signal })) ? refused.damaged : null;
 }
 
-/** Sorts picked files by what they really are, into `images`, `pdfs` and `refusals` (`{ name, cause }`). */
-export async function sortFiles(files, { withPdfs = false } = {}) {
+/**
+ * Sorts picked files by what they really are, into `images`, `pdfs` and `refusals` (`{ name, cause }`).
+ * `options` are `{ withPdfs, signal }`.
+ */
+export async function sortFiles(files, options = {}) {
   const sorted = { images: [], pdfs: [], refusals: [] };
   for (const file of files) {
     const header = await inspectFile(file.uri);
-    const cause = await causeOfRefusal(file.uri, header, withPdfs);
+    const cause = await causeOfRefusal(file, header, options);
     if (cause) sorted.refusals.push({ name: file.name, cause });
     else sorted[header.type === 'pdf' ? 'pdfs' : 'images'].push({ ...file, type: header.type });
   }

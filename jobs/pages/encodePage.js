@@ -20,7 +20,7 @@ async function openPage({ imageUri, rotation = 0, size }) {
   const optionsFor = (longSide) => ({
     longSide,
     rotation,
-    transparent: header.type === 'png',
+    transparent: header.transparent,
     isFinalJpeg: header.type === 'jpeg' && longSide === pixels && !rotation,
   });
   return {

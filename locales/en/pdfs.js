@@ -1,5 +1,11 @@
 export const pdfs = {
   damaged: 'The PDF is damaged or incomplete.',
+  partlyDamaged: {
+    title: (count) => (count === 1 ? '1 PDF is damaged' : `${count} PDFs are damaged`),
+    somewhere: 'Part of this PDF is damaged. It was imported as it is; check it, or get another copy.',
+    onPages: (count, list) =>
+      `${count === 1 ? `Page ${list} is` : `Pages ${list} are`} damaged. The PDF was imported as it is; check it, or get another copy.`,
+  },
   tooLarge: (limit) => `The file is over the limit of ${limit} MB.`,
   cannotRewrite: 'Parts of this PDF cannot be read, so it cannot be changed safely.',
   needsPassword: 'This PDF needs its password.',

@@ -50,7 +50,7 @@ export const scan = {
   importing: {
     from: 'Import from',
     files: 'Files',
-    filesDetail: 'PDF, JPG, PNG or HEIC',
+    filesDetail: 'PDFs and images',
     photos: 'Photos',
     photosDetail: 'They become one PDF, in the order picked',
     title: 'Importing',
@@ -60,12 +60,18 @@ export const scan = {
   },
   refused: {
     title: (count) => (count === 1 ? '1 file was left out' : `${count} files were left out`),
+    bothTitles: (leftOut, damaged) => `${leftOut}, and ${damaged}`,
     line: (name, cause) => `${name}: ${cause}`,
     empty: 'The file is empty.',
     cutOff: 'The file is incomplete. It may have been cut off while it was copied.',
-    unknownType: 'It is not a PDF, JPG, PNG or HEIC file.',
-    notAnImage: 'It is not a JPG, PNG or HEIC image.',
+    unknownType: 'It is not a PDF, JPG, PNG, HEIC, WebP, AVIF or DNG file.',
+    notAnImage: 'It is not a JPG, PNG, HEIC, WebP, AVIF or DNG image.',
     tooLarge: (limit) => `The image is larger than ${limit} megapixels.`,
-    heic: 'This browser or device could not open the HEIC image. Save it as a JPG first.',
+    noDecoder: (format) =>
+      `This browser or device could not open the ${format} image. Save it as a JPG first.`,
+    formats: { heic: 'HEIC', avif: 'AVIF', webp: 'WebP', dng: 'RAW' },
+    animated: 'It is an animation. Save one frame as a JPG or PNG first.',
+    damaged: 'The image is damaged: part of its data is lost. Try another copy of it.',
+    notCopied: 'The file could not be read. If it is in cloud storage, download it first.',
   },
 };

@@ -21,10 +21,10 @@ const SOURCES = [
 
 export const openDraft = ({ id }) => router.navigate(`/scan/${id}`);
 
-function reportImport({ documents, refusals, imageParts }) {
+function reportImport({ documents, refusals, damaged, imageParts }) {
   const detail = imageParts > 1 ? split(MAX_PAGES, imageParts) : undefined;
   if (documents.length > 0) showToast({ title: importing.done(documents.length), detail });
-  reportRefusals(refusals);
+  reportRefusals(refusals, damaged);
 }
 
 /** Home's Scan and Import, which add to the folder given. `overlay` shows an import's progress. */
@@ -40,7 +40,7 @@ export function useAddDocuments(folderId) {
   const pickAndImport = () =>
     run(async (options) => {
       const source = await choose({ title: importing.from, options: SOURCES });
-      const files = await source?.pick();
+      const files = await source?.pick(options);
       if (files?.length) reportImport(await importFiles(files, { folderId, ...options }));
     });
 

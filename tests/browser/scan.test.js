@@ -69,6 +69,6 @@ test('images of every ordinary kind import upright, and HEIC is refused by name'
   expect(await importPage(page).importFiles(files, 'photos')).toMatch(/^IMG_1.HEIC: This browser .* HEIC/);
   await homePage(page).documents.click();
   const { bytes } = await documentDetailPage(page).share();
-  expect(cornerMarks(bytes)).toEqual(Array(13).fill('red top left'));
+  expect(cornerMarks(bytes)).toEqual(Array(15).fill('red top left'));
   expect(bytes.includes(GPS_MARK)).toBe(false);
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { readFileHeader } from '../../lib/images/fileHeader';
-import { drawPage, pageHeic, pageJpeg } from '../support/pageImages';
+import { drawPage, pageDng, pageHeic, pageJpeg } from '../support/pageImages';
 
 const headerOf = (bytes) =>
   readFileHeader({
@@ -38,6 +38,11 @@ const SAMPLES = [
   ],
   ['a PNG', 'png', async () => (await drawPage()).png().toBuffer()],
   ['a HEIC', 'heic', pageHeic],
+  ['an AVIF', 'avif', async () => (await drawPage()).avif({ effort: 0 }).toBuffer()],
+  ['a WebP', 'webp', async () => (await drawPage()).webp().toBuffer()],
+  ['a lossless WebP', 'webp', async () => (await drawPage()).webp({ lossless: true, effort: 0 }).toBuffer()],
+  ['a WebP with metadata', 'webp', async () => (await drawPage()).withMetadata().webp().toBuffer()],
+  ['a DNG', 'dng', pageDng],
 ];
 
 describe.each(SAMPLES)('%s', (_, type, make) => {
@@ -48,8 +53,8 @@ describe.each(SAMPLES)('%s', (_, type, make) => {
 
   test('gives its type and size, also with a video appended', async () => {
     const expected = { type, width: 420, height: 594, isWhole: true };
-    expect(await headerOf(bytes)).toEqual(expected);
-    expect(await headerOf(Buffer.concat([bytes, Buffer.alloc(200_000, 7)]))).toEqual(expected);
+    expect(await headerOf(bytes)).toMatchObject(expected);
+    expect(await headerOf(Buffer.concat([bytes, Buffer.alloc(200_000, 7)]))).toMatchObject(expected);
   });
 
   test('is not whole wherever it is cut', async () => {
@@ -63,5 +68,5 @@ describe.each(SAMPLES)('%s', (_, type, make) => {
 test('a PDF is found after leading junk, and other files have no type', async () => {
   expect(await headerOf(Buffer.from('\ufeff\r\n%PDF-1.4'))).toEqual({ type: 'pdf' });
   expect(await headerOf(Buffer.from('<html>Not found</html>'))).toEqual({ type: null });
-  expect(await headerOf(await (await drawPage()).webp().toBuffer())).toEqual({ type: null });
+  expect(await headerOf(await (await drawPage()).tiff().toBuffer())).toEqual({ type: null });
 });

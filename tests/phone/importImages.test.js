@@ -2,12 +2,15 @@ import fs from 'node:fs';
 import { filePicks } from 'expo-document-picker';
 import { photoPicks } from 'expo-image-picker';
 import { PDFDocument } from 'pdf-lib';
+import sharp from 'sharp';
 import { documents, folders } from '../../stores/library';
 import { openApp, see, tap, type } from '../support/app';
 import { awkwardImages, GPS_MARK } from '../support/awkwardImages';
 import { diskPath, filesOnDisk } from '../support/device';
-import { pageHeic, pageJpeg, pngClaiming } from '../support/pageImages';
+import { drawPage, pageDng, pageHeic, pageJpeg, pngClaiming } from '../support/pageImages';
 import { cornerMarks } from '../support/pdfPages';
+import { samplePdf } from '../support/samplePdfs';
+import { zeroed } from '../support/zeroed';
 
 const pickerCopies = () => filesOnDisk('cache').filter((path) => path.includes('Picker/'));
 
@@ -15,6 +18,7 @@ test('photos of every ordinary kind become one upright PDF with no location in i
   const photos = [
     { name: 'IMG_1.HEIC', bytes: await pageHeic({ color: 'blue' }) },
     ...(await awkwardImages()),
+    { name: 'IMG_2.DNG', bytes: await pageDng() },
   ];
   expect(photos[1].bytes.includes(GPS_MARK)).toBe(true);
   photoPicks.push(photos);
@@ -25,7 +29,7 @@ test('photos of every ordinary kind become one upright PDF with no location in i
 
   const [{ fileUri, source }] = documents.all();
   expect(source).toBe('import');
-  expect(cornerMarks(diskPath(fileUri))).toEqual(['blue top left', ...Array(13).fill('red top left')]);
+  expect(cornerMarks(diskPath(fileUri))).toEqual(['blue top left', ...Array(16).fill('red top left')]);
   for (const path of filesOnDisk()) expect(fs.readFileSync(diskPath(path)).includes(GPS_MARK)).toBe(false);
   expect(pickerCopies()).toEqual([]);
 });
@@ -59,7 +63,7 @@ test('a mixed pick imports what it can into the folder on show, and names each b
   await see(/empty.jpg: The file is empty/);
   await see(/cut.jpg: The file is incomplete/);
   await see(/scrambled.png: This device could not read the image/);
-  await see(/notes.png: It is not a PDF, JPG, PNG or HEIC file/);
+  await see(/notes.png: It is not a PDF, JPG, PNG, HEIC, WebP, AVIF or DNG file/);
   await see(/mural.png: The image is larger than 100 megapixels/);
   const folderId = folders.all()[0].id;
   expect(documents.all()).toMatchObject([
@@ -68,6 +72,35 @@ test('a mixed pick imports what it can into the folder on show, and names each b
   ]);
   expect(cornerMarks(diskPath(documents.all()[0].fileUri))).toEqual(['green top left']);
   expect(pickerCopies()).toEqual([]);
+});
+
+test('one dialog names what was left out as damaged or unreadable, and what came in damaged', async () => {
+  const jpeg = await pageJpeg();
+  const webp = await (await drawPage()).webp().toBuffer();
+  const frames = [jpeg, await pageJpeg({ color: 'blue' })];
+  filePicks.push([
+    { name: 'Receipt.jpg', bytes: zeroed(jpeg) },
+    {
+      name: 'Lease.pdf',
+      bytes: zeroed(await samplePdf([{ text: 'Lease' }, { image: new Uint8Array(jpeg) }])),
+    },
+    { name: 'Odd.webp', bytes: zeroed(webp, 20, 6) },
+    {
+      name: 'Sticker.webp',
+      bytes: await sharp(frames, { join: { animated: true } })
+        .webp()
+        .toBuffer(),
+    },
+  ]);
+  await openApp();
+  await tap('Import');
+  await tap(/Files/);
+  await see('3 files were left out, and 1 PDF is damaged');
+  await see(/Receipt.jpg: The image is damaged/);
+  await see(/Odd.webp: This browser or device could not open the WebP image/);
+  await see(/Sticker.webp: It is an animation/);
+  await see(/Lease.pdf: Page 2 is damaged. The PDF was imported as it is/);
+  expect(documents.all()).toMatchObject([{ title: 'Lease', pageCount: 2 }]);
 });
 
 test('the image picker’s iOS source asks for a live photo only when one is wanted', () => {

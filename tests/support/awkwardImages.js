@@ -41,5 +41,7 @@ export async function awkwardImages() {
     file('16-bit.png', (page) => page.toColourspace('rgb16').png()),
     file('really-a-png.jpg', (page) => page.png({ palette: true })),
     file('transparent.png', () => sharp(Buffer.from(TRANSPARENT)).png()),
+    file('transparent.webp', () => sharp(Buffer.from(TRANSPARENT)).webp()),
+    file('transparent.avif', () => sharp(Buffer.from(TRANSPARENT)).avif({ effort: 0 })),
   ]);
 }

@@ -67,6 +67,30 @@ export async function pageHeic(options) {
   return bytes;
 }
 
+/** A DNG's structure around plain RGB, which sharp reads as a phone reads the sensor's data. */
+export async function pageDng(options) {
+  const { data, info } = await (await drawPage(options)).raw().toBuffer({ resolveWithObject: true });
+  const header = Buffer.alloc(160);
+  // Width, height, bits, no compression, RGB, the data's start, channels, its length, and the DNG version.
+  const tags = {
+    256: info.width,
+    257: info.height,
+    258: 8,
+    259: 1,
+    262: 2,
+    273: header.length,
+    277: 3,
+    279: data.length,
+    50706: 0x0401,
+  };
+  header.write(`II*\0\x08\0\0\0${String.fromCharCode(Object.keys(tags).length)}`);
+  Object.entries(tags).forEach(([tag, value], index) => {
+    const [kind, count] = tag === '50706' ? [1, 4] : [4, 1];
+    header.set(new Uint8Array(Uint32Array.of((kind << 16) | tag, count, value).buffer), 10 + index * 12);
+  });
+  return Buffer.concat([header, data]);
+}
+
 /** A small PNG whose header claims another size. */
 export async function pngClaiming(width, height) {
   const bytes = await (await drawPage()).png().toBuffer();

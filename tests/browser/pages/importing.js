@@ -1,5 +1,5 @@
 import { strings } from '../../../locales';
-import { dialog } from './controls';
+import { answerDialog, dialog } from './controls';
 import { homePage } from './home';
 import { LONG_JOB, takeRefusals } from './scan';
 import { chooseFiles } from './system';
@@ -17,6 +17,8 @@ export function importPage(page) {
         .or(page.getByRole('dialog', { name: /left out/ }))
         .first()
         .waitFor(LONG_JOB);
+      const damageNotice = page.getByRole('dialog', { name: /^\d+ PDFs? .* damaged/ });
+      if (await damageNotice.isVisible()) await answerDialog(page, strings.common.ok);
       return takeRefusals(page);
     },
   };
