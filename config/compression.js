@@ -13,8 +13,11 @@ export const MIN_SAVING_PERCENT = 5;
 /** The largest PDF that Compress and Watermark load whole. */
 export const MAX_EDITABLE_BYTES = 100e6;
 
-/** The pages of a scan that are compressed, or encoded for an estimate, at one time. */
-export const SCAN_PAGES_AT_ONCE = 3;
+/** The pages that are compressed, or encoded for an estimate, at one time. */
+export const COMPRESSED_AT_ONCE = 3;
 
-/** How many of a scan's pages an estimate encodes at every level. One-bit sizes follow the dpi closely. */
-export const SCAN_PAGES_EXACT = { colour: 6, bilevel: 3 };
+/** How an estimate samples; see lib/compression/estimateSizes. One-bit sizes follow the dpi closely. */
+export const ESTIMATE_SAMPLES = {
+  colour: { maxProbed: 30, maxExact: 6, carryOver: { low: 0.45, medium: 0.87 } },
+  bilevel: { maxProbed: 30, maxExact: 3 },
+};

@@ -18,5 +18,5 @@ export const FIRST_OTHER_COLOR = '#9000C8';
 
 export const DEFAULT_MARK = { text: MARK_PRESETS[0], opacity: 30, angle: 'diagonal', color: MARK_COLORS.red };
 
-/** For an unmarked version written after its marked one, which recovery must not take for the newer. */
+/** For an unmarked version written along with its marked one, which recovery must not take for the newer. */
 export const UNMARKED_EXTENSION = 'unmarked.pdf';

@@ -1,12 +1,14 @@
 import { MAX_EDITABLE_BYTES } from '../config/compression';
 import { strings } from '../locales';
 import { UserError } from './errors';
+import { isPdfPage } from './pages/pageList';
 
 function refusalOf({ protection, pages, sizeBytes }, action) {
   const { password, tooLarge } = strings.protection;
   if (protection === 'password') return password[action];
-  // Without stored pages, the whole file has to be held in memory.
-  if (pages.length === 0 && sizeBytes > MAX_EDITABLE_BYTES) return tooLarge[action](MAX_EDITABLE_BYTES / 1e6);
+  // To change pages of a PDF, the whole file has to be held in memory.
+  if (pages.some(isPdfPage) && sizeBytes > MAX_EDITABLE_BYTES)
+    return tooLarge[action](MAX_EDITABLE_BYTES / 1e6);
   return null;
 }
 

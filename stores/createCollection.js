@@ -1,47 +1,61 @@
-import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { UserError } from '../lib/errors';
 import { strings } from '../locales';
 import { newId } from '../services/ids';
-import { listKeys, readRecords, writeRecord } from '../services/records';
+import { writeRecord } from '../services/records';
+import { commit, inTurn } from './commit';
+import { readTextsUnder } from './journal';
 import { newPathIn, pathsIn, sweepFolder } from './recordFiles';
-import { decodeRecord, encodeRecord } from './recordFormat';
+import { NEWER, decodeRecord, encodeRecord } from './recordFormat';
 
 const indexed = (byId) => ({ byId, records: Array.from(byId.values()) });
 
 /**
  * A store of records with one storage key each. With `folder`, each record owns the files in
- * `folder/id/`. Memory changes only after the disk has. docs/storage.md gives the rules.
+ * `folder/id/`. `upgrades` and `isValid` are as for decodeRecord. docs/storage.md gives the rules.
  */
-export function createCollection({ name, folder, isValid = () => true }) {
+export function createCollection({ name, folder, isValid = () => true, upgrades }) {
   const useStore = create(() => indexed(new Map()));
-  const inTurn = pLimit(1);
   const openChanges = new Map();
   const unreadable = new Map();
+  const newer = new Set();
 
   const keyOf = (id) => `${name}:${id}`;
   const noteOf = (id) => `pending:${name}:${id}`;
   const folderOf = (id) => `${folder}/${id}`;
   const get = (id) => useStore.getState().byId.get(id);
 
-  /** Replaces a record by what `next` makes of the current one; null removes it. */
-  const write = (id, next) =>
-    inTurn(async () => {
-      const record = next(get(id));
-      const damagedText = unreadable.get(id);
-      if (damagedText) await writeRecord(`aside:${keyOf(id)}:${newId()}`, damagedText);
-      await writeRecord(keyOf(id), encodeRecord(record), damagedText ?? encodeRecord(get(id)));
+  /** For `commit`: replaces a record by what `next` makes of the current one; null removes it. */
+  const change = (id, next) => () => {
+    if (newer.has(id)) throw new UserError(strings.common.needsUpdate.message);
+    const record = next(get(id));
+    const damagedText = unreadable.get(id);
+    const texts = [[keyOf(id), encodeRecord(record), damagedText ?? encodeRecord(get(id))]];
+    if (damagedText) texts.push([`aside:${keyOf(id)}:${newId()}`, damagedText]);
+
+    function show() {
       unreadable.delete(id);
       const byId = new Map(useStore.getState().byId);
       if (record) byId.set(id, record);
       else byId.delete(id);
       useStore.setState(indexed(byId));
       return record;
+    }
+    return { texts, show };
+  };
+
+  /** For `commit`. `fields` are those to set, or a function from the record to them. */
+  const changeFields = (id, fields) =>
+    change(id, (record) => {
+      if (!record) throw new UserError(strings.common.errors.deleted);
+      return { ...record, ...(typeof fields === 'function' ? fields(record) : fields) };
     });
+
+  const write = (id, next) => commit(change(id, next));
 
   const settle = (id) =>
     inTurn(async () => {
-      if (openChanges.get(id) || unreadable.has(id)) return;
+      if (openChanges.get(id) || unreadable.has(id) || newer.has(id)) return;
       await sweepFolder(folderOf(id), id, get(id));
       await writeRecord(noteOf(id), null);
     }).catch(() => {
@@ -61,22 +75,17 @@ export function createCollection({ name, folder, isValid = () => true }) {
   }
 
   async function load() {
-    const keys = await listKeys();
-    const idsUnder = (prefix) =>
-      keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
-    const ids = idsUnder(keyOf(''));
-    const texts = new Map(await readRecords(ids.map(keyOf)));
+    const [texts, notes] = await Promise.all([keyOf(''), noteOf('')].map(readTextsUnder));
     const byId = new Map();
-    unreadable.clear();
-    openChanges.clear();
-    for (const id of ids) {
-      const text = texts.get(keyOf(id));
-      const record = decodeRecord(text, (stored) => stored.id === id && isValid(stored));
-      if (record) byId.set(id, record);
+    for (const known of [unreadable, newer, openChanges]) known.clear();
+    for (const [id, text] of texts) {
+      const record = decodeRecord(text, (stored) => stored.id === id && isValid(stored), upgrades);
+      if (record === NEWER) newer.add(id);
+      else if (record) byId.set(id, record);
       else unreadable.set(id, text);
     }
     useStore.setState(indexed(byId));
-    await Promise.all(idsUnder(noteOf('')).map(settle));
+    await Promise.all(Array.from(notes.keys(), settle));
   }
 
   /** Replaces each unreadable record by what `rebuild` makes of its files, newest first. Gives how many. */
@@ -89,13 +98,6 @@ export function createCollection({ name, folder, isValid = () => true }) {
     return before - unreadable.size;
   }
 
-  /** `change` is the fields to set, or a function from the record to them. */
-  const update = (id, change) =>
-    write(id, (record) => {
-      if (!record) throw new UserError(strings.common.errors.deleted);
-      return { ...record, ...(typeof change === 'function' ? change(record) : change) };
-    });
-
   const erase = (id) => write(id, () => null);
 
   return {
@@ -104,11 +106,14 @@ export function createCollection({ name, folder, isValid = () => true }) {
     useOne: (id) => useStore((state) => state.byId.get(id)),
     all: () => useStore.getState().records,
     add: (record) => write(record.id, () => record),
+    update: (id, fields) => commit(changeFields(id, fields)),
     remove: folder ? (id) => withFiles(id, () => erase(id)) : erase,
+    hasNewer: () => newer.size > 0,
+    change,
+    changeFields,
     get,
     load,
     recover,
-    update,
     withFiles,
     write,
   };

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { commit } from './commit';
 import { createCollection } from './createCollection';
 
 const ID = 'current';
@@ -10,13 +11,15 @@ export function createSingleRecord(name, defaults, isValid) {
   const withDefaults = ({ id, ...fields } = {}) => ({ ...defaults, ...fields });
   collection.useStore.subscribe(() => useStore.setState(withDefaults(collection.get(ID)), true));
 
-  /** `change` is the fields to set, or a function from the current values to them. */
-  const update = (change) =>
-    collection.write(ID, (stored) => ({
+  /** For `commit`. `fields` are those to set, or a function from the current values to them. */
+  const changeFields = (fields) =>
+    collection.change(ID, (stored) => ({
       ...stored,
-      ...(typeof change === 'function' ? change(withDefaults(stored)) : change),
+      ...(typeof fields === 'function' ? fields(withDefaults(stored)) : fields),
       id: ID,
     }));
 
-  return { useStore, get: useStore.getState, load: collection.load, update };
+  const { load, hasNewer } = collection;
+  const update = (fields) => commit(changeFields(fields));
+  return { useStore, get: useStore.getState, load, hasNewer, changeFields, update };
 }

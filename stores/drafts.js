@@ -1,12 +1,11 @@
 import { createCollection } from './createCollection';
-import { isText } from './recordFormat';
+import { draftFromVersion1 } from './fromVersion1';
+import { hasSource, isText } from './recordFormat';
 
-/**
- * Scans that are not saved yet: `{ id, title, folderId, pages, documentId, partsSaved }`. `documentId` is the
- * id that the next saved Document will have, which is how a launch tells that a save went through.
- */
+/** Pages on their way to a new Document, or back to the one that `documentId` names. */
 export const drafts = createCollection({
   name: 'draft',
   folder: 'drafts',
-  isValid: ({ title, pages }) => isText(title) && pages.every((page) => isText(page.imageUri)),
+  upgrades: { 1: draftFromVersion1 },
+  isValid: ({ title, pages }) => isText(title) && pages.every(hasSource),
 });

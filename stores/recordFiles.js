@@ -1,4 +1,4 @@
-import { derivedFolderOf, scratchFolderOf } from '../lib/locations';
+import { derivedFolderOf, fileOf, scratchFolderOf } from '../lib/locations';
 import { listFolder, removeFile } from '../services/files';
 import { newId } from '../services/ids';
 
@@ -7,8 +7,8 @@ export const newPathIn = (folder, extension) => `${folder}/${Date.now()}-${newId
 
 export const pathsIn = async (folder) => (await listFolder(folder)).sort().map((name) => `${folder}/${name}`);
 
-const leavesOf = (value) =>
-  value && typeof value === 'object' ? Object.values(value).flatMap(leavesOf) : value;
+const filesNamedIn = (value) =>
+  value && typeof value === 'object' ? Object.values(value).flatMap(filesNamedIn) : fileOf(String(value));
 
 async function removeWithDerived(path) {
   await removeFile(derivedFolderOf(path));
@@ -21,6 +21,6 @@ export async function sweepFolder(folder, id, record) {
     await removeFile(scratchFolderOf(id));
     return removeWithDerived(folder);
   }
-  const named = new Set(leavesOf(record));
+  const named = new Set(filesNamedIn(record));
   for (const path of await pathsIn(folder)) if (!named.has(path)) await removeWithDerived(path);
 }

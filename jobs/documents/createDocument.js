@@ -1,11 +1,12 @@
-import { newId } from '../../services/ids';
-import { documents } from '../../stores/library';
-import { newDocumentRecord } from './newDocumentRecord';
-import { writePdfVersion } from './writePdfVersion';
+import { pdfRun } from '../../lib/pages/pageList';
+import { withScratchFolder } from '../scratch';
+import { publish } from './publish';
 
-/**
- * `write({ id, fileUri, newPath })` writes the PDF to `fileUri`, and any other file of the Document to
- * `newPath(extension)`. It returns `pageCount` and whatever other fields it knows.
- */
-export const createDocument = ({ id = newId(), ...fields }, write) =>
-  writePdfVersion(id, write, (written) => documents.add(newDocumentRecord({ ...fields, ...written, id })));
+/** Makes a Document of the PDF that `write({ fileUri })` writes. That gives `pageCount` and any other fields. */
+export const createDocument = (fields, write) =>
+  withScratchFolder(async (folder) => {
+    const baseUri = `${folder}/base.pdf`;
+    const written = await write({ fileUri: baseUri });
+    const base = { baseUri, pages: [pdfRun(baseUri, written.pageCount)], isSpare: true };
+    return publish(base, [], { fields: { ...fields, ...written } });
+  });

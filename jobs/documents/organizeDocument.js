@@ -1,6 +1,6 @@
 import { defaultTitle, typedTitle } from '../../lib/titles';
 import { documents } from '../../stores/library';
-import { changeDocument } from './reviseDocument';
+import { changeDocument } from './changeDocument';
 
 export const renameDocument = async ({ id, createdAt }, text) =>
   changeDocument(id, { title: typedTitle(text, defaultTitle(createdAt)) });

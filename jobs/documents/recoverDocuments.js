@@ -1,5 +1,6 @@
 import { UNMARKED_EXTENSION } from '../../config/watermark';
 import { formatStamp } from '../../lib/format';
+import { pdfRun } from '../../lib/pages/pageList';
 import { strings } from '../../locales';
 import { sizeOf } from '../../services/files';
 import { documents } from '../../stores/library';
@@ -10,7 +11,9 @@ import { newDocumentRecord } from './newDocumentRecord';
 const { recovered, recoveredDetail, recoveredTitle } = strings.library;
 
 async function recordForNewestPdf(id, paths) {
-  for (const fileUri of paths.filter((path) => path.endsWith('.pdf') && !path.endsWith(UNMARKED_EXTENSION))) {
+  const pdfs = paths.filter((path) => path.endsWith('.pdf'));
+  // An unmarked version is the Document only once its marks, and so its other PDFs, have gone.
+  for (const fileUri of new Set([...pdfs.filter((path) => !path.endsWith(UNMARKED_EXTENSION)), ...pdfs])) {
     // Only a write that a kill interrupted is passed over. Any other failure waits for the next launch.
     if (await isCutShort(fileUri)) continue;
     const facts = await inspectPdf(fileUri);
@@ -20,6 +23,8 @@ async function recordForNewestPdf(id, paths) {
       id,
       title,
       fileUri,
+      baseUri: fileUri,
+      pages: [pdfRun(fileUri, facts.pageCount)],
       source: 'import',
       sizeBytes: await sizeOf(fileUri),
     });

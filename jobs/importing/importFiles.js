@@ -1,16 +1,22 @@
+import { PAGES_AT_ONCE } from '../../config/scan';
 import { Cancelled, describeError, isDiskFull } from '../../lib/errors';
-import { splitIntoParts } from '../../lib/scan/pageOrder';
-import { partTitle } from '../../lib/scan/partTitle';
+import { UndecodableImage } from '../../lib/images/UndecodableImage';
+import { mapAtOnce } from '../../lib/mapAtOnce';
+import { splitIntoParts } from '../../lib/pages/pageOrder';
+import { partTitle } from '../../lib/pages/partTitle';
 import { defaultTitle } from '../../lib/titles';
 import { strings } from '../../locales';
+import { moveFile } from '../../services/files';
 import { newId } from '../../services/ids';
-import { createPagesDocument } from '../pages/createPagesDocument';
+import { publish } from '../documents/publish';
+import { asSaved } from '../pages/cachedPicture';
+import { compose } from '../pages/compose';
 import { importPdf } from '../pdfs/importPdf';
+import { withScratchFolder } from '../scratch';
 import { damageNoticeFor } from './findDamage';
 import { discardPicked, sortFiles } from './sortFiles';
 
 const withoutExtension = (name) => name.replace(/\.(jpe?g|png|hei[cf]|webp|avif|dng)$/i, '');
-const asPage = ({ uri, name }) => ({ id: newId(), imageUri: uri, rotation: 0, filter: 'original', name });
 
 /**
  * Imports picked files: the images as one Document in their order, and each PDF as its own. A bad file
@@ -25,20 +31,28 @@ export async function importFiles(files, { folderId = null, signal, onProgress }
   let done = 0;
   const report = (more = 0) => onProgress?.(done + more, files.length);
 
-  async function importImages(images) {
+  async function pageOf({ uri, name, type }, folder) {
+    const id = newId();
+    const imageUri = `${folder}/${id}.${type}`;
+    await moveFile(uri, imageUri);
+    return asSaved({ id, imageUri, rotation: 0, filter: 'original' }).catch((error) => {
+      if (!(error instanceof UndecodableImage)) throw error;
+      refusals.push({ name, cause: strings.scan.undecodable });
+    });
+  }
+
+  async function importImages(images, folder) {
     const title = images.length === 1 ? withoutExtension(images[0].name) : defaultTitle();
-    const parts = splitIntoParts(images.map(asPage));
-    for (const [index, pages] of parts.entries()) {
+    const options = { signal, onProgress: report };
+    const pages = await mapAtOnce(images, PAGES_AT_ONCE, (image) => pageOf(image, folder), options);
+    const parts = splitIntoParts(pages.filter(Boolean));
+    for (const [index, part] of parts.entries()) {
       const fields = { title: partTitle(title, index, parts.length), source: 'import', folderId };
-      const onUndecodable = ({ name }) => refusals.push({ name, cause: strings.scan.undecodable });
-      const document = await createPagesDocument(fields, pages, {
-        signal,
-        onProgress: report,
-        onUndecodable,
-      });
-      if (document) imageParts = documents.push(document);
-      done += pages.length;
+      imageParts = documents.push(
+        await publish(await compose(part, folder, { signal }), [], { fields, signal }),
+      );
     }
+    done += images.length;
   }
 
   async function importOnePdf(file) {
@@ -59,7 +73,7 @@ export async function importFiles(files, { folderId = null, signal, onProgress }
     report();
     const sorted = await sortFiles(files, { withPdfs: true, signal });
     done = refusals.push(...sorted.refusals);
-    await importImages(sorted.images);
+    await withScratchFolder((folder) => importImages(sorted.images, folder));
     for (const file of sorted.pdfs) await importOnePdf(file);
   } catch (error) {
     if (!(error instanceof Cancelled)) throw error;

@@ -10,7 +10,7 @@ export const newDraft = (id, fields) => ({
   id,
   title: '',
   folderId: null,
-  documentId: newId(),
+  documentId: null,
   partsSaved: 0,
   ...fields,
 });

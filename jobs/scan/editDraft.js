@@ -1,4 +1,4 @@
-import { movedTo } from '../../lib/scan/pageOrder';
+import { movedTo } from '../../lib/pages/pageOrder';
 import { strings } from '../../locales';
 import { drafts } from '../../stores/drafts';
 import { confirm } from '../../stores/overlays';

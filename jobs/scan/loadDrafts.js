@@ -5,7 +5,6 @@ import { drafts } from '../../stores/drafts';
 import { discardPicked } from '../importing/sortFiles';
 import { reportError } from '../reportError';
 import { newDraft, startDraft } from './addToDraft';
-import { dropSavedPages } from './saveDraft';
 
 const pageOf = (imageUri) => ({ id: newId(), imageUri, rotation: 0, filter: 'original' });
 
@@ -22,7 +21,6 @@ async function adoptLeftoverScans() {
 async function finishInterruptedWork() {
   await drafts.recover(rebuildDraft);
   await adoptLeftoverScans();
-  for (const { id } of drafts.all()) await dropSavedPages(id);
   await clearLibraryCaches();
 }
 

@@ -1,6 +1,6 @@
-import pLimit from 'p-limit';
 import { LEVEL_NAMES } from '../../config/compression';
 import { throwIfCancelled } from '../errors';
+import { mapAtOnce } from '../mapAtOnce';
 import { byLevel } from './levels';
 import { createSizeModel, PROBE_LEVEL } from './sizeModel';
 
@@ -19,8 +19,6 @@ export async function estimateSizes(
   { signal, onEstimate },
 ) {
   const model = createSizeModel(pages, carryOver);
-  const limit = pLimit(atOnce);
-  let hasFailed = false;
 
   function report(settled) {
     throwIfCancelled(signal);
@@ -30,26 +28,19 @@ export async function estimateSizes(
     return estimates;
   }
 
-  const encode = (index, level) =>
-    limit(async () => {
-      if (hasFailed) return;
-      try {
-        throwIfCancelled(signal);
-        model.note(index, level, await measure(index, level));
-        report(false);
-      } catch (error) {
-        hasFailed = true;
-        throw error;
-      }
-    });
+  async function note([index, level]) {
+    model.note(index, level, await measure(index, level));
+    report(false);
+  }
+  const pairs = (indexes, levels) => indexes.flatMap((index) => levels.map((level) => [index, level]));
 
   // Typical pages go first, so that the early figures are already close.
   const probed =
     pages.length > maxProbed
       ? model.representatives(maxProbed)
       : [...new Set([...model.representatives(maxExact), ...pages.keys()])];
-  await Promise.all(probed.map((index) => encode(index, PROBE_LEVEL)));
+  await mapAtOnce(pairs(probed, [PROBE_LEVEL]), atOnce, note, { signal });
   const exact = model.representatives(maxExact, probed);
-  await Promise.all(exact.flatMap((index) => OTHER_LEVELS.map((level) => encode(index, level))));
+  await mapAtOnce(pairs(exact, OTHER_LEVELS), atOnce, note, { signal });
   return report(true);
 }

@@ -1,8 +1,6 @@
-/** A scan has none, even once it has lost its stored pages. */
-export const mayHaveText = ({ pages, source }) => pages.length === 0 && source !== 'scan';
+import { isPdfPage } from '../pages/pageList';
 
-/** Whether a Document's marks exist only as part of its pages, and so are compressed with them. */
-export const hasFixedMarks = ({ marks, unmarkedUri }) => marks.length > 0 && !unmarkedUri;
+export const mayHaveText = ({ pages }) => pages.some(isPdfPage);
 
 /** What goes for good if a compression result replaces its original. */
 export function lossesOf({ original, bilevel, renderedPages }) {

@@ -1,3 +1,6 @@
+import { PDFCrossRefSection, PDFRef, PDFTrailerDict } from 'pdf-lib';
+import { bytesOf } from './objects';
+
 // A row is a type, then an offset or an object stream's number, then a generation or a place in that stream.
 const WIDTHS = [1, 4, 2];
 const ROW_BYTES = 7;
@@ -30,21 +33,40 @@ export function startCrossReferences() {
     return bytes;
   }
 
-  return {
-    addInFile: (ref, offset) =>
-      rows.push({ number: ref.objectNumber, type: IN_FILE, where: offset, detail: ref.generationNumber }),
-    addPacked: (ref, streamRef, place) =>
-      rows.push({ number: ref.objectNumber, type: PACKED, where: streamRef.objectNumber, detail: place }),
-    toStream(context, trailer) {
-      rows.sort((a, b) => a.number - b.number);
-      return context.flateStream(predictedRows(), {
-        ...trailer,
-        Type: 'XRef',
-        Size: rows.at(-1).number + 1,
-        Index: sections(),
-        W: WIDTHS,
-        DecodeParms: { Predictor: 12, Columns: ROW_BYTES },
-      });
-    },
-  };
+  const addInFile = (ref, offset) =>
+    rows.push({ number: ref.objectNumber, type: IN_FILE, where: offset, detail: ref.generationNumber });
+
+  const addPacked = (ref, streamRef, place) =>
+    rows.push({ number: ref.objectNumber, type: PACKED, where: streamRef.objectNumber, detail: place });
+
+  const size = () => rows.at(-1).number + 1;
+
+  function asStream(context, trailer, offset) {
+    const number = size();
+    addInFile(PDFRef.of(number), offset);
+    const stream = context.flateStream(predictedRows(), {
+      ...trailer,
+      Type: 'XRef',
+      Size: size(),
+      Index: sections(),
+      W: WIDTHS,
+      DecodeParms: { Predictor: 12, Columns: ROW_BYTES },
+    });
+    return [`${number} 0 obj\n`, bytesOf(stream), '\nendobj'];
+  }
+
+  function asTable(context, trailer) {
+    const table = PDFCrossRefSection.create();
+    for (const { number, where, detail } of rows.slice(1)) table.addEntry(PDFRef.of(number, detail), where);
+    return [table, PDFTrailerDict.of(context.obj({ Size: size(), ...trailer }))].map(bytesOf);
+  }
+
+  /** The parts that end a file which is `offset` bytes long so far. Only a stream can list packed objects. */
+  function ending(context, trailer, offset) {
+    rows.sort((a, b) => a.number - b.number);
+    const form = rows.some(({ type }) => type === PACKED) ? asStream : asTable;
+    return [...form(context, trailer, offset), `\nstartxref\n${offset}\n%%EOF\n`];
+  }
+
+  return { addInFile, addPacked, ending };
 }

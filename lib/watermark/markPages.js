@@ -49,13 +49,13 @@ function contentsOf(node) {
   return array instanceof PDFArray ? array.asArray() : [contents].filter(Boolean);
 }
 
-/** Draws `marks`, in order, over every page. `pages` are page dictionaries of the pdf-lib `context`. */
-export async function markPages(context, pages, marks, typeface) {
+/** Draws over each of `pages`, dictionaries of the pdf-lib `context`, its list in `marksByPage`, in order. */
+export async function markPages(context, pages, marksByPage, typeface) {
   const painter = createLinePainter(context, typeface);
-  const forms = [];
-  for (const mark of marks) {
+  const forms = new Map();
+  for (const mark of new Set(marksByPage.flat())) {
     const set = await setMarkText(typeface, mark.text, MASK_PIXELS);
-    forms.push({ ref: markForm(context, painter, set, mark), ink: set.ink, angle: mark.angle });
+    forms.set(mark, { ref: markForm(context, painter, set, mark), ink: set.ink, angle: mark.angle });
   }
   await painter.finish();
 
@@ -65,11 +65,14 @@ export async function markPages(context, pages, marks, typeface) {
     return streams.get(content);
   }
 
-  for (const node of new Set(pages)) {
+  for (const [node, marks] of new Map(pages.map((page, index) => [page, marksByPage[index]]))) {
+    if (marks.length === 0) continue;
     const page = pageGeometry({ node });
-    const drawn = forms.map(
-      ({ ref, ink, angle }) => `q ${operands(...placeMark(ink, angle, page))} cm ${nameIn(node, ref)} Do Q`,
-    );
+    const drawn = marks
+      .map((mark) => forms.get(mark))
+      .map(
+        ({ ref, ink, angle }) => `q ${operands(...placeMark(ink, angle, page))} cm ${nameIn(node, ref)} Do Q`,
+      );
     const over = `${RESTORE} ${operands(...page.matrix)} cm ${drawn.join(' ')} ${REBALANCE}\n`;
     node.set(PDFName.Contents, context.obj([sharedStream(SAVE), ...contentsOf(node), sharedStream(over)]));
   }

@@ -21,6 +21,10 @@ export const common = {
   pages: counted('page', 'pages'),
   documents: counted('document', 'documents'),
   tabs: { home: 'Home', qr: 'QR', cleanup: 'Cleanup', settings: 'Settings' },
+  needsUpdate: {
+    title: 'Sheaf needs updating',
+    message: 'Some items were saved by a newer version of Sheaf. They are safe. Update the app to use them.',
+  },
   errors: {
     diskFull: 'There is not enough free space on this device. Free some and try again.',
     browserSettings: 'Change the permission in this site’s settings, beside the browser’s address bar.',

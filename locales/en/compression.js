@@ -20,8 +20,6 @@ export const compression = {
   bilevelDetail: 'Much smaller for text. Colours and photos are lost.',
   rasterizeWarning:
     'Pages are turned into pictures where that makes them smaller. Their text will no longer be selectable.',
-  fixedMarkWarning:
-    'Black and white may remove or blacken this document’s watermark. Check the pages before you keep it.',
   estimating: 'Estimating…',
   refining: 'Refining the estimates…',
   noEstimate: 'No estimate',

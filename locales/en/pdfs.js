@@ -11,7 +11,6 @@ export const pdfs = {
   needsPassword: 'This PDF needs its password.',
   wrongPassword: 'That password does not open this PDF.',
   noPreview: 'This page cannot be shown here. It is unchanged in the file.',
-  notDrawnWhole: (page) => `Page ${page} cannot be drawn in full, so no copy was made.`,
   renderer: {
     stopped: 'Drawing this PDF took too long or ran out of memory. The file is unchanged.',
     cannotStart:

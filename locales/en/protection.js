@@ -8,8 +8,7 @@ export const protection = {
     watermark: (megabytes) => `PDFs over ${megabytes} MB can’t be watermarked. You can still share this one.`,
   },
   warnings: {
-    encrypted:
-      'This PDF is encrypted, so Sheaf makes a copy from pictures of its pages. The copy will have no protection, selectable text or links.',
+    encrypted: 'This PDF is encrypted, so Sheaf changes a copy. The copy will have no protection.',
     signed: 'This PDF is digitally signed. The signature won’t carry over, so Sheaf only makes a copy.',
   },
 };

@@ -11,7 +11,7 @@ import { space } from '../../constants/theme';
 import { useJob } from '../../hooks/useJob';
 import { useColors } from '../../hooks/useTheme';
 import { compressDocument } from '../../jobs/compression/compressDocument';
-import { hasFixedMarks, mayHaveText } from '../../lib/compression/losses';
+import { mayHaveText } from '../../lib/compression/losses';
 import { describeError } from '../../lib/errors';
 import { formatSize } from '../../lib/format';
 import { editRulesOf } from '../../lib/protection';
@@ -39,12 +39,10 @@ function Summary({ document, isRefining }) {
 
 function Warnings({ document, estimateError }) {
   const { warning } = editRulesOf(document, 'compress');
-  // An encrypted file's own warning covers its text.
-  const losesText = mayHaveText(document) && document.protection !== 'encrypted';
   return (
     <>
       {warning && <Notice tone="warning" message={warning} />}
-      {losesText && <Notice tone="warning" message={text.rasterizeWarning} />}
+      {mayHaveText(document) && <Notice tone="warning" message={text.rasterizeWarning} />}
       {estimateError && <Notice tone="error" message={text.estimateFailed(describeError(estimateError))} />}
     </>
   );
@@ -118,7 +116,6 @@ export function CompressSheet({ document, onClose }) {
         disabled={job.busy}
         onChange={(isOn) => setChoice({ level, bilevel: isOn })}
       />
-      {bilevel && hasFixedMarks(document) && <Notice tone="warning" message={text.fixedMarkWarning} />}
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { estimateDocument } from '../../jobs/compression/compressDocument';
+import { estimateDocument } from '../../jobs/compression/estimateDocument';
 
 /**
  * `{ sizes, settled, error }` for the Document, with the switch as it is. Finished estimates are kept, so

@@ -4,22 +4,18 @@ import { Notice } from '../../components/Notice';
 import { space } from '../../constants/theme';
 import { reportError } from '../../jobs/reportError';
 import { confirmDiscard, discardDraft } from '../../jobs/scan/editDraft';
-import { unsavedPages } from '../../jobs/scan/saveDraft';
+import { pagesOf } from '../../lib/pages/pageList';
 import { strings } from '../../locales';
 import { drafts } from '../../stores/drafts';
-import { documents } from '../../stores/library';
 import { openDraft } from './useAddDocuments';
 
 const { banner } = strings.scan;
 
 function DraftNotice({ draft }) {
-  const isPartlySaved = !!documents.useOne(draft.documentId);
-  const count = (isPartlySaved ? unsavedPages(draft) : draft.pages).length;
   const discard = async () => (await confirmDiscard(draft)) && discardDraft(draft.id).catch(reportError);
-  if (count === 0) return null;
   return (
     <View style={styles.notice}>
-      <Notice message={banner.message(draft.title.trim(), count)}>
+      <Notice message={banner.message(draft.title.trim(), pagesOf(draft).length)}>
         <ActionRow>
           <HalfButton kind="plain" label={strings.common.discard} onPress={discard} />
           <HalfButton label={banner.resume} onPress={() => openDraft(draft)} />

@@ -9,7 +9,7 @@ import { radius, shadows, space } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { reportError } from '../../jobs/reportError';
 import { movePage, rotatePage } from '../../jobs/scan/editDraft';
-import { movesFrom } from '../../lib/scan/pageOrder';
+import { movesFrom } from '../../lib/pages/pageOrder';
 import { strings } from '../../locales';
 import { haptics } from '../../services/haptics';
 import { DraftPicture } from './DraftPicture';

@@ -22,8 +22,8 @@ import {
   filterAllPages,
   setDraftTitle,
 } from '../../jobs/scan/editDraft';
-import { saveDraft } from '../../jobs/scan/saveDraft';
-import { splitIntoParts } from '../../lib/scan/pageOrder';
+import { savePages } from '../../jobs/scan/savePages';
+import { splitIntoParts } from '../../lib/pages/pageOrder';
 import { defaultTitle, typedTitle } from '../../lib/titles';
 import { strings } from '../../locales';
 import { haptics } from '../../services/haptics';
@@ -85,7 +85,7 @@ function Review({ draft }) {
     run(async (options) => {
       Keyboard.dismiss();
       options.onProgress(0, pages.length);
-      const saved = await saveDraft(id, title, options);
+      const saved = await savePages(id, title, options);
       haptics.success();
       if (saved.length > 1) showToast({ tone: 'primary', title: split(MAX_PAGES, saved.length) });
       leaveBy(() => router.replace(`/document/${saved[0].id}`));

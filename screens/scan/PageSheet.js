@@ -8,7 +8,7 @@ import { radius } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { reportError } from '../../jobs/reportError';
 import { filterPage, movePage, rotatePage } from '../../jobs/scan/editDraft';
-import { movesFrom } from '../../lib/scan/pageOrder';
+import { movesFrom } from '../../lib/pages/pageOrder';
 import { strings } from '../../locales';
 import { DraftPicture } from './DraftPicture';
 

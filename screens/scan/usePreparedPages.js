@@ -1,15 +1,17 @@
 import { useEffect, useEffectEvent } from 'react';
 import { preparePages } from '../../jobs/scan/preparePages';
+import { lookOf } from '../../lib/pages/savedPicture';
 
 /** Does Save's heavy work ahead of time, except while `paused`. */
 export function usePreparedPages(pages, paused) {
   const prepare = useEffectEvent((signal) => preparePages(pages, signal));
 
-  // Pages are only added while it is paused, so no other edit need start it again.
+  // Moving or turning a page needs no new picture.
+  const looks = [...new Set(pages.map(lookOf))].sort().join();
   useEffect(() => {
     if (paused) return undefined;
     const controller = new AbortController();
     prepare(controller.signal);
     return () => controller.abort();
-  }, [paused]);
+  }, [paused, looks]);
 }

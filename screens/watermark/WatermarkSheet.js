@@ -9,8 +9,9 @@ import { Segments } from '../../components/Segments';
 import { Sheet } from '../../components/Sheet';
 import { DEFAULT_MARK } from '../../config/watermark';
 import { useJob } from '../../hooks/useJob';
-import { applyWatermark, unmarkedVersionOf } from '../../jobs/watermark/applyWatermark';
+import { applyWatermark } from '../../jobs/watermark/applyWatermark';
 import { editRulesOf } from '../../lib/protection';
+import { canUnmark, unmarkedVersionOf } from '../../lib/watermark/marksOf';
 import { markTextProblem } from '../../lib/watermark/markText';
 import { strings } from '../../locales';
 import { haptics } from '../../services/haptics';
@@ -36,7 +37,7 @@ export function WatermarkSheet({ document: current, onClose }) {
   const apply = () =>
     job.run(async (options) => {
       Keyboard.dismiss();
-      const marked = await applyWatermark(base, mark, options);
+      const marked = await applyWatermark(document, mark, { ...options, replace: version === 'unmarked' });
       const isCopy = marked.id !== document.id;
       haptics.success();
       showToast({ title: isCopy ? text.appliedToCopy : text.applied });
@@ -66,7 +67,7 @@ export function WatermarkSheet({ document: current, onClose }) {
         {warning && <Notice tone="warning" message={warning} />}
         {document.watermark && (
           <Notice message={text.alreadyMarked(document.watermark)}>
-            {document.unmarkedUri && (
+            {canUnmark(document) && (
               <Segments
                 label={text.startFrom}
                 options={text.versions}

@@ -28,9 +28,9 @@ test('the level suggested is the gentlest stronger one that would pass', () => {
 test('only a file that has to be loaded whole is refused past 100 MB', () => {
   const refusalOf = (sizeBytes, pages) =>
     editRulesOf({ sizeBytes, pages, protection: null }, 'compress').refusal;
-  expect(refusalOf(100e6, [])).toBeNull();
-  expect(refusalOf(100e6 + 1, [])).toMatch('over 100 MB');
-  expect(refusalOf(200e6, [{}])).toBeNull();
+  expect(refusalOf(100e6, [{ pdfUri: 'a.pdf' }])).toBeNull();
+  expect(refusalOf(100e6 + 1, [{ pdfUri: 'a.pdf' }])).toMatch('over 100 MB');
+  expect(refusalOf(200e6, [{ imageUri: 'a.jpg' }])).toBeNull();
 });
 
 test('a JPEG loses its profile and notes, and no pixel', async () => {

@@ -44,7 +44,7 @@ async function pdfOf(pages) {
 async function marked(bytes, mark) {
   const pdf = await loadPdf(bytes);
   const nodes = pdf.getPages().map((page) => page.node);
-  await markPages(pdf.context, nodes, [{ ...DEFAULT_MARK, ...mark }], typeface);
+  await markPages(pdf.context, nodes, Array(nodes.length).fill([{ ...DEFAULT_MARK, ...mark }]), typeface);
   return savePdf(pdf);
 }
 

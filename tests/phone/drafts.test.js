@@ -1,6 +1,6 @@
 import { leavePage } from 'react-native-document-scanner-plugin';
 import { startDraft } from '../../jobs/scan/addToDraft';
-import { saveDraft } from '../../jobs/scan/saveDraft';
+import { savePages } from '../../jobs/scan/savePages';
 import { Cancelled } from '../../lib/errors';
 import { drafts } from '../../stores/drafts';
 import { documents } from '../../stores/library';
@@ -17,9 +17,9 @@ beforeEach(restart);
 test('a kill just after the Document is stored does not offer the scan again', async () => {
   const { id } = await startDraft(asScanned(await coloredPages('red')));
   const stop = documents.useStore.subscribe(() => injectFault('kill'));
-  await saveDraft(id, 'Once');
+  await savePages(id, 'Once');
   stop();
-  expect(drafts.all()).toHaveLength(1);
+  expect(filesOnDisk().filter((path) => path.startsWith('drafts/'))).toHaveLength(1);
 
   await restart();
   expect(drafts.all()).toEqual([]);
@@ -31,7 +31,7 @@ test('pages that the scanner left before a kill become a draft, in order @androi
   const [red, green] = await coloredPages('red', 'green');
   asScanned([...Array(10).fill(red), green]);
   await restart();
-  const [document] = await saveDraft(drafts.all()[0].id, '');
+  const [document] = await savePages(drafts.all()[0].id, '');
   expect(cornerMarks(diskPath(document.fileUri)).indexOf('green top left')).toBe(10);
 });
 
@@ -51,9 +51,9 @@ test('102 pages become two Documents, also when Save is cancelled between them',
   const { id } = await startDraft(asScanned([...Array(100).fill(red), blue, red]));
   const controller = new AbortController();
   const stop = documents.useStore.subscribe(() => controller.abort());
-  await expect(saveDraft(id, 'Ledger', { signal: controller.signal })).rejects.toThrow(Cancelled);
+  await expect(savePages(id, 'Ledger', { signal: controller.signal })).rejects.toThrow(Cancelled);
   stop();
-  await saveDraft(id, 'Ledger');
+  await savePages(id, 'Ledger');
 
   const [first, second] = documents.all();
   expect([first.title, second.title]).toEqual(['Ledger (1 of 2)', 'Ledger (2 of 2)']);

@@ -68,7 +68,7 @@ test('a mixed pick imports what it can into the folder on show, and names each b
   const folderId = folders.all()[0].id;
   expect(documents.all()).toMatchObject([
     { folderId, pageCount: 1, pages: [{ index: 0 }] },
-    { folderId, title: 'Terms', pages: [] },
+    { folderId, title: 'Terms', pages: [{ pdfPage: 0, count: 1 }] },
   ]);
   expect(cornerMarks(diskPath(documents.all()[0].fileUri))).toEqual(['green top left']);
   expect(pickerCopies()).toEqual([]);

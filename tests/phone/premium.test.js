@@ -1,8 +1,9 @@
 import { cleanup, screen, waitFor } from '@testing-library/react-native';
 import { addToHistory } from '../../jobs/codes/addToHistory';
-import { countAction } from '../../jobs/premium/freeActions';
+import { actionCounted } from '../../jobs/premium/freeActions';
 import { entitlementUntil, NO_ENTITLEMENT } from '../../lib/premium/allowance';
 import { codes } from '../../stores/codes';
+import { commit } from '../../stores/commit';
 import { premium } from '../../stores/premium';
 import { settings } from '../../stores/settings';
 import { goTo, restartApp, see, tap } from '../support/app';
@@ -27,7 +28,7 @@ async function launchAt(href) {
 
 async function openDocumentWithNoActionsLeft() {
   const { id } = await addScannedDocument(await coloredPages('red'));
-  for (let used = 0; used < 3; used++) await countAction();
+  for (let used = 0; used < 3; used++) await commit(...actionCounted());
   await launchAt(`/document/${id}`);
 }
 

@@ -1,17 +1,16 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
+import { isImagePage, pagesOf } from '../../lib/pages/pageList';
 import { codes } from '../../stores/codes';
 import { drafts } from '../../stores/drafts';
 import { documents, folders } from '../../stores/library';
 import { recordings } from '../../stores/recordings';
 import { device, diskPath, filesOnDisk } from './device';
+import { bytesAt } from './libraryFiles';
 import { readPdf } from './readPdf';
 import { storedTranscriptOf, wordsOf } from './recordings';
 
-const hashOf = (path) =>
-  createHash('sha1')
-    .update(fs.readFileSync(diskPath(path)))
-    .digest('hex');
+const hashOf = (path) => createHash('sha1').update(bytesAt(path)).digest('hex');
 
 // Each distinct file is opened by the independent readers once.
 const opened = new Map();
@@ -23,24 +22,30 @@ function openOnce(path, open) {
 
 const contentsOf = (path) =>
   openOnce(path, () => {
-    const { repaired, warnings, pages } = readPdf(diskPath(path));
+    const { repaired, warnings, pages } = readPdf(bytesAt(path), { password: 'sheaf' });
     expect({ path, repaired, warnings }).toEqual({ path, repaired: false, warnings: [] });
     // Transcripts print the time of their recording.
     return pages.map(({ text, images }) => ({ text: text.replace(/\d/g, '0'), images }));
   });
 
-const describePage = ({ imageUri, rotation, filter }) => ({ image: hashOf(imageUri), rotation, filter });
+const describePage = ({ imageUri, pdfUri, pdfPage, rotation, filter, crop }) => ({
+  ...(imageUri ? { image: hashOf(imageUri) } : contentsOf(pdfUri)[pdfPage]),
+  rotation,
+  filter,
+  crop,
+});
 
 function describeDocument({ title, folderId, source, watermark, marks, pages, ...document }) {
   const contents = contentsOf(document.fileUri);
-  expect(document.pageCount).toBe(contents.length);
+  expect(pagesOf({ pages })).toHaveLength(document.pageCount);
+  if (document.protection !== 'password') expect(document.pageCount).toBe(contents.length);
   expect(document.sizeBytes).toBe(fs.statSync(diskPath(document.fileUri)).size);
   return {
     ...{ title, source, watermark, marks, contents },
     folder: folders.get(folderId)?.name ?? null,
     isCompressedCopy: document.compressedFrom !== null,
-    unmarked: document.unmarkedUri && contentsOf(document.unmarkedUri),
-    pages: pages.map(describePage),
+    unmarked: document.baseUri === document.fileUri ? null : contentsOf(document.baseUri),
+    pages: pages.filter(isImagePage).map(describePage),
   };
 }
 
@@ -61,7 +66,7 @@ const inAnyOrder = (collection, describe) =>
 export const describeLibrary = () => ({
   documents: inAnyOrder(documents, describeDocument),
   folders: inAnyOrder(folders, ({ name }) => name),
-  drafts: inAnyOrder(drafts, ({ pages }) => pages.map(describePage)),
+  drafts: inAnyOrder(drafts, (draft) => pagesOf(draft).map(describePage)),
   recordings: inAnyOrder(recordings, describeRecording),
   codes: inAnyOrder(codes, ({ value }) => value),
 });
@@ -69,13 +74,13 @@ export const describeLibrary = () => ({
 /** Files that no record names, cached files that outlived their source, and notes left unsettled. */
 export function findStrays() {
   const stored = Array.from(device.records.values()).join();
-  const isNamed = (path) => stored.includes(`"${path}"`);
+  const isNamed = (path) => stored.includes(`"${path}"`) || stored.includes(`"${path}#`);
   const isDerived = (path) => isNamed(path.split('/').slice(0, 3).join('/'));
   return [
     ...filesOnDisk().filter((path) => !isNamed(path)),
     ...filesOnDisk('cache')
       .filter((path) => !isDerived(path))
       .map((path) => `cache/${path}`),
-    ...Array.from(device.records.keys()).filter((key) => key.startsWith('pending:')),
+    ...Array.from(device.records.keys()).filter((key) => /^(pending:|journal)/.test(key)),
   ];
 }

@@ -1,15 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { createPagesDocument } from '../../jobs/pages/createPagesDocument';
-import { removeFile } from '../../services/files';
-import { putFile } from './libraryFiles';
+import { publish } from '../../jobs/documents/publish';
+import { compose } from '../../jobs/pages/compose';
+import { withScratchFolder } from '../../jobs/scratch';
+import { writeFile } from '../../services/files';
 
-/** Saves images (their bytes) as a scanned Document, as Save does, and gives its record. */
-export async function addScannedDocument(images, { filter = 'original', rotation = 0, ...fields } = {}) {
-  const pages = images.map((bytes) => {
-    const id = randomUUID();
-    return { id, imageUri: putFile('cache', `${id}.jpg`, bytes), rotation, filter };
+/**
+ * Saves images as a scanned Document, as Save does, and gives its record. Each is its bytes, or
+ * `{ image, filter, rotation }` with edits of its own.
+ */
+export const addScannedDocument = (images, { filter = 'original', rotation = 0, ...fields } = {}) =>
+  withScratchFolder(async (folder) => {
+    const pages = [];
+    for (const { image, ...edits } of images.map((item) => (item.image ? item : { image: item }))) {
+      const id = randomUUID();
+      await writeFile(`${folder}/${id}`, image);
+      pages.push({ id, imageUri: `${folder}/${id}`, rotation, filter, ...edits });
+    }
+    return publish(await compose(pages, folder), [], {
+      fields: { title: 'Scan', source: 'scan', ...fields },
+    });
   });
-  const document = await createPagesDocument({ title: 'Scan', source: 'scan', ...fields }, pages);
-  for (const { imageUri } of pages) await removeFile(imageUri);
-  return document;
-}

@@ -7,7 +7,7 @@ import { createFolder, deleteFolder } from '../../../jobs/folders';
 import { importFiles } from '../../../jobs/importing/importFiles';
 import { launch } from '../../../jobs/launch';
 import { startDraft } from '../../../jobs/scan/addToDraft';
-import { saveDraft } from '../../../jobs/scan/saveDraft';
+import { savePages } from '../../../jobs/scan/savePages';
 import { applyWatermark } from '../../../jobs/watermark/applyWatermark';
 import { DEFAULT_MARK } from '../../../config/watermark';
 import { drafts } from '../../../stores/drafts';
@@ -47,7 +47,7 @@ describe('a failure, a full disk or a kill at any operation leaves the old state
 
   test('saving a scan', async () => {
     await startDraft((await twoPages()).map((bytes, index) => picked(`${index}.jpg`, bytes)));
-    await sweepFaults({ job: () => saveDraft(drafts.all()[0].id, 'Lease') });
+    await sweepFaults({ job: () => savePages(drafts.all()[0].id, 'Lease') });
   });
 
   test('importing an image', async () => {

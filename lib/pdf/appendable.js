@@ -1,20 +1,13 @@
 // Changes the pages of a PDF that Sheaf wrote, by an update appended to it. No image is read.
-import {
-  PDFContext,
-  PDFCrossRefSection,
-  PDFName,
-  PDFObjectParser,
-  PDFRef,
-  PDFTrailer,
-  PDFTrailerDict,
-  mergeIntoTypedArray,
-} from 'pdf-lib';
+import { PDFContext, PDFName, PDFObjectParser, PDFRef } from 'pdf-lib';
 import { strings } from '../../locales';
 import { toLatin1 } from '../base64';
 import { UserError } from '../errors';
-import { bytesOf, numberOf } from '../pdf/objects';
+import { dictAt, isNamed, numberOf, valueAt } from './objects';
+import { objectWriter } from './objectWriter';
 
 const TAIL_LENGTH = 40;
+const STREAM = 'stream\n';
 
 function parseAfter(keyword, bytes, context) {
   const start = toLatin1(bytes).indexOf(keyword) + keyword.length;
@@ -58,41 +51,40 @@ async function readPages(read, size) {
   const refs = (await load(catalog.get(PDFName.of('Pages')))).Kids().asArray();
   const pages = [];
   for (const ref of refs) pages.push(await load(ref));
-  return { context, trailer, tableAt, refs, pages };
+
+  async function pictureOf(index) {
+    const offset = offsets.get(dictAt(pages[index], 'Resources', 'XObject').values()[0].objectNumber);
+    const head = await read(offset, 512);
+    const end = toLatin1(head).indexOf(STREAM);
+    const image = parseAfter('obj', head.subarray(0, end), context);
+    const [width, height, length] = ['Width', 'Height', 'Length'].map((key) => numberOf(valueAt(image, key)));
+    const kind = isNamed(valueAt(image, 'Filter'), 'DCTDecode') ? 'jpeg' : 'bilevel';
+    const { x, y, ...size } = pages[index].MediaBox().asRectangle();
+    return { kind, width, height, size, start: offset + end + STREAM.length, length };
+  }
+  return { context, trailer, tableAt, refs, pages, pictureOf };
 }
 
 /**
- * Gives the file's `pages`, in a pdf-lib `context`. After they are changed, `update()` gives the bytes to
- * append. `read(start, length)` reads from the file, which is `size` bytes long.
+ * Gives the file's `pages`, in a pdf-lib `context`. After they are changed, `update(write)` writes the bytes
+ * to append. `pictureOf(index)` describes a page's picture, with the `start` and `length` of its bytes.
+ * `read(start, length)` reads from the file, which is `size` bytes long.
  */
 export async function openAppendable(read, size) {
-  const { context, trailer, tableAt, refs, pages } = await readPages(read, size).catch((cause) => {
+  const { context, trailer, tableAt, refs, ...found } = await readPages(read, size).catch((cause) => {
     throw new UserError(strings.pdfs.cannotRewrite, { cause });
   });
-  const firstNew = numberOf(trailer.get(PDFName.of('Size')));
+  const [Size, Root, Info] = ['Size', 'Root', 'Info'].map((key) => trailer.get(PDFName.of(key)));
+  const firstNew = numberOf(Size);
   context.largestObjectNumber = firstNew - 1;
 
-  function update() {
-    const count = context.largestObjectNumber + 1;
-    const added = Array.from({ length: count - firstNew }, (_, index) => PDFRef.of(firstNew + index));
-    const table = PDFCrossRefSection.create();
-    const parts = [];
-    let offset = size;
-    for (const ref of [...refs, ...added].sort((a, b) => a.objectNumber - b.objectNumber)) {
-      const part = mergeIntoTypedArray(
-        `${ref.objectNumber} 0 obj\n`,
-        bytesOf(context.lookup(ref)),
-        '\nendobj\n',
-      );
-      table.addEntry(ref, offset);
-      parts.push(part);
-      offset += part.length;
-    }
-    trailer.set(PDFName.of('Size'), context.obj(count));
-    trailer.set(PDFName.of('Prev'), context.obj(tableAt));
-    const [newTrailer, end] = [PDFTrailerDict.of(trailer), PDFTrailer.forLastCrossRefSectionOffset(offset)];
-    return mergeIntoTypedArray(...parts, bytesOf(table), bytesOf(newTrailer), '\n', bytesOf(end), '\n');
+  async function update(write) {
+    const writer = objectWriter(write, size);
+    const length = context.largestObjectNumber + 1 - firstNew;
+    const added = Array.from({ length }, (_, index) => PDFRef.of(firstNew + index));
+    for (const ref of [...refs, ...added]) await writer.putObject(ref, context.lookup(ref));
+    await writer.finish(context, { Size: firstNew + length, Root, Info, Prev: tableAt });
   }
 
-  return { context, pages, update };
+  return { context, ...found, update };
 }

@@ -1,0 +1,77 @@
+import { UNMARKED_EXTENSION } from '../../config/watermark';
+import { throwIfCancelled } from '../../lib/errors';
+import { fileOf, inCopy, isPart, parentOf, partOf } from '../../lib/locations';
+import { isImagePage, pagesOf, relocated } from '../../lib/pages/pageList';
+import { marksOf, marksOn } from '../../lib/watermark/marksOf';
+import { copyFile, moveFile, sizeOf } from '../../services/files';
+import { newId } from '../../services/ids';
+import { commit } from '../../stores/commit';
+import { documents } from '../../stores/library';
+import { documentChange } from './changeDocument';
+import { appendMarks, writeMarkedCopy } from './drawMarks';
+import { newDocumentRecord } from './newDocumentRecord';
+
+const liesBeside = (location, path) => !isPart(location) && parentOf(location) === parentOf(path);
+
+/** The base's pages, with its PDF at `pdfPath` and beside it each source that is not in that PDF. */
+async function storePages({ baseUri, pages }, pdfPath, newPath) {
+  const stored = [];
+  for (const page of pages) {
+    const moved = relocated(page, (location) => inCopy(location, pdfPath));
+    if (isImagePage(page) && fileOf(page.imageUri) !== fileOf(baseUri)) {
+      moved.imageUri = liesBeside(page.imageUri, pdfPath) ? page.imageUri : newPath('jpg');
+      if (moved.imageUri !== page.imageUri) await copyFile(page.imageUri, moved.imageUri);
+    }
+    stored.push(moved);
+  }
+  return stored;
+}
+
+/** Writes the files of `publish` to `newPath(extension)`, and gives the Document's fields that describe them. */
+export async function writeVersion(base, marks, newPath) {
+  const marksByPage = pagesOf(base).map((page) => marksOn(page, marks));
+  const watermark = marksOf({ pages: base.pages, marks }).at(-1)?.text ?? null;
+  const appends = watermark && base.pages.every(isImagePage);
+  const copies = watermark && !appends;
+
+  let baseUri = newPath(copies ? UNMARKED_EXTENSION : 'pdf');
+  if (!appends && liesBeside(base.baseUri, baseUri)) baseUri = base.baseUri;
+  else await (base.isSpare ? moveFile : copyFile)(base.baseUri, baseUri);
+  const pages = await storePages(base, baseUri, newPath);
+
+  const fileUri = copies ? newPath('pdf') : baseUri;
+  if (copies) await writeMarkedCopy(baseUri, fileUri, marksByPage);
+  if (appends) {
+    baseUri = partOf(fileUri, 0, await sizeOf(fileUri));
+    await appendMarks(fileUri, marksByPage);
+  }
+  const sizeBytes = await sizeOf(fileUri);
+  return { fileUri, baseUri, sizeBytes, pages, pageCount: marksByPage.length, marks, watermark };
+}
+
+function numbered(pages, documentId) {
+  let next = 0;
+  return pages.map((page) => {
+    const index = next;
+    next += page.count ?? 1;
+    return { ...page, documentId, index };
+  });
+}
+
+/**
+ * Makes a base, `{ baseUri, pages }`, with `marks` over it, the file of the Document `id`, or of a new one,
+ * and gives its record. A base that `isSpare` is moved and not copied. `fields` are set as well, and the
+ * changes `alongside` are made in the same step.
+ */
+export function publish(base, marks, { id, fields, alongside = [], signal }) {
+  const documentId = id ?? newId();
+  return documents.withFiles(documentId, async (newPath) => {
+    const version = await writeVersion(base, marks, newPath);
+    throwIfCancelled(signal);
+    const record = { ...fields, ...version, id: documentId, pages: numbered(version.pages, documentId) };
+    const change = id
+      ? documentChange(id, record)
+      : documents.change(documentId, () => newDocumentRecord(record));
+    return commit(change, ...alongside);
+  });
+}

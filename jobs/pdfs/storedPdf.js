@@ -1,0 +1,19 @@
+import { readBytes, readRange, sizeOf, writeInPieces } from '../../services/files';
+
+/** Loads a PDF whole, for changing. */
+export async function openStoredPdf(location) {
+  const { loadPdf } = await import('../../lib/pdf/loadPdf');
+  return loadPdf(await readBytes(location));
+}
+
+/** Gives a Map from each stream to where its contents start in the file. */
+export async function storePdf(pdf, toPath) {
+  const { writePdf } = await import('../../lib/pdf/savePdf');
+  return writeInPieces(toPath, (write) => writePdf(pdf, write));
+}
+
+/** Opens a PDF that was composed of image pages alone. It may be of any size, since no image is read. */
+export async function openScannedPdf(location) {
+  const { openAppendable } = await import('../../lib/pdf/appendable');
+  return openAppendable((start, length) => readRange(location, start, length), await sizeOf(location));
+}
