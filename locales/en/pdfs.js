@@ -10,6 +10,8 @@ export const pdfs = {
   cannotRewrite: 'Parts of this PDF cannot be read, so it cannot be changed safely.',
   needsPassword: 'This PDF needs its password.',
   wrongPassword: 'That password does not open this PDF.',
+  cannotDeleteCleanly:
+    'A page that cannot be read shares content with a page that you deleted. Keep both pages, or delete both.',
   noPreview: 'This page cannot be shown here. It is unchanged in the file.',
   renderer: {
     stopped: 'Drawing this PDF took too long or ran out of memory. The file is unchanged.',
