@@ -19,5 +19,11 @@ export const resetCleanup = (fields) => useCleanup.setState({ ...useCleanup.getI
 
 export const addAssets = (found) => useCleanup.setState(({ assets }) => grouped(assets.concat(found)));
 
+/** An asset that was deleted meanwhile stays deleted. */
+export function updateAssets(changed) {
+  const byId = new Map(changed.map((asset) => [asset.id, asset]));
+  useCleanup.setState(({ assets }) => grouped(assets.map((asset) => byId.get(asset.id) ?? asset)));
+}
+
 export const removeAssets = (ids) =>
   useCleanup.setState(({ assets }) => grouped(assets.filter(({ id }) => !ids.has(id))));

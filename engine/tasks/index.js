@@ -1,3 +1,4 @@
+import { compareWriting } from './compareWriting';
 import { encodePicture } from './encodePicture';
 
 /**
@@ -6,5 +7,6 @@ import { encodePicture } from './encodePicture';
  * task keeps in its module lasts as long as its worker.
  */
 export const TASKS = {
+  compareWriting,
   encodePicture,
 };

@@ -1,7 +1,7 @@
 import { UserError } from '../../lib/errors';
-import { emptiesASet } from '../../lib/likeness/keepOne';
+import { emptiesASet } from '../../lib/likeness/extras';
 import { strings } from '../../locales';
-import { deleteAssets, listAssets, systemConfirmsDeleting } from '../../services/photoLibrary';
+import { deleteAssets, listAssets, requestPhotoAccess, systemConfirmsDeleting } from '../../services/photoLibrary';
 import { removeAssets, useCleanup } from '../../stores/cleanup';
 import { confirm } from '../../stores/overlays';
 
@@ -9,10 +9,15 @@ const words = strings.cleanup;
 
 const idsOf = (assets) => new Set(assets.map(({ id }) => id));
 
-/** Gives the scanned assets that are now gone from the library: none if the user declined. */
-export async function deletePhotos(ids) {
-  if (!systemConfirmsDeleting() && !(await confirmOurselves(ids.size))) return [];
-  const doomed = await safeToDelete(ids);
+/**
+ * Deletes assets chosen in the group of `kind`. Gives those that are `gone` through this call, none if the
+ * user declined, and how many of the chosen are `left` in the library.
+ */
+export async function deletePhotos(kind, ids) {
+  // Without access the library lists as empty, as if all had been deleted elsewhere.
+  if ((await requestPhotoAccess()) === 'none') throw new UserError(words.deniedWhy);
+  if (!systemConfirmsDeleting() && !(await confirmOurselves(ids.size))) return { gone: [], left: ids.size };
+  const doomed = await safeToDelete(kind, ids);
 
   let failure = null;
   const wasAccepted = await deleteAssets(doomed.map(({ id }) => id)).catch((error) => {
@@ -23,9 +28,8 @@ export async function deletePhotos(ids) {
   const remaining = idsOf(await listAssets());
   const gone = doomed.filter(({ id }) => !remaining.has(id));
   if (gone.length > 0) removeAssets(idsOf(gone));
-  else if (failure) throw failure;
-  else if (wasAccepted) throw new UserError(words.nothingDeleted);
-  return gone;
+  else if (failure || wasAccepted) throw new UserError(words.nothingDeleted, { cause: failure });
+  return { gone, left: [...ids].filter((id) => remaining.has(id)).length };
 }
 
 const confirmOurselves = (count) =>
@@ -40,15 +44,17 @@ const confirmOurselves = (count) =>
  * Checks the choice against the library as it is now: the photo to be kept may have been deleted or
  * edited in another app. A whole listing, because Android still answers for a photo in its bin.
  */
-async function safeToDelete(ids) {
+async function safeToDelete(kind, ids) {
   const modifiedAt = new Map((await listAssets()).map((asset) => [asset.id, asset.modifiedAt]));
   const { assets, groups } = useCleanup.getState();
-  if (emptiesASet(groups, ids)) throw new UserError(words.keepOne);
+  if (emptiesASet(groups[kind], ids)) throw new UserError(words.keepOne);
 
   const lostIds = idsOf(assets.filter((asset) => modifiedAt.get(asset.id) !== asset.modifiedAt));
   if (lostIds.size > 0) removeAssets(lostIds);
   const doomed = assets.filter(({ id }) => ids.has(id) && !lostIds.has(id));
-  if (doomed.length === 0 || emptiesASet(groups, idsOf(doomed), lostIds)) {
+  const lostOneToKeep = (set) =>
+    set.some(({ id }) => ids.has(id)) && set.some(({ id }) => !ids.has(id) && lostIds.has(id));
+  if (doomed.length === 0 || groups[kind].sets?.some(lostOneToKeep)) {
     throw new UserError(words.libraryChanged);
   }
   return doomed;

@@ -24,12 +24,13 @@ export async function openFingerprintCache(listed) {
     },
     async save() {
       if (!isChanged) return;
+      isChanged = false;
       try {
         await writeFile(`${CACHE_FILE}.new`, JSON.stringify([...entries]));
         await moveFile(`${CACHE_FILE}.new`, CACHE_FILE);
-        isChanged = false;
       } catch {
         // A full disk is when the results are needed most.
+        isChanged = true;
       }
     },
   };

@@ -1,35 +1,50 @@
-import { throwIfCancelled } from '../../lib/errors';
-import { pause } from '../../lib/pause';
+import { SET_KINDS } from '../../config/cleanup';
+import { countUnchecked, uncheckedPairs, versionOf } from '../../lib/likeness/extras';
+import { ViewCannotStart } from '../../services/hiddenViews/connection';
 import {
   forgetDecodedPhotos,
-  isInCloud,
   isScreenshot,
   listAssets,
   requestPhotoAccess,
 } from '../../services/photoLibrary';
-import { addAssets, resetCleanup, useCleanup } from '../../stores/cleanup';
+import { resetCleanup, updateAssets, useCleanup } from '../../stores/cleanup';
+import { isRepeatOf } from './comparePhotos';
 import { examinePhoto, examineVideo } from './examineAsset';
 import { openFingerprintCache } from './fingerprintCache';
-
-// Decoding is native and off the main thread, so a few photos take little longer than one.
-const ASSETS_AT_ONCE = 3;
-const PROGRESS_EVERY_MS = 100;
-const RESULTS_EVERY_MS = 15_000;
+import { createStages } from './stages';
 
 let running = null;
 
 export const cancelScan = () => running?.abort();
 
 /** Fills the cleanup store. The scan belongs to no screen, so it goes on while the user is elsewhere. */
-export async function scanPhotos() {
-  if (running) return;
-  running = new AbortController();
-  try {
+export const scanPhotos = () =>
+  runAlone(async (signal) => {
     const access = await requestPhotoAccess();
     if (access === 'none') return resetCleanup({ status: 'denied' });
     resetCleanup({ status: 'scanning', isLimited: access === 'limited' });
-    await scanLibrary(running.signal);
-    useCleanup.setState({ status: 'done' });
+    await forgetDecodedPhotos();
+    const listed = await listAssets();
+    const cache = await openFingerprintCache(listed);
+    await examineAll(listed, cache, signal);
+    await checkExtras(cache, signal);
+  });
+
+/** For when a set has lost its best photo, and the rest must be held against the next best. */
+export async function recheckExtras() {
+  const { status, assets, groups } = useCleanup.getState();
+  if (status !== 'done' || countUnchecked(groups) === 0) return;
+  await runAlone(async (signal) => {
+    useCleanup.setState({ status: 'scanning' });
+    await checkExtras(await openFingerprintCache(assets), signal);
+  });
+}
+
+async function runAlone(work) {
+  if (running) return;
+  running = new AbortController();
+  try {
+    await work(running.signal);
   } catch (error) {
     useCleanup.setState({ status: 'stopped' });
     throw error;
@@ -39,10 +54,7 @@ export async function scanPhotos() {
 }
 
 /** The quick groups come first: videos, then screenshots, then every other photo. */
-async function scanLibrary(signal) {
-  await forgetDecodedPhotos();
-  const listed = await listAssets();
-  const cache = await openFingerprintCache(listed);
+async function examineAll(listed, cache, signal) {
   const { runStage, collect } = createStages(cache, signal);
 
   const collectPhoto = (photo, traits) =>
@@ -68,47 +80,28 @@ async function scanLibrary(signal) {
   await runStage('photos', inOrder, (photo) => collectPhoto(photo, { isScreenshot: false }));
 }
 
-function createStages(cache, signal) {
-  const found = [];
-  const skipped = { inCloud: 0, unreadable: 0 };
-  let publishedAt = Date.now();
-
-  async function collect(asset, examine) {
-    if (!(await isInCloud(asset))) return { ...asset, ...(await examine()) };
-    skipped.inCloud++;
-    return null;
+/** The scan's last part. */
+async function checkExtras(cache, signal) {
+  const { runStage } = createStages(cache, signal);
+  let failure = null;
+  async function check({ photo, best }) {
+    if (failure instanceof ViewCannotStart) return null;
+    // A pair that cannot be compared is not selected, and the next scan tries it again.
+    const isRepeat = await isRepeatOf(best, photo, signal).catch((error) => {
+      failure = error;
+      return null;
+    });
+    if (isRepeat === null) return null;
+    const repeats = { ...photo.repeats, [versionOf(best)]: isRepeat };
+    if (cache.get(photo)) cache.set(photo, { ...cache.get(photo), repeats });
+    return { ...photo, repeats };
   }
-
-  async function publish() {
-    addAssets(found.splice(0));
-    useCleanup.setState({ skipped: { ...skipped } });
-    await cache.save();
-    publishedAt = Date.now();
+  for (const kind of SET_KINDS) {
+    // One at a time, since a photo may be decoded whole.
+    await runStage(kind, uncheckedPairs(useCleanup.getState().groups[kind]), check, {
+      atOnce: 1,
+      store: updateAssets,
+    });
   }
-
-  async function runStage(stage, assets, visit) {
-    let reportedAt = 0;
-    try {
-      for (let done = 0; done < assets.length; done += ASSETS_AT_ONCE) {
-        if (Date.now() - reportedAt >= PROGRESS_EVERY_MS) {
-          useCleanup.setState({ progress: { stage, done, total: assets.length } });
-          // Cached assets need no native call, and would otherwise leave no turn for drawing or for Cancel.
-          await pause();
-          reportedAt = Date.now();
-        }
-        throwIfCancelled(signal);
-        for (const visited of await Promise.allSettled(
-          assets.slice(done, done + ASSETS_AT_ONCE).map(visit),
-        )) {
-          if (visited.status === 'rejected') skipped.unreadable++;
-          else if (visited.value) found.push(visited.value);
-        }
-        if (Date.now() - publishedAt >= RESULTS_EVERY_MS) await publish();
-      }
-    } finally {
-      await publish();
-    }
-  }
-
-  return { runStage, collect };
+  useCleanup.setState({ status: 'done' });
 }

@@ -1,4 +1,5 @@
 import { LARGE_VIDEO_BYTES } from '../../config/cleanup';
+import { bestOf } from './extras';
 import { similarSets } from './similarSets';
 
 /**
@@ -23,7 +24,7 @@ export function findGroups(assets, computedAt) {
   const largeVideos = assets.filter((asset) => asset.isVideo && asset.bytes >= LARGE_VIDEO_BYTES);
 
   return {
-    duplicate: groupOfSets('duplicate', duplicateSets(oldestFirst).reverse()),
+    duplicate: groupOfSets('duplicate', byDigest(oldestFirst).filter(hasMatch).reverse()),
     similar: groupOfSets('similar', similarSets(dated).map(withoutCopies).filter(hasMatch).reverse()),
     largeVideo: group(
       'largeVideo',
@@ -37,20 +38,14 @@ export const totalBytes = (assets) => assets.reduce((sum, asset) => sum + asset.
 
 const hasMatch = (set) => set.length > 1;
 
-function duplicateSets(photos) {
-  const originals = new Map();
+function byDigest(photos) {
   const sets = new Map();
   for (const photo of photos) {
-    const original = originals.get(photo.digest);
-    if (!original) originals.set(photo.digest, photo);
-    else if (sets.has(original)) sets.get(original).push(photo);
-    else sets.set(original, [original, photo]);
+    if (sets.has(photo.digest)) sets.get(photo.digest).push(photo);
+    else sets.set(photo.digest, [photo]);
   }
   return [...sets.values()];
 }
 
 // Exact copies are the business of Duplicates; listing them again would count their bytes twice.
-function withoutCopies(set) {
-  const seen = new Set();
-  return set.filter(({ digest }) => !seen.has(digest) && seen.add(digest));
-}
+const withoutCopies = (set) => byDigest(set).map(bestOf);

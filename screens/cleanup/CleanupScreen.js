@@ -10,6 +10,7 @@ import { TabScreen } from '../../components/Screen';
 import { GROUP_KINDS } from '../../config/cleanup';
 import { cancelScan, scanPhotos } from '../../jobs/cleanup/scanPhotos';
 import { reportError } from '../../jobs/reportError';
+import { countUnchecked, extrasOf } from '../../lib/likeness/extras';
 import { strings } from '../../locales';
 import { chooseAccessiblePhotos, hasPhotoLibrary } from '../../services/photoLibrary';
 import { useCleanup } from '../../stores/cleanup';
@@ -57,6 +58,7 @@ function Results({ status }) {
   const groups = useCleanup((state) => state.groups);
   const skipped = useCleanup((state) => state.skipped);
   const isLimited = useCleanup((state) => state.isLimited);
+  const unchecked = status === 'done' ? countUnchecked(groups) : 0;
   return (
     <>
       {isLimited && (
@@ -78,6 +80,7 @@ function Results({ status }) {
       </Card>
       {skipped.inCloud > 0 && <Notice message={words.skippedInCloud(skipped.inCloud)} />}
       {skipped.unreadable > 0 && <Notice message={words.skippedUnreadable(skipped.unreadable)} />}
+      {unchecked > 0 && <Notice message={words.unchecked(unchecked)} />}
       {status !== 'scanning' && (
         <Button kind="tinted" icon="refresh" label={words.scanAgain} onPress={scan} />
       )}
@@ -97,15 +100,15 @@ function ScanProgress() {
   );
 }
 
-function GroupRow({ group: { kind, assets }, isFinal }) {
+function GroupRow({ group, isFinal }) {
+  const { kind, assets } = group;
   const look = { label: words.groups[kind], icon: GROUP_ICONS[kind] };
   if (assets.length === 0) return <Row {...look} detail={isFinal ? words.noneFound : words.noneYet} />;
+  const extras = extrasOf(group);
+  const lines = [words.summary(assets.length, sizeText(assets))];
+  if (extras.length > 0 && extras.length < assets.length) lines.push(words.canFree(sizeText(extras)));
+  else if (extras.length === 0 && isFinal) lines.push(words.chooseYourself);
   return (
-    <Row
-      {...look}
-      detail={words.summary(assets.length, sizeText(assets))}
-      onPress={() => router.navigate(`/cleanup/${kind}`)}
-      opens
-    />
+    <Row {...look} detail={lines.join('\n')} onPress={() => router.navigate(`/cleanup/${kind}`)} opens />
   );
 }

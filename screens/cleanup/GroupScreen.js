@@ -10,6 +10,8 @@ import { GROUP_KINDS } from '../../config/cleanup';
 import { space } from '../../constants/theme';
 import { useJob } from '../../hooks/useJob';
 import { deletePhotos } from '../../jobs/cleanup/deletePhotos';
+import { recheckExtras } from '../../jobs/cleanup/scanPhotos';
+import { reportError } from '../../jobs/reportError';
 import { formatDate } from '../../lib/format';
 import { strings } from '../../locales';
 import { haptics } from '../../services/haptics';
@@ -29,10 +31,9 @@ export function GroupScreen() {
 }
 
 function Group({ kind }) {
-  const groups = useCleanup((state) => state.groups);
-  const group = groups[kind];
+  const group = useCleanup((state) => state.groups[kind]);
   const rows = useMemo(() => rowsOf(group), [group]);
-  const selection = useSelection(groups, kind);
+  const selection = useSelection(group);
   const { run, busy } = useJob();
   const { chosen } = selection;
 
@@ -52,7 +53,7 @@ function Group({ kind }) {
         }
         disabled={chosen.length === 0}
         busy={busy}
-        onPress={() => run(() => deleteAndTell(selection.ids))}
+        onPress={() => run(() => deleteAndTell(kind, selection.ids))}
       />
     </>
   );
@@ -72,13 +73,15 @@ function Group({ kind }) {
   );
 }
 
-async function deleteAndTell(ids) {
-  const gone = await deletePhotos(ids);
+async function deleteAndTell(kind, ids) {
+  const { gone, left } = await deletePhotos(kind, ids).finally(() => {
+ recheckExtras().catch(reportError);
+});
   if (gone.length === 0) return;
   haptics.success();
   const sentences = [
     words.deleted(gone.length),
-    gone.length < ids.size && words.notDeleted(ids.size - gone.length),
+    left > 0 && words.notDeleted(left),
     keepsRecentlyDeleted && words.recentlyDeleted,
   ];
   inform({ title: words.freed(sizeText(gone)), message: sentences.filter(Boolean).join(' ') });

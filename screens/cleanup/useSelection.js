@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { emptiesASet, spareIds } from '../../lib/likeness/keepOne';
+import { countPassedOver, emptiesASet, extrasOf } from '../../lib/likeness/extras';
 import { strings } from '../../locales';
 import { haptics } from '../../services/haptics';
 import { showToast } from '../../stores/overlays';
@@ -7,18 +7,18 @@ import { showToast } from '../../stores/overlays';
 const words = strings.cleanup;
 
 /** What the user has ticked in one group. Whatever leaves the group leaves the selection. */
-export function useSelection(groups, kind) {
+export function useSelection(group) {
   const [ticked, setTicked] = useState(() => new Set());
   const chosen = useMemo(
-    () => groups[kind].assets.filter(({ id }) => ticked.has(id)),
-    [groups, kind, ticked],
+    () => group.assets.filter(({ id }) => ticked.has(id)),
+    [group, ticked],
   );
   const ids = useMemo(() => new Set(chosen.map(({ id }) => id)), [chosen]);
 
   function toggle(id) {
     const next = new Set(ids);
     const wasTicked = next.delete(id);
-    if (!wasTicked && emptiesASet(groups, next.add(id))) {
+    if (!wasTicked && emptiesASet(group, next.add(id))) {
       haptics.error();
       return showToast({ tone: 'primary', title: words.keepOne });
     }
@@ -26,9 +26,12 @@ export function useSelection(groups, kind) {
   }
 
   function selectSpare() {
-    const spare = spareIds(groups, kind);
-    if (spare.size === 0) showToast({ tone: 'primary', title: words.nothingSpare });
-    setTicked(spare);
+    const extras = extrasOf(group);
+    const passedOver = countPassedOver(group);
+    if (passedOver > 0) {
+      showToast({ tone: 'primary', title: words.notSelected(passedOver), detail: group.sets ? words.mayDiffer : words.favoritesStay });
+    } else if (extras.length === 0) showToast({ tone: 'primary', title: words.favoritesStay });
+    setTicked(new Set(extras.map(({ id }) => id)));
   }
 
   return { chosen, ids, toggle, selectSpare, clear: () => setTicked(new Set()) };

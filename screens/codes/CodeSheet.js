@@ -69,8 +69,8 @@ function CodeSheet({ title, code, onClose, children }) {
   return (
     <Sheet title={title} onClose={onClose} footer={actions}>
       <CodeBadges kind={kindOf(code)} format={code.format} />
-      <CodeContent code={code} />
       {isCreated && <QrPicture text={code.value} />}
+      <CodeContent code={code} />
     </Sheet>
   );
 }

@@ -147,6 +147,7 @@ export class Asset {
   }
 
   static async delete(assets) {
+    if (isIos && photoLibrary.access === 'none') throw new Error('Unable to grant permissions');
     const records = assets.map(({ id }) => photoLibrary.assets.get(id)).filter(Boolean);
     const asksFirst = isIos || Platform.Version >= 30;
     if (!isIos && asksFirst && assets.length > ANDROID_DELETE_LIMIT)
