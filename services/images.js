@@ -1,13 +1,13 @@
 // Every function gives the image upright and on white, scaled up or down to `longSide` pixels and then
-// turned clockwise by `rotation`. `transparent` says that the file may be, and `isFinalJpeg` that it is
-// a JPEG that needs neither scaling nor turning.
+// turned clockwise by `rotation`. `transparent` says that the file may be.
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { drawImage, jpegOf, sizeOfImage, withDisposal, withLongSide } from '../lib/images/drawing';
+import { ENGINE } from '../config/engine';
+import { drawImage, jpegOf, sizeOfImage, withDisposal } from '../lib/images/drawing';
 import { readFileHeader } from '../lib/images/fileHeader';
-import { toGray } from '../lib/images/grayscale';
 import { throwUndecodable } from '../lib/images/UndecodableImage';
+import { withLongSide } from '../lib/pixels/resize';
 import { readBytes, removeFile, uriOf, withWholeFile } from './files';
 import { loadSkia } from './skia';
 
@@ -45,9 +45,8 @@ async function transform(location, { longSide, rotation }, saveOptions) {
   }
 }
 
-// Skia reads no HEIC, and the manipulator hands over only files. Its PNG is slow but keeps transparency.
-async function bytesForSkia(location, { transparent, isFinalJpeg, ...geometry }) {
-  if (isFinalJpeg) return readBytes(location);
+// Skia and web views read no HEIC, and the manipulator hands over only files. Its PNG is slow but keeps transparency.
+async function asJpegOrPng(location, { transparent, ...geometry }) {
   const format = transparent ? SaveFormat.PNG : SaveFormat.JPEG;
   return (await transform(location, geometry, { format, compress: 1 })).bytes;
 }
@@ -56,7 +55,7 @@ async function bytesForSkia(location, { transparent, isFinalJpeg, ...geometry })
 export async function decodeImage(location, options) {
   const skia = await loadSkia();
   const { Skia } = skia;
-  const bytes = await bytesForSkia(location, options);
+  const bytes = await asJpegOrPng(location, options);
   return withDisposal((keep) => {
     const image = Skia.Image.MakeImageFromEncoded(keep(Skia.Data.fromBytes(bytes))) ?? throwUndecodable();
     if (!options.transparent) return image;
@@ -81,5 +80,13 @@ export function encodeJpeg(location, { quality, ...options }) {
   return transform(location, options, { format: SaveFormat.JPEG, compress: quality });
 }
 
-/** A grey picture, as lib/images/grayscale describes it. */
-export const decodeGray = (location, options) => withDecoded(location, options, toGray);
+/**
+ * What the engine is to decode, where it needs at most `longSide` pixels of a file with this header. Only a
+ * picture that it cannot read, or that would be slow to hand over, is converted first.
+ */
+export async function imageForEngine(location, { type, size, width, height, transparent }, longSide) {
+  const isHuge = size > ENGINE.maxImageBytes || width * height > ENGINE.maxImagePixels;
+  const isMostlyUnused = Math.max(width, height) > 4 * longSide;
+  if (['jpeg', 'png'].includes(type) && !isHuge && !isMostlyUnused) return location;
+  return asJpegOrPng(location, { transparent, longSide: Math.min(longSide, Math.max(width, height)) });
+}

@@ -1,7 +1,6 @@
 // The manipulator's browser build scales in JavaScript and encodes a PNG on the way, so this uses the canvas.
-import { withLongSide } from '../lib/images/drawing';
-import { strideOf } from '../lib/images/grayscale';
 import { throwUndecodable } from '../lib/images/UndecodableImage';
+import { withLongSide } from '../lib/pixels/resize';
 import { readBlob } from './files.web';
 import { loadSkia } from './skia';
 
@@ -39,15 +38,5 @@ export async function encodeJpeg(location, { quality, ...geometry }) {
   return { bytes: new Uint8Array(await blob.arrayBuffer()), width: canvas.width, height: canvas.height };
 }
 
-export async function decodeGray(location, geometry) {
-  const { pixels, width, height } = pixelsOfCanvas(await draw(location, geometry));
-  const stride = strideOf(width);
-  const shades = new Uint8Array(stride * height);
-  for (let row = 0, from = 0; row < height; row++) {
-    for (let to = row * stride, end = to + width; to < end; to++, from += 4) {
-      // The weights of BT.709, which Skia uses on a phone.
-      shades[to] = (54 * pixels[from] + 183 * pixels[from + 1] + 19 * pixels[from + 2]) >> 8;
-    }
-  }
-  return { shades, width, height, stride };
-}
+/** The engine has this browser's own decoders. */
+export const imageForEngine = async (location) => location;

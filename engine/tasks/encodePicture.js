@@ -1,15 +1,33 @@
 import { resize, withLongSide } from '../../lib/pixels/resize';
+import { strokeWidthOf } from '../../lib/pixels/strokeWidth';
 import { turn } from '../../lib/pixels/turn';
 import { decodePicture } from '../pictures/decodePicture';
-import { encodeJpeg } from '../pictures/encodeJpeg';
+import { ENCODERS } from '../pictures/encoders';
+import { FILTERS } from '../pictures/filters';
 
-export async function encodePicture({ longSide, rotation = 0, quality }, { read }) {
-  const decoded = await decodePicture(await read('image'));
-  const picture = turn(resize(decoded, withLongSide(decoded, longSide)), rotation);
-  return {
-    kind: 'jpeg',
-    bytes: await encodeJpeg(picture, { quality }),
-    width: picture.width,
-    height: picture.height,
-  };
+const longSideOf = ({ width, height }) => Math.max(width, height);
+const scale = (picture, longSide) => resize(picture, withLongSide(picture, longSide));
+
+/** At least `longSide`, and up to `maxLongSide` if the picture's strokes need it to stay `minStroke` wide. */
+function legibleLongSide(picture, longSide, { minStroke, maxLongSide }) {
+  const needed = Math.round((longSideOf(picture) * minStroke) / strokeWidthOf(picture));
+  return Math.max(longSide, Math.min(needed, maxLongSide));
+}
+
+/**
+ * Decodes the file `image`, scales it to `longSide`, puts it through `filters`, turns and encodes it. A
+ * preview is scaled once more, to `shownLongSide`. Neither that nor turning changes what a filter sees, so
+ * a preview shows exactly what is saved.
+ */
+export async function encodePicture(
+  { longSide, smallPrint, filters = [], shownLongSide, rotation, encoder, ...settings },
+  { read },
+) {
+  let picture = await decodePicture(await read('image'), smallPrint?.maxLongSide ?? longSide);
+  picture = scale(picture, smallPrint ? legibleLongSide(picture, longSide, smallPrint) : longSide);
+  for (const name of filters) picture = FILTERS[name](picture);
+  if (shownLongSide < longSideOf(picture)) picture = scale(picture, shownLongSide);
+  picture = turn(picture, rotation);
+  const { kind, encode } = ENCODERS[encoder];
+  return { kind, bytes: await encode(picture, settings), width: picture.width, height: picture.height };
 }

@@ -1,6 +1,6 @@
 // One-bit rows are `{ bits, width, height, stride }`, as `encodeGroup4` takes them. Hermes has no JIT, so
 // pixels are worked on four to a word, the leftmost in the low byte.
-import { strideOf, toGray } from '../images/grayscale';
+import { toGray } from '../images/grayscale';
 import { thresholdMap } from './thresholdMap';
 
 /**
@@ -34,24 +34,4 @@ export const thresholdPage = (gray) => packBits(gray, thresholdMap(gray));
 export function toBitRows(skia, image, threshold) {
   const gray = toGray(skia, image);
   return packBits(gray, { values: [threshold * 255], columns: 1, side: Math.max(gray.stride, gray.height) });
-}
-
-// For each byte of bits, a word that holds half the shade of each of its four pairs.
-const HALF_SHADES = Int32Array.from({ length: 256 }, (_, byte) =>
-  [0, 2, 4, 6].reduce((word, shift) => (word << 8) | [127, 64, 64, 0][(byte >> shift) & 3], 0),
-);
-
-/** One-bit rows as a grey picture of half the size, smoothed as a PDF reader would show them. */
-export function halfSizeGrayOf({ bits, stride: bytesInRow, ...size }) {
-  const [width, height] = [size.width, size.height].map((side) => Math.max(1, side >> 1));
-  const stride = strideOf(width);
-  const words = new Int32Array((stride / 4) * height);
-  const [bytesUsed, below] = [Math.ceil(width / 4), size.height > 1 ? bytesInRow : 0];
-  for (let row = 0; row < height; row++) {
-    let to = (row * stride) / 4;
-    for (let at = 2 * row * bytesInRow, end = at + bytesUsed; at < end; at++) {
-      words[to++] = HALF_SHADES[bits[at]] + HALF_SHADES[bits[at + below]];
-    }
-  }
-  return { shades: new Uint8Array(words.buffer), width, height, stride };
 }

@@ -3,7 +3,7 @@ import { LEVEL_NAMES, LEVELS, MIN_SAVING_PERCENT } from '../../config/compressio
 /** What the page encoder needs to make a page at this level. */
 export function encodingOf(level, bilevel) {
   const { quality, dpi, bilevelDpi } = LEVELS[level];
-  return { quality, dpi: bilevel ? bilevelDpi : dpi, bilevel };
+  return { quality, dpi: bilevel ? bilevelDpi : dpi, bilevelDpi, bilevel, smallest: true };
 }
 
 /** `{ low, medium, strong }`, each made by `valueOf(level)`. */

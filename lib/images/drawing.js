@@ -15,12 +15,6 @@ export function withDisposal(work) {
 
 export const sizeOfImage = (image) => ({ width: image.width(), height: image.height() });
 
-/** The size of the same shape whose longer side is `longSide`. */
-export function withLongSide({ width, height }, longSide) {
-  const scale = longSide / Math.max(width, height);
-  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
-}
-
 /** A new image, drawn in memory by `draw(canvas, paint)`. The caller disposes of it. */
 export function drawImage({ Skia }, { width, height }, draw) {
   return withDisposal((keep) => {

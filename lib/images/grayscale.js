@@ -1,5 +1,5 @@
 // A grey picture is `{ shades, width, height, stride }`: a byte a pixel, in rows of `stride` bytes.
-import { jpegOf, readPixelsAs, sizeOfImage, withDisposal } from './drawing';
+import { readPixelsAs, sizeOfImage } from './drawing';
 
 /** Rows are padded to eight pixels, so that they can be read in words and packed in whole bytes. */
 export const strideOf = (width) => Math.ceil(width / 8) * 8;
@@ -19,17 +19,4 @@ export function toGray(skia, image) {
     height,
     stride,
   };
-}
-
-/** `{ bytes, width, height }` of a JPEG with one channel. */
-export function grayJpegOf(skia, { shades, width, height, stride }, quality) {
-  const { Data, Image } = skia.Skia;
-  return withDisposal((keep) => {
-    const image = Image.MakeImage(
-      { width, height, ...grayFormat(skia) },
-      keep(Data.fromBytes(shades)),
-      stride,
-    );
-    return jpegOf(skia, keep(image), quality);
-  });
 }

@@ -3,6 +3,8 @@ const A4 = { short: 595.28, long: 841.89 };
 const LETTER = { short: 612, long: 792 };
 const SHAPE_TOLERANCE = 0.02;
 const MIN_SHORT_SIDE = (80 / 25.4) * POINTS_PER_INCH;
+// Longer than any sheet of paper.
+const STRIP_SHAPE = 2;
 // Acrobat refuses a longer page.
 const MAX_LONG_SIDE = 14400;
 
@@ -28,4 +30,13 @@ export function scaleForDpi(image, dpi, page = pageSize(image)) {
   const pixels = sidesOf(image);
   const points = sidesOf(page);
   return (dpi / POINTS_PER_INCH) * Math.min(points.short / pixels.short, points.long / pixels.long);
+}
+
+/**
+ * How many times narrower a page may be than what it shows. A long strip is given the width of a receipt,
+ * though it may be a screenshot, or several sheets in one picture.
+ */
+export function narrownessOf(page) {
+  const sides = sidesOf(page);
+  return shapeOf(sides) > STRIP_SHAPE ? Math.max(1, A4.short / sides.short) : 1;
 }

@@ -19,3 +19,17 @@ export function toRgba(picture) {
   for (let at = 0; at < shades.length; at++) colours[at] = (shades[at] * 0x010101) | 0xff000000;
   return rgba;
 }
+
+// Decoding a grey JPEG of three channels leaves them this far apart at most.
+const NEUTRAL_SPREAD = 4;
+
+/** Whether any pixel has a colour that could be seen. */
+export function hasColor({ data, channels }) {
+  if (channels === 1) return false;
+  for (let at = 0; at < data.length; at += 4) {
+    const green = data[at + 1];
+    if (Math.abs(data[at] - green) > NEUTRAL_SPREAD || Math.abs(data[at + 2] - green) > NEUTRAL_SPREAD)
+      return true;
+  }
+  return false;
+}

@@ -5,7 +5,7 @@ async function checkPhoneEngine(ask) {
   const red = sharp({ create: { width: 64, height: 32, channels: 3, background: 'red' } });
   const image = (await red.png().toBuffer()).toString('base64');
   const read = () => image;
-  const params = { longSide: 32, rotation: 90, quality: 0.8 };
+  const params = { longSide: 32, rotation: 90, encoder: 'smallJpeg', quality: 0.8 };
   const request = { task: 'encodePicture', params, asText: true };
 
   const { contents, message } = await ask(request, { read });

@@ -54,7 +54,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test.each([
   [false, { filter: 'DCTDecode', width: 563, height: 719 }],
-  [true, { filter: 'CCITTFaxDecode', width: 750, height: 958 }],
+  [true, { filter: 'JBIG2Decode', width: 750, height: 958 }],
 ])('only the scanned page changes, and only its content (black and white: %s)', async (bilevel, image) => {
   const original = await samplePdf([{ image: red }, { text: 'Terms' }], addExtras);
   const { bytes, renderedPages } = await compress(original, { bilevel });

@@ -22,7 +22,11 @@ const red = () =>
     .toBuffer();
 
 const shrink = (longSide, options) =>
-  runInEngine('encodePicture', { longSide, quality: 0.8 }, { files: { image: IMAGE }, ...options });
+  runInEngine(
+    'encodePicture',
+    { longSide, encoder: 'smallJpeg', quality: 0.8 },
+    { files: { image: IMAGE }, ...options },
+  );
 
 const strike = (...faults) => (viewFaults.next = () => faults.shift());
 

@@ -1,7 +1,7 @@
 // What the web view is to the engine on a phone: workers, an image decoder and a canvas.
 const { resolveObjectURL } = require('node:buffer');
 const vm = require('node:vm');
-const { Canvas, loadImage } = require('@napi-rs/canvas');
+const { Canvas, ImageData, loadImage } = require('@napi-rs/canvas');
 const { workerScript } = require('../../../scripts/generate/engine/workerScript');
 const { load, servePages } = require('./servePages.cjs');
 
@@ -29,7 +29,7 @@ async function createImageBitmap(blob) {
   return Object.assign(await loadImage(Buffer.from(await blob.arrayBuffer())), { close() {} });
 }
 
-Object.assign(globalThis, { Worker, createImageBitmap, OffscreenCanvas: Canvas });
+Object.assign(globalThis, { Worker, ImageData, createImageBitmap, OffscreenCanvas: Canvas });
 Object.defineProperty(globalThis, 'navigator', { value: { hardwareConcurrency: 2 } });
 
 servePages((stopSignal, fault) => {

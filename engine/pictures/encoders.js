@@ -1,0 +1,34 @@
+import { encodeGroup4 } from '../../lib/bilevel/group4';
+import { encodeJbig2 } from '../../lib/bilevel/jbig2';
+import { rowsOfPicture } from '../../lib/bilevel/rows';
+import { withoutMetadata } from '../../lib/images/withoutMetadata';
+import { hasColor, toGray, toRgba } from '../../lib/pixels/gray';
+import { encodeJpeg } from './encodeJpeg';
+
+async function encodeOnCanvas(picture, { quality }) {
+  const { data, width, height } = toRgba(picture);
+  const canvas = new OffscreenCanvas(width, height);
+  const pixels = new Uint8ClampedArray(data.buffer, data.byteOffset, data.length);
+  canvas
+    .getContext('2d', { willReadFrequently: true })
+    .putImageData(new ImageData(pixels, width, height), 0, 0);
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+  // WebKit frees a canvas late unless it is emptied.
+  canvas.width = canvas.height = 1;
+  return withoutMetadata(new Uint8Array(await blob.arrayBuffer()));
+}
+
+// The canvas is five times as fast as mozjpeg, but writes three channels whatever it is given.
+const quickest = (picture) =>
+  picture.channels === 1 && typeof WebAssembly === 'object' ? encodeJpeg : encodeOnCanvas;
+
+/** `encode(picture, { quality })` gives the bytes of a PDF image of that `kind`. */
+export const ENCODERS = {
+  quickJpeg: { kind: 'jpeg', encode: (picture, { quality }) => quickest(picture)(picture, { quality }) },
+  smallJpeg: {
+    kind: 'jpeg',
+    encode: (picture, settings) => encodeJpeg(hasColor(picture) ? picture : toGray(picture), settings),
+  },
+  group4: { kind: 'bilevel', encode: (picture) => encodeGroup4(rowsOfPicture(picture)) },
+  jbig2: { kind: 'jbig2', encode: encodeJbig2 },
+};
