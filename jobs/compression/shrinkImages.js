@@ -8,16 +8,16 @@ import { asItIs } from '../pages/compose';
 // Fitted to photographed and scanned paper. They are only where an estimate starts: measuring corrects them.
 const JPEG_SCALE_POWER = 1.4;
 const BILEVEL_SHARE = 0.12;
+const JBIG2_SHARE_OF_GROUP_4 = 0.7;
 
-function canShrink(page, { dpi, bilevel }) {
-  // A one-bit page is smaller than any JPEG of it, so only fewer dots can shrink it.
-  if (page.filter === 'bw') return bilevel && dpi < STORED_PAGE.dpi;
-  // A second pass at the same level would save a little, and only by blurring the page.
-  return bilevel || dpi < (page.compressedDpi ?? Infinity);
-}
+// A second pass at the same level would save a little, and only by blurring the page.
+const canShrink = (page, { dpi, bilevel }) =>
+  bilevel || page.filter === 'bw' || dpi < (page.compressedDpi ?? Infinity);
 
-function guessedShare(page, { dpi, quality, bilevel }) {
-  if (bilevel) return (page.filter === 'bw' ? 1 : BILEVEL_SHARE) * (dpi / STORED_PAGE.dpi);
+function guessedShare(page, { dpi, quality, bilevel, bilevelDpi }) {
+  const dots = bilevelDpi / STORED_PAGE.dpi;
+  if (page.filter === 'bw') return JBIG2_SHARE_OF_GROUP_4 * dots;
+  if (bilevel) return BILEVEL_SHARE * dots;
   return quality * Math.min(1, scaleForDpi(page, dpi, page.size)) ** JPEG_SCALE_POWER;
 }
 

@@ -1,9 +1,12 @@
-import { isPdfPage } from '../pages/pageList';
+import { isPdfPage, pagesOf } from '../pages/pageList';
 
 export const mayHaveText = ({ pages }) => pages.some(isPdfPage);
 
 /** What goes for good if a compression result replaces its original. */
 export function lossesOf({ original, bilevel, renderedPages }) {
   if (renderedPages.length === 0) return [];
-  return ['detail', bilevel && 'colour', mayHaveText(original) && 'text'].filter(Boolean);
+  // Until now such a filter could be taken off again.
+  const hidesColour = (index) => ['gray', 'bw'].includes(pagesOf(original)[index].filter);
+  const losesColour = bilevel || renderedPages.some(hidesColour);
+  return ['detail', losesColour && 'colour', mayHaveText(original) && 'text'].filter(Boolean);
 }

@@ -59,23 +59,21 @@ test('the 5 % rule is on the real bytes of the file', async () => {
   expect(await compressDocument(await saving(5), MEDIUM)).not.toBeNull();
 });
 
-test('a one-bit page stays as it is beside a turned page, in a copy that outlives its original', async () => {
+test('a one-bit page shrinks without the switch beside a turned page, in a copy that outlives its original', async () => {
   const scan = await addScannedDocument([
     { image: await smallPage('red'), filter: 'bw' },
     { image: await smallPage('blue'), rotation: 90 },
   ]);
-  const oneBitPage = readPdfImages(pdfOf(scan), 0);
+  const [oneBitPage] = readPdfImages(pdfOf(scan), 0);
   const result = await compressDocument(scan, STRONG);
   const copy = await keepCopy(result);
   await deleteDocument(scan);
 
-  expect(result.renderedPages).toEqual([1]);
-  expect(readPdfImages(pdfOf(copy), 0)).toEqual(oneBitPage);
+  expect(result.renderedPages).toEqual([0, 1]);
+  expect(readPdf(pdfOf(copy)).pages[0].images).toMatchObject([{ bitsPerComponent: 1 }]);
+  expect(readPdfImages(pdfOf(copy), 0)[0].length).toBeLessThan(oneBitPage.length * 0.7);
   expect(cornerMarks(pdfOf(copy))[1]).toBe('blue top right');
-  expect(copy.pages).toMatchObject([
-    { documentId: copy.id, filter: 'bw' },
-    { documentId: copy.id, rotation: 90 },
-  ]);
+  expect(copy.pages[1]).toMatchObject({ documentId: copy.id, rotation: 90 });
   expect(filesOnDisk()).toEqual(filesOf(copy));
 });
 
