@@ -37,7 +37,6 @@ export function useTranscript({ id, transcriptUri }) {
 
   return {
     text: draft?.text ?? stored.text,
-    isEdited: !!draft,
     readError: stored.error,
     saveError,
     type: (text) => typeTranscript(id, text),

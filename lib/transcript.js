@@ -11,12 +11,30 @@ export function appendPhrase(text, phrase, { startsPiece }) {
   return text === '' || ENDS_UNSPACED.test(ending) ? text + phrase : `${text} ${phrase}`;
 }
 
+/** Carrying on must keep every edit, and leave out the words of an unfinished piece that the text has had. */
+export const resumePointAfterEdit = (resumeAt, textBefore, edited) => ({
+  ...resumeAt,
+  textLength: edited.length,
+  alreadyHeard: `${resumeAt.alreadyHeard ?? ''} ${textBefore.slice(resumeAt.textLength)}`.trim(),
+});
+
+/** Whether a Recording's text began as a transcript, rather than as typed notes. */
+export const hasHeardText = ({ transcriptUri, transcriptHeard, transcriptState }) =>
+  Boolean(transcriptUri) && (transcriptHeard ?? transcriptState !== 'none');
+
+/** Whether a Recording's transcript covers more than its first `seconds`. */
+export function reachesBeyond(recording, seconds) {
+  const { resumeAt, durationSec } = recording;
+  const reach = resumeAt?.untilSeconds ?? resumeAt?.seconds ?? Infinity;
+  return hasHeardText(recording) && Math.min(reach, durationSec) > seconds;
+}
+
 /** "Partial transcript: the first 3:00 of 12:40.", or null when the whole Recording was heard. */
 export function partialLabelOf({ resumeAt, transcriptState, durationSec }) {
   const { states, partial } = strings.recording.transcript;
   if (!resumeAt) return null;
   // One that broke off ends somewhere inside a piece.
-  if (transcriptState !== 'done') return states.partial;
+  if (transcriptState !== 'done' || resumeAt.untilSeconds || !resumeAt.seconds) return states.partial;
   return partial(formatDuration(Math.round(resumeAt.seconds)), formatDuration(durationSec));
 }
 

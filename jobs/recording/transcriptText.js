@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { resumePointAfterEdit } from '../../lib/transcript';
 import { readText, writeFile } from '../../services/files';
 import { recordings, useTranscripts } from '../../stores/recordings';
 
@@ -14,7 +15,7 @@ const readStored = async (id) => {
 
 const store = (id, text, fields) =>
   recordings.withFiles(id, async (newPath) => {
-    const transcriptUri = text ? newPath('txt') : null;
+    const transcriptUri = text.trim() ? newPath('txt') : null;
     if (transcriptUri) await writeFile(transcriptUri, text);
     return recordings.update(id, { ...fields, transcriptUri });
   });
@@ -37,10 +38,9 @@ export const saveDraft = (id) =>
     const draft = draftOf(id);
     if (!draft || draft.isSaved || !recordings.get(id)) return;
     const { resumeAt } = recordings.get(id);
-    // Carrying on from here must keep every edit.
     await store(id, draft.text, {
       transcriptEdited: true,
-      resumeAt: resumeAt && { ...resumeAt, textLength: draft.text.length },
+      resumeAt: resumeAt && resumePointAfterEdit(resumeAt, await readStored(id), draft.text),
     });
     if (draftOf(id) === draft) setDraft(id, { ...draft, isSaved: true });
   });

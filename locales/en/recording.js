@@ -47,6 +47,7 @@ export const recording = {
     deleteMessage: 'Its sound and its transcript are removed for good. PDFs exported from it stay.',
     play: 'Play',
     pause: 'Pause',
+    cannotPlay: 'This recording could not be played. Its file may be damaged.',
     position: 'Playback position',
     positionValue: (position, duration) => `${position} of ${duration}`,
     exportPdf: 'Export as PDF',
@@ -67,9 +68,12 @@ export const recording = {
     progress: (done, total) => `Transcribing ${done} of ${total}`,
     language: (name) => `Transcribes on this device in ${name}, as chosen in Settings.`,
     partial: (done, total) => `Partial transcript: the first ${done} of ${total}.`,
-    overwriteTitle: 'Replace your edits?',
-    overwriteMessage: 'Transcribing again replaces the text, with the changes that you made to it.',
-    overwrite: 'Replace',
+    replaceTitle: 'Replace the transcript?',
+    replaceEditsTitle: 'Replace your edits?',
+    replaceMessage: 'The text stays as it is until the new transcript is complete, and is then replaced.',
+    replaceWithPart: (length) =>
+      `Without Premium, the new transcript covers only the first ${length}. Once that is done, it replaces all of the text.`,
+    replace: 'Replace',
     oneAtATime: 'Another recording is being transcribed. Try again when it has finished.',
     notSaved: (cause) => `Your changes are not saved yet. ${cause}`,
     problems: {

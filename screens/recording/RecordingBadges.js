@@ -1,11 +1,14 @@
 import { Badge, BadgeRow } from '../../components/Badge';
 import { formatDuration } from '../../lib/format';
 import { strings } from '../../locales';
+import { useTranscripts } from '../../stores/recordings';
 
 const TONES = { none: 'secondary', running: 'primary', done: 'success', partial: 'warning', failed: 'error' };
 
-export function RecordingBadges({ recording: { durationSec, transcriptState, resumeAt }, children }) {
-  const state = resumeAt && transcriptState !== 'running' ? 'partial' : transcriptState;
+export function RecordingBadges({ recording: { id, durationSec, transcriptState, resumeAt }, children }) {
+  const isRunning = useTranscripts(({ running }) => running?.id === id);
+  const stored = resumeAt ? 'partial' : transcriptState;
+  const state = isRunning ? 'running' : stored;
   return (
     <BadgeRow>
       <Badge tone="primary" label={formatDuration(durationSec)} />

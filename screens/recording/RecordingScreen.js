@@ -67,7 +67,7 @@ function RecordingDetail({ recording }) {
             <HalfButton
               kind={hasText ? 'tinted' : 'filled'}
               label={transcriptText.transcribe}
-              onPress={() => transcribeAll(transcript.isEdited && hasText)}
+              onPress={transcribeAll}
             />
             <HalfButton
               kind={hasText ? 'filled' : 'tinted'}
