@@ -1,15 +1,27 @@
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { restorePurchases, subscribe } from '../jobs/premium/subscription';
 import { describeError } from '../lib/errors';
 import { strings } from '../locales';
 import { haptics } from '../services/haptics';
 import { showToast } from '../stores/overlays';
+import { premium } from '../stores/premium';
 import { useJob } from './useJob';
 
 /** Subscribes or restores for a screen, which shows `problem`. `onActive` runs if Premium results. */
 export function useStoreCall(onActive) {
   const { busy, run } = useJob();
   const [problem, setProblem] = useState(null);
+
+  // A problem is old news once the user has left the screen, or the store has answered after all.
+  useFocusEffect(
+    useCallback(() => {
+      setProblem(null);
+      return premium.useStore.subscribe(
+        (now, before) => now.entitlement !== before.entitlement && setProblem(null),
+      );
+    }, []),
+  );
 
   const call = (askStore, ifInactive) =>
     run(

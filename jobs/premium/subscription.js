@@ -1,5 +1,5 @@
 import { UserError } from '../../lib/errors';
-import { isEntitled } from '../../lib/premium/allowance';
+import { isEntitled, outlasts } from '../../lib/premium/allowance';
 import { strings } from '../../locales';
 import { createBilling } from '../../services/billing';
 import { premium } from '../../stores/premium';
@@ -21,8 +21,11 @@ async function cache(entitlement) {
 
 export const listPlans = () => fromStore(billing.getPlans());
 
-/** Resolves to whether Premium is now active. */
-export const subscribe = async (planId) => cache(await fromStore(billing.purchase(planId)));
+/** Resolves to whether Premium is now active. A purchase never shortens a running plan. */
+export async function subscribe(planId) {
+  const bought = await fromStore(billing.purchase(planId));
+  return bought && !outlasts(premium.get().entitlement, bought) ? cache(bought) : hasPremium();
+}
 
 /** Resolves to whether Premium is now active. */
 export const restorePurchases = async () => cache(await fromStore(billing.restore()));

@@ -21,6 +21,7 @@ export const premium = {
   subscribe: 'Subscribe',
   restore: 'Restore',
   active: 'Premium is active',
+  alreadySubscribed: (plan) => `You already have the ${plan} plan.`,
   nothingToRestore: 'No subscription was found to restore.',
   storeUnavailable: 'Store unavailable, try again.',
   actionsLeft: (count) => `${count} of ${actionsPerDay} free actions left today`,

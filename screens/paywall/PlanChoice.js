@@ -7,15 +7,19 @@ import { RadioCard } from '../../components/RadioCard';
 import { Text } from '../../components/Text';
 import { fixedColors, radius, space } from '../../constants/theme';
 import { useStoreCall } from '../../hooks/useStoreCall';
-import { listPlans } from '../../jobs/premium/subscription';
+import { hasPremium, listPlans } from '../../jobs/premium/subscription';
 import { describeError } from '../../lib/errors';
 import { strings } from '../../locales';
+import { premium } from '../../stores/premium';
 
 const text = strings.premium;
 
 export function PlanChoice({ onActive }) {
   const [{ plans = [], error }, setOffer] = useState({});
   const [planId, setPlanId] = useState('yearly');
+  // A link can open the Paywall during a subscription, which must not be sold a second time.
+  const [runningPlan] = useState(() => hasPremium() && premium.get().entitlement.plan);
+  const isCovered = runningPlan === planId || runningPlan === 'yearly';
   const store = useStoreCall(onActive);
   const problem = store.problem ?? (error && describeError(error));
 
@@ -42,6 +46,7 @@ export function PlanChoice({ onActive }) {
       <Text variant="caption" centered>
         {text.noStore}
       </Text>
+      {isCovered && <Notice message={text.alreadySubscribed(text.plans[runningPlan])} />}
       {problem && <Notice tone="error" message={problem} />}
       <LinearGradient
         colors={fixedColors.paywall.button}
@@ -54,7 +59,7 @@ export function PlanChoice({ onActive }) {
           tone="onAccent"
           label={text.subscribe}
           busy={store.busy}
-          disabled={plans.length === 0}
+          disabled={plans.length === 0 || isCovered}
           onPress={() => store.subscribe(planId)}
         />
       </LinearGradient>

@@ -22,13 +22,22 @@ const CHOICES = {
   language: LANGUAGES.map(({ tag, name }) => ({ value: tag, label: name })),
 };
 
+// The list of languages is several screens long.
+const chosenFirst = (options) => [
+  ...options.filter(({ selected }) => selected),
+  ...options.filter(({ selected }) => !selected),
+];
+
 function SettingRow({ name }) {
   const current = settings.useStore((state) => state[name]);
   const { run } = useJob();
   const options = CHOICES[name].map((option) => ({ ...option, selected: option.value === current }));
   const change = () =>
     run(async () => {
-      const chosen = await choose({ title: text[name], options });
+      const chosen = await choose({
+        title: text[name],
+        options: name === 'language' ? chosenFirst(options) : options,
+      });
       if (chosen) await settings.update({ [name]: chosen.value });
     });
   return (
@@ -46,7 +55,15 @@ function ClearHistoryRow() {
       await clearHistory();
       showToast({ title: text.cleared });
     });
-  return <Row label={text.clearHistory} detail={text.historyDetail(count)} tone="error" onPress={clear} />;
+  return (
+    <Row
+      label={text.clearHistory}
+      detail={text.historyDetail(count)}
+      tone="error"
+      disabled={count === 0}
+      onPress={clear}
+    />
+  );
 }
 
 export function SettingsScreen() {

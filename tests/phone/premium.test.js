@@ -1,4 +1,4 @@
-import { cleanup, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
 import { addToHistory } from '../../jobs/codes/addToHistory';
 import { actionCounted } from '../../jobs/premium/freeActions';
 import { entitlementUntil, NO_ENTITLEMENT } from '../../lib/premium/allowance';
@@ -94,6 +94,25 @@ test('Settings shows an expiry when it is opened again', async () => {
   await see('Free plan');
 });
 
+test('Settings follows an expiry and midnight while it stays open', async () => {
+  await launchAt('/settings');
+  await see('Free plan');
+  jest.useFakeTimers({ now: new Date(2031, 4, 5, 23, 58), advanceTimers: true });
+  try {
+    await act(countAction);
+    await act(() =>
+      premium.update({ entitlement: entitlementUntil('weekly', new Date(2031, 4, 5, 23, 59)) }),
+    );
+    expect(screen.getByText(/^Weekly plan, until/)).toBeOnTheScreen();
+    await act(() => jest.advanceTimersByTime(61_000));
+    expect(screen.getByText('2 of 3 free actions left today')).toBeOnTheScreen();
+    await act(() => jest.advanceTimersByTime(61_000));
+    expect(screen.getByText('3 of 3 free actions left today')).toBeOnTheScreen();
+  } finally {
+    jest.useRealTimers();
+  }
+});
+
 test('offline, the cached Entitlement holds until it expires; online, a renewal is picked up', async () => {
   const relaunchWith = async (hoursLeft) => {
     await cleanup();
@@ -112,7 +131,7 @@ test('offline, the cached Entitlement holds until it expires; online, a renewal 
   await see(/^Weekly plan, until/);
 });
 
-test('the defaults are kept over a restart', async () => {
+test('the defaults are kept over a restart, and the language list opens at the chosen one', async () => {
   await launchAt('/settings');
   for (const [row, choice] of [
     [/^Scan filter/, 'Grayscale'],
@@ -122,11 +141,14 @@ test('the defaults are kept over a restart', async () => {
     await tap(row);
     await tap(choice, 'radio');
   }
+  await tap(/^Transcription language/);
+  expect((await screen.findAllByRole('radio'))[0]).toHaveTextContent(/^German/);
+  await tap('Close');
   await restartApp();
   expect(settings.get()).toEqual({ scanFilter: 'gray', compressionLevel: 'strong', language: 'de-DE' });
 });
 
-test('Clear history asks first', async () => {
+test('Clear history asks first, and is off when there is none', async () => {
   await addToHistory({ value: 'https://example.com', format: 'qr' }, 'scanned');
   await launchAt('/settings');
   await tap(/^Clear history/);
@@ -136,4 +158,5 @@ test('Clear history asks first', async () => {
   await tap('Clear');
   await see('History cleared');
   expect(codes.all()).toEqual([]);
+  expect(screen.getByRole('button', { name: /^Clear history/ })).toBeDisabled();
 });
