@@ -5,7 +5,7 @@ const END_MARGIN_SECONDS = 0.1;
 /** Plays the sound at `uri` for as long as the calling component is mounted. */
 export function usePlayer(uri) {
   const player = useAudioPlayer(uri ? { uri } : null, { updateInterval: 200 });
-  const { playing, currentTime, duration } = useAudioPlayerStatus(player);
+  const { playing, currentTime, duration, error } = useAudioPlayerStatus(player);
   // Without a tolerance of zero, iOS may land anywhere.
   const seekTo = (seconds) => player.seekTo(seconds, 0, 0);
 
@@ -15,5 +15,13 @@ export function usePlayer(uri) {
     player.play();
   }
 
-  return { playing, position: currentTime, duration, play, pause: () => player.pause(), seekTo };
+  return {
+    playing,
+    hasFailed: Boolean(error),
+    position: currentTime,
+    duration,
+    play,
+    pause: () => player.pause(),
+    seekTo,
+  };
 }

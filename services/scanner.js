@@ -1,3 +1,4 @@
+import { UserError, isDiskFull } from '../lib/errors';
 import { compareText } from '../lib/text';
 import { strings } from '../locales';
 import { requestCamera } from './cameraPermission';
@@ -25,8 +26,10 @@ export async function scanPages() {
     const { scannedImages = [] } = await scanner.scanDocument({ croppedImageQuality: 95 });
     return { files: asFiles(scannedImages) };
   } catch (error) {
-    // iOS did scan, but could not write the pages: the user needs the real cause.
-    if (/Unable to (save|get) scanned/.test(error.message)) throw error;
+    if (isDiskFull(error)) throw error;
+    // iOS did scan, but could not write the pages.
+    if (/Unable to (save|get) scanned/.test(error.message))
+      throw new UserError(strings.common.errors.scanNotSaved);
     return { obstacle: 'unavailable' };
   }
 }

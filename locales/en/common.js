@@ -25,6 +25,11 @@ export const common = {
     title: 'Sheaf needs updating',
     message: 'Some items were saved by a newer version of Sheaf. They are safe. Update the app to use them.',
   },
+  brokenScreen: {
+    title: 'This screen could not be shown',
+    message: 'Everything that you saved is still on this device.',
+    goHome: 'Go to Home',
+  },
   errors: {
     diskFull: 'There is not enough free space on this device. Free some and try again.',
     browserSettings: 'Change the permission in this site’s settings, beside the browser’s address bar.',
@@ -33,6 +38,12 @@ export const common = {
     launch: 'Your library could not be opened',
     openElsewhere: 'Sheaf is open in another tab. Close that one and try again.',
     titleTooLong: (limit) => `A title can have up to ${limit} characters.`,
-    unexpected: (cause) => `That did not work: ${cause}`,
+    outOfMemory: 'This device ran out of memory. Close other apps and try again.',
+    noAccess: 'The system did not allow that. Check Sheaf’s permissions and try again.',
+    storageFault: 'This device’s storage could not be read or written. Try again.',
+    scanNotSaved: 'The scanner could not save its pages. Check the free space and scan again.',
+    shareOpen: 'Another share is still open. Finish or close it, then try again.',
+    shareFailed: 'The share sheet could not be opened. Try again.',
+    unexpected: 'That did not work. Try again, and restart Sheaf if it keeps happening.',
   },
 };

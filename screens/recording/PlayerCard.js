@@ -18,7 +18,7 @@ import { RoundControl } from './RoundControl';
 const text = strings.recording.detail;
 
 function Player({ uri, durationSec }) {
-  const { playing, position, duration, play, pause, seekTo } = usePlayer(uri);
+  const { playing, hasFailed, position, duration, play, pause, seekTo } = usePlayer(uri);
   const [heldAt, setHeldAt] = useState(null);
   const isHeld = useRef(false);
   const length = duration || durationSec;
@@ -37,6 +37,7 @@ function Player({ uri, durationSec }) {
   // A screen reader moves the slider without holding it.
   const move = (seconds) => (isHeld.current ? setHeldAt(seconds) : letGo(seconds));
 
+  if (hasFailed) return <Notice tone="error" message={text.cannotPlay} />;
   return (
     <View style={styles.player}>
       <RoundControl

@@ -8,17 +8,17 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { fonts, palettes, space } from '../../constants/theme';
+import { fonts, palettes } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
 import { launch, recoverAfterLaunch } from '../../jobs/launch';
 import { describeError } from '../../lib/errors';
 import { strings } from '../../locales';
 import { HiddenViews } from '../../services/hiddenViews/HiddenViews';
 import { dismissQuestions } from '../../stores/overlays';
+import { BrokenScreen, ErrorBoundary } from './ErrorBoundary';
+import { Failure } from './Failure';
 import { OverlayHost } from './OverlayHost';
 
 preventAutoHideAsync();
@@ -50,15 +50,11 @@ function useLaunch() {
 }
 
 const LaunchFailure = ({ error, onRetry }) => (
-  <ScrollView contentContainerStyle={{ flexGrow: 1, padding: space.lg }}>
-    <EmptyState
-      icon="alert-circle-outline"
-      title={strings.common.errors.launch}
-      message={describeError(error)}
-    >
-      <Button label={strings.common.tryAgain} onPress={onRetry} />
-    </EmptyState>
-  </ScrollView>
+  <Failure
+    title={strings.common.errors.launch}
+    message={describeError(error)}
+    action={{ label: strings.common.tryAgain, onPress: onRetry }}
+  />
 );
 
 function Screens() {
@@ -67,12 +63,18 @@ function Screens() {
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, ...colors } }}>
       <HiddenViews />
-      <OverlayHost>
-        <Stack screenOptions={SCREEN_OPTIONS} screenListeners={SCREEN_LISTENERS}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
-        </Stack>
-      </OverlayHost>
+      <ErrorBoundary>
+        <OverlayHost>
+          <Stack
+            screenOptions={SCREEN_OPTIONS}
+            screenListeners={SCREEN_LISTENERS}
+            unstable_screenErrorBoundary={BrokenScreen}
+          >
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+          </Stack>
+        </OverlayHost>
+      </ErrorBoundary>
     </ThemeProvider>
   );
 }

@@ -146,7 +146,7 @@ class AudioRecorder extends FakeEmitter {
 export const AudioModule = { AudioRecorder };
 
 class AudioPlayer extends FakeEmitter {
-  currentStatus = { playing: false, currentTime: 0, duration: 0 };
+  currentStatus = { playing: false, currentTime: 0, duration: 0, error: null };
 
   constructor(source) {
     super();
@@ -160,7 +160,10 @@ class AudioPlayer extends FakeEmitter {
   }
 
   play() {
-    if (this.uri && fs.existsSync(diskPath(this.uri))) this.update({ playing: true });
+    if (!this.uri) return;
+    // Neither player throws: a file that cannot be read is told in the status.
+    const isPlayable = fs.statSync(diskPath(this.uri), { throwIfNoEntry: false })?.size > 0;
+    this.update(isPlayable ? { playing: true } : { error: isAndroid ? 'Source error' : 'Cannot Open' });
   }
 
   pause() {

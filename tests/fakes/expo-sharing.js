@@ -1,15 +1,36 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { device, diskPath } from '../support/device';
+import { Platform } from 'react-native';
+import { device, diskPath, onNewDevice } from '../support/device';
 
-let isOpen = false;
+// Follows SharingModule, in Swift and in Kotlin. Both resolve alike whether the user sends or cancels.
+
+const isAndroid = Platform.OS === 'android';
+const coded = (code, message) => Object.assign(new Error(message), { code });
+
+/** With `staysOpen`, a sheet waits for `close()`. Without `hasWindow`, there is nothing to present it on. */
+export const shareSheet = {};
+
+onNewDevice(() => Object.assign(shareSheet, { hasWindow: true, staysOpen: false, close: null }));
 
 export async function shareAsync(uri, { mimeType }) {
-  if (!uri.startsWith('file://')) throw new Error('Only local file URLs are supported');
-  if (isOpen) throw new Error('Another share request is being processed now.');
+  if (isAndroid && shareSheet.close)
+    throw coded('ERR_SHARING_IN_PROGRESS', 'Another share request is being processed now.');
+  if (!uri.startsWith('file://')) {
+    throw isAndroid
+      ? coded('ERR_SHARING_INVALID_ARGS', 'Only local file URLs are supported')
+      : coded('ERR_FILE_PERMISSION', "You don't have access to the provided file");
+  }
+  if (!shareSheet.hasWindow) {
+    throw isAndroid
+      ? coded('ERR_SHARING_FAILED', 'Failed to share the file: The current activity is no longer available')
+      : coded('ERR_MISSING_CURRENT_VIEW_CONTROLLER', 'Cannot determine currently presented view controller');
+  }
   const file = diskPath(uri);
   device.shared.push({ uri, mimeType, name: path.basename(file), bytes: fs.readFileSync(file) });
-  isOpen = true;
-  await new Promise((resolve) => setTimeout(resolve));
-  isOpen = false;
+  await new Promise((resolve) => {
+    shareSheet.close = resolve;
+    if (!shareSheet.staysOpen) setTimeout(resolve);
+  });
+  shareSheet.close = null;
 }

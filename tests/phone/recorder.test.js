@@ -15,6 +15,7 @@ import { restart } from '../support/restart';
 
 const isAndroid = Platform.OS === 'android';
 const onAndroid = isAndroid ? test : test.skip;
+const onIos = isAndroid ? test.skip : test;
 
 const phaseBecomes = (phase) => waitFor(() => expect(useRecorder.getState().phase).toBe(phase));
 const toastTitle = () => useOverlays.getState().toast?.title;
@@ -95,6 +96,30 @@ describe('on screen', () => {
     await see('Nothing was recorded.');
     await see('No recordings yet');
     expect(filesOnDisk()).toEqual([]);
+  });
+
+  test('a call pauses playback, and a file that the player refuses is explained', async () => {
+    await startOnScreen();
+    speak(['lease']);
+    await tap('Stop');
+    await tap('Play');
+    await screen.findByRole('button', { name: 'Pause' });
+    setInCall(true);
+    await screen.findByRole('button', { name: 'Play' });
+    setInCall(false);
+    fs.truncateSync(diskPath(recordings.all()[0].audioUri));
+    await tap('Play');
+    await see(/^This recording could not be played/);
+  });
+
+  onIos('a recording cannot start during a call, and starts after it', async () => {
+    setInCall(true);
+    await openApp();
+    await tap('Record');
+    await see(/^The microphone could not be started/);
+    setInCall(false);
+    await tap('Resume');
+    await phaseBecomes('recording');
   });
 
   test('a call pauses the recording until Resume, and Back asks before stopping', async () => {
