@@ -20,14 +20,14 @@ export function Card({ title, style, children }) {
 }
 
 /** An item of a list: a 60-point `leading` picture, a title, `badges` and a caption, then `trailing` controls. */
-export function ListCard({ title, leading, badges, caption, trailing, style, ...props }) {
+export function ListCard({ title, wrapsTitle, leading, badges, caption, trailing, style, ...props }) {
   const styles = useStyles();
   return (
     <View style={[styles.item, style]}>
       <Touchable style={styles.itemButton} {...props}>
         {leading && <View style={styles.leading}>{leading}</View>}
         <View style={styles.texts}>
-          <Text variant="cardTitle" numberOfLines={1}>
+          <Text variant="cardTitle" numberOfLines={wrapsTitle ? undefined : 1}>
             {title}
           </Text>
           {badges}

@@ -5,15 +5,23 @@ import { strings } from '../locales';
 import { newId } from '../services/ids';
 import { folders } from '../stores/library';
 
+const { all, none, nameEmpty, nameTooLong, nameTaken, nameReserved } = strings.library.folders;
+
+const tidied = (text) => singleLine(text).replace(/\s+/g, ' ');
+
+const lookOf = (name) =>
+  tidied(name.normalize('NFKC').replace(/\p{Default_Ignorable_Code_Point}/gu, '')).toLowerCase();
+
 function checkedName(text, id) {
-  const { nameEmpty, nameTooLong, nameTaken } = strings.library.folders;
-  const name = singleLine(text);
+  if (text === folders.get(id)?.name) return text;
+  const name = tidied(text);
   if (!name) throw new UserError(nameEmpty);
   if (countCharacters(name) > MAX_FOLDER_NAME_LENGTH)
     throw new UserError(nameTooLong(MAX_FOLDER_NAME_LENGTH));
-  const twin = folders
-    .all()
-    .find((other) => other.id !== id && other.name.toLowerCase() === name.toLowerCase());
+  const looksTheSame = (other) => lookOf(other) === lookOf(name);
+  const reserved = [all, none].find(looksTheSame);
+  if (reserved) throw new UserError(nameReserved(reserved));
+  const twin = folders.all().find((other) => other.id !== id && looksTheSame(other.name));
   if (twin) throw new UserError(nameTaken(twin.name));
   return name;
 }

@@ -1,3 +1,5 @@
+import { counted } from './common';
+
 export const library = {
   defaultTitle: (stamp) => `Scan ${stamp}`,
   recoveredTitle: (stamp) => `Recovered ${stamp}`,
@@ -15,7 +17,9 @@ export const library = {
     emptyFolder: 'This folder is empty',
     emptyFolderHint: 'Scan or import into it, or move a document here.',
     noMatches: 'No matches',
+    noMatchesHere: 'No matches in this folder',
     noMatchesHint: 'Try fewer words.',
+    matchesElsewhere: counted('match outside this folder', 'matches outside this folder'),
     searchEverywhere: 'Search all folders',
   },
   folders: {
@@ -34,6 +38,7 @@ export const library = {
     emptyHint: 'Group documents by client, course or year.',
     nameEmpty: 'Give the folder a name.',
     nameTooLong: (limit) => `A folder name can have up to ${limit} characters.`,
+    nameReserved: (name) => `Sheaf uses “${name}” in its own lists. Choose another name.`,
     nameTaken: (name) => `There is already a folder called “${name}”.`,
   },
   document: {

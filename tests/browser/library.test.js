@@ -138,6 +138,20 @@ test('folders filter Home, and deleting one keeps its Documents', async ({ page 
   await expect(home.documents).toHaveCount(2);
 });
 
+test('the chosen folder and the way to Folders stay in view among many', async ({ launch }) => {
+  const { page } = await launch({ width: 320 });
+  const [home, folders] = [homePage(page), foldersPage(page)];
+  await home.openFolders();
+  await folders.create('Taxes');
+  await goBack(page);
+  await home.folderChip('Taxes').click();
+  await home.openFolders();
+  for (const name of ['Agreements', 'Bank statements', 'Warranties']) await folders.create(name);
+  await goBack(page);
+  await expect(home.folderChip('Taxes')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, library.folders.title)).toBeInViewport({ ratio: 1 });
+});
+
 for (const [look, options] of Object.entries({ light: { width: 430 }, dark: { dark: true, width: 320 } })) {
   test(`the library is accessible in ${look} mode, with the longest title`, async ({ launch }) => {
     const { page } = await launch(options);
