@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { TRANSCRIPT_SAVE_DELAY_MS } from '../config/recording';
 import { reportError } from '../jobs/reportError';
-import { readTranscript, saveDraft, typeTranscript } from '../jobs/recording/transcriptText';
+import { readTranscript, saveTypedText, typeTranscript } from '../jobs/recording/transcriptText';
 import { useTranscripts } from '../stores/recordings';
 
 /** A Recording's editable text, which saves itself. `text` is null until it has been read. */
@@ -10,7 +10,7 @@ export function useTranscript({ id, transcriptUri }) {
   const draft = useTranscripts((state) => state.drafts[id]);
   const [stored, setStored] = useState({ text: null });
   const [saveError, setSaveError] = useState(null);
-  const save = useCallback(() => saveDraft(id).then(() => setSaveError(null), setSaveError), [id]);
+  const save = useCallback(() => saveTypedText(id).then(() => setSaveError(null), setSaveError), [id]);
 
   useEffect(() => {
     readTranscript(id).then(
@@ -31,7 +31,7 @@ export function useTranscript({ id, transcriptUri }) {
     const subscription = AppState.addEventListener('change', save);
     return () => {
       subscription.remove();
-      saveDraft(id).catch(reportError);
+      saveTypedText(id).catch(reportError);
     };
   }, [id, save]);
 

@@ -3,7 +3,7 @@ import { recordings } from '../../stores/recordings';
 import { defaultRecordingTitle } from './newRecordingRecord';
 import { removeTake } from './takes';
 import { stopTranscribing } from './transcribe';
-import { forgetDraft } from './transcriptText';
+import { forgetTypedText } from './transcriptText';
 
 export const renameRecording = (id, text) =>
   recordings.update(id, ({ createdAt }) => ({ title: typedTitle(text, defaultRecordingTitle(createdAt)) }));
@@ -13,5 +13,5 @@ export async function deleteRecording({ id, createdAt }) {
   // A take that could not be removed after its save would bring the Recording back at launch.
   await removeTake({ id, startedAt: Date.parse(createdAt) });
   await recordings.remove(id);
-  forgetDraft(id);
+  forgetTypedText(id);
 }

@@ -5,7 +5,7 @@ import { whileAwake } from '../../services/keepAwake';
 import { recordings, useTranscripts } from '../../stores/recordings';
 import { settings } from '../../stores/settings';
 import { hearRecording } from './hearRecording';
-import { forgetDraft, readTranscript, saveDraft, writeTranscript } from './transcriptText';
+import { forgetTypedText, readTranscript, saveTypedText, writeTranscript } from './transcriptText';
 
 let current = null;
 
@@ -59,8 +59,8 @@ const recordOutcome = (id, problem, wasHeard) =>
   });
 
 async function run(id, { resume, maxSeconds, signal }) {
-  await saveDraft(id);
-  forgetDraft(id);
+  await saveTypedText(id);
+  forgetTypedText(id);
   const recording = recordings.get(id);
   if (!recording) throw new UserError(strings.common.errors.deleted);
   const from = resume ? recording.resumeAt : null;

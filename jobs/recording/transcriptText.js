@@ -31,9 +31,9 @@ const setDraft = (id, draft) =>
 /** Typed text outlives its screen, so a failed save loses nothing while the app runs. */
 export const typeTranscript = (id, text) => setDraft(id, { text, isSaved: false });
 
-export const forgetDraft = (id) => setDraft(id, undefined);
+export const forgetTypedText = (id) => setDraft(id, undefined);
 
-export const saveDraft = (id) =>
+export const saveTypedText = (id) =>
   inTurn(async () => {
     const draft = draftOf(id);
     if (!draft || draft.isSaved || !recordings.get(id)) return;

@@ -3,7 +3,7 @@ import { FREE_LIMITS } from '../../config/premium';
 import { usePaywall } from '../../hooks/usePaywall';
 import { hasPremium } from '../../jobs/premium/subscription';
 import { transcribe } from '../../jobs/recording/transcribe';
-import { saveDraft } from '../../jobs/recording/transcriptText';
+import { saveTypedText } from '../../jobs/recording/transcriptText';
 import { reportError } from '../../jobs/reportError';
 import { formatDuration } from '../../lib/format';
 import { reachesBeyond } from '../../lib/transcript';
@@ -38,7 +38,7 @@ export function useTranscribing(id) {
   const transcribeRest = () => run(true).catch(reportError);
 
   async function askAndRun() {
-    await saveDraft(id);
+    await saveTypedText(id);
     const recording = recordings.get(id);
     if (reachesBeyond(recording, allowedSeconds())) openPaywall('transcription', transcribeAll);
     else if (!recording.transcriptUri || (await confirmReplacing(recording))) await run(false);

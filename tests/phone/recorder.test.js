@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 import { closeRecorder, pauseRecording, record, stopRecording } from '../../jobs/recording/recorder';
-import { saveDraft, typeTranscript } from '../../jobs/recording/transcriptText';
+import { saveTypedText, typeTranscript } from '../../jobs/recording/transcriptText';
 import { useOverlays } from '../../stores/overlays';
 import { recordings, useRecorder } from '../../stores/recordings';
 import { openApp, see, tap, type } from '../support/app';
@@ -265,7 +265,7 @@ describe('without a screen', () => {
   test('a Recording whose record cannot be read is listed again, with its transcript', async () => {
     const { id, audioUri } = await makeRecording(['rent', 'paid']);
     typeTranscript(id, 'Rent paid');
-    await saveDraft(id);
+    await saveTypedText(id);
     device.savedRecords.set(`recording:${id}`, '{"version":1,"rec');
     await restart();
     expect(recordings.all()).toMatchObject([{ id, audioUri, durationSec: 1, transcriptState: 'done' }]);

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { FREE_LIMITS } from '../../config/premium';
 import { RECOGNIZER } from '../../config/recording';
 import { stopTranscribing, transcribe } from '../../jobs/recording/transcribe';
-import { saveDraft, typeTranscript } from '../../jobs/recording/transcriptText';
+import { saveTypedText, typeTranscript } from '../../jobs/recording/transcriptText';
 import { entitlementUntil } from '../../lib/premium/allowance';
 import { premium } from '../../stores/premium';
 import { recordings } from '../../stores/recordings';
@@ -34,7 +34,7 @@ function faultAfter(phrases, fault) {
 
 async function edit(text) {
   typeTranscript(id, text);
-  await saveDraft(id);
+  await saveTypedText(id);
 }
 
 async function openRecording() {

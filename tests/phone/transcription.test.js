@@ -5,7 +5,7 @@ import { RECOGNIZER } from '../../config/recording';
 import { exportTranscript } from '../../jobs/recording/exportTranscript';
 import { deleteRecording } from '../../jobs/recording/organizeRecording';
 import { stopTranscribing, transcribe } from '../../jobs/recording/transcribe';
-import { saveDraft, typeTranscript } from '../../jobs/recording/transcriptText';
+import { saveTypedText, typeTranscript } from '../../jobs/recording/transcriptText';
 import { documents } from '../../stores/library';
 import { recordings, useRecorder } from '../../stores/recordings';
 import { settings } from '../../stores/settings';
@@ -241,7 +241,7 @@ describe('without a screen', () => {
       (_, index) => `${['Łódź', 'договор', '(rent)\\'][index % 3]}${index}`,
     );
     typeTranscript(id, `${words.join(' ')}\n\n${'x'.repeat(300)} 契約`);
-    await saveDraft(id);
+    await saveTypedText(id);
     const document = await exportTranscript(id);
     const { pages, pageCount, repaired, warnings } = readPdf(diskPath(document.fileUri));
     expect({ pageCount, repaired, warnings }).toEqual({
