@@ -1,3 +1,4 @@
+// Also as @android: it refuses a second share, and in other words.
 import fs from 'node:fs';
 import { waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';

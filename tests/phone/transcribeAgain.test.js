@@ -117,7 +117,7 @@ test('a cancelled first run is no failure, and carrying on after an edit repeats
   expect(stored()).toBe('Our lease begins. The rent is every month');
 });
 
-test('nor does it after several edits, or when the sound is heard again in shorter pieces', async () => {
+test('nor does it after several edits, or when the sound is heard again in shorter pieces @android', async () => {
   faultAfter(1, 'client');
   await transcribeWhole();
   await edit('One.');
