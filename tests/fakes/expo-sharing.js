@@ -8,10 +8,12 @@ import { device, diskPath, onNewDevice } from '../support/device';
 const isAndroid = Platform.OS === 'android';
 const coded = (code, message) => Object.assign(new Error(message), { code });
 
-/** With `staysOpen`, a sheet waits for `close()`. Without `hasWindow`, there is nothing to present it on. */
-export const shareSheet = {};
+const AT_REST = { hasWindow: true, staysOpen: false, close: null };
 
-onNewDevice(() => Object.assign(shareSheet, { hasWindow: true, staysOpen: false, close: null }));
+/** With `staysOpen`, a sheet waits for `close()`. Without `hasWindow`, there is nothing to present it on. */
+export const shareSheet = { ...AT_REST };
+
+onNewDevice(() => Object.assign(shareSheet, AT_REST));
 
 export async function shareAsync(uri, { mimeType }) {
   if (isAndroid && shareSheet.close)
