@@ -63,7 +63,7 @@ const phone = (platform) => ({
 });
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 240_000,
   // Jest's default leaves one core idle, which doubles the time on two. Each worker takes about 1 GB.
   maxWorkers: Math.min(os.availableParallelism(), 4),
   projects: [

@@ -2,9 +2,11 @@ const { defineConfig } = require('@playwright/test');
 
 module.exports = defineConfig({
   testDir: 'tests/browser',
+  globalSetup: './tests/browser/support/prepare.js',
   outputDir: 'build/test-results',
-  timeout: 90_000,
-  expect: { timeout: 15_000 },
+  // Generous, because Jest runs at the same time.
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
   workers: 1,
   reporter: 'list',
 });

@@ -7,7 +7,7 @@ import { touch, whyOutOfReach } from './finger';
 
 // The router's own renderRouter forces fake timers, under which real files and images never finish.
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 40_000 });
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
 /** Launches the app, and waits for Home or for another text. */

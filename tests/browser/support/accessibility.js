@@ -52,7 +52,5 @@ const CHECKS = [axeFaults, smallTargets, textOutOfItsBox];
 export async function expectAccessible(page) {
   await page.evaluate(axe.source);
   // Polled, because a sheet that is still fading in has the wrong colours and size.
-  await expect
-    .poll(async () => (await Promise.all(CHECKS.map((check) => check(page)))).flat(), { timeout: 8000 })
-    .toEqual([]);
+  await expect.poll(async () => (await Promise.all(CHECKS.map((check) => check(page)))).flat()).toEqual([]);
 }

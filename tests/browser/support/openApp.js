@@ -10,8 +10,21 @@ import { serveWeb } from '../../../scripts/support/webServer';
 const ALL_PERMISSIONS = ['camera', 'microphone', 'clipboard-read', 'clipboard-write'];
 const SETTLE_MS = 500;
 
+const launchOptions = (args = []) => ({
+  executablePath: findChromium(),
+  args: [
+    // No name resolves, so Chromium's own services cannot call out either.
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+    '--use-fake-device-for-media-stream',
+    ...args,
+  ],
+});
+
+/** One that many apps can be opened in, which saves two seconds each. Their storage is in memory. */
+export const launchBrowser = () => chromium.launch(launchOptions());
+
 async function deviceArguments(folder, { camera, microphone }) {
-  const args = ['--use-fake-device-for-media-stream'];
+  const args = [];
   if (camera) {
     // One JPEG is a whole Motion JPEG film, which Chromium plays in a loop.
     const film = path.join(folder, 'camera.mjpeg');
@@ -46,12 +59,15 @@ async function watchForProblems(context, origin) {
 }
 
 /**
- * Opens the release web build at phone size in a Chromium of its own, with empty storage.
+ * Opens the release web build at phone size with empty storage, in `browser` or a Chromium of its own.
  * `camera` is an image and `microphone` a WAV file (bytes or a path); `before(page)` runs ahead of loading.
+ * `build` is another folder to serve.
  */
 export async function openApp({
   path: route = '/',
   standIns = false,
+  build = buildWeb({ standIns }),
+  browser,
   dark = false,
   width = 390,
   height = width < 375 ? 568 : 844,
@@ -61,23 +77,25 @@ export async function openApp({
   before,
   ...contextOptions
 } = {}) {
-  const server = await serveWeb(buildWeb({ standIns }));
+  const server = await serveWeb(build);
   const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'sheaf-browser-'));
-  const context = await chromium.launchPersistentContext(path.join(folder, 'profile'), {
-    executablePath: findChromium(),
-    args: [
-      // No name resolves, so Chromium's own services cannot call out either.
-      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
-      ...(await deviceArguments(folder, { camera, microphone })),
-    ],
+  const options = {
     baseURL: server.origin,
     viewport: { width, height },
     colorScheme: dark ? 'dark' : 'light',
     locale: 'en-US',
     permissions,
     ...contextOptions,
-  });
-  const [page] = context.pages();
+  };
+  // What the camera sees and the microphone hears is fixed when Chromium starts.
+  const context =
+    browser && !camera && !microphone
+      ? await browser.newContext(options)
+      : await chromium.launchPersistentContext(path.join(folder, 'profile'), {
+          ...launchOptions(await deviceArguments(folder, { camera, microphone })),
+          ...options,
+        });
+  const page = context.pages()[0] ?? (await context.newPage());
   const app = {
     page,
     origin: server.origin,

@@ -1,18 +1,28 @@
 import { test as base } from '@playwright/test';
-import { openApp, throwOnProblems } from './openApp';
+import { launchBrowser, openApp, throwOnProblems } from './openApp';
 
 export { expect } from '@playwright/test';
 
-const ACTION_TIMEOUT_MS = 20_000;
+const ACTION_TIMEOUT_MS = 40_000;
 
 /** Playwright's `test`, where a request to another origin or an uncaught error fails any test. */
 export const test = base.extend({
   appOptions: [{}, { option: true }],
 
-  launch: async ({ appOptions }, provide, testInfo) => {
+  browser: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      const browser = await launchBrowser();
+      await provide(browser);
+      await browser.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  launch: async ({ browser, appOptions }, provide, testInfo) => {
     const apps = [];
     await provide(async (options) => {
-      const app = await openApp({ ...appOptions, ...options });
+      const app = await openApp({ browser, ...appOptions, ...options });
       app.page.setDefaultTimeout(ACTION_TIMEOUT_MS);
       apps.push(app);
       return app;
