@@ -1,4 +1,4 @@
-// A photo library for browser tests. tests/browser/pages/cleanup.js fills it with real image files.
+// A photo library that a browser test or the demo fills with real image files.
 
 const library = () => globalThis.photoLibraryStandIn ?? { access: 'all', assets: [] };
 
@@ -17,7 +17,7 @@ export const fileOf = async ({ id, isVideo }) => (isVideo ? null : id);
 
 /** The browser's own dialog takes the part of the system's confirmation. */
 export async function deleteAssets(ids) {
-  if (!confirm(`Delete ${ids.length}?`)) return false;
+  if (!confirm(`Allow Sheaf to delete ${ids.length} from the stand-in photo library?`)) return false;
   library().assets = library().assets.filter(({ id }) => !ids.includes(id));
   return true;
 }
