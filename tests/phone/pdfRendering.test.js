@@ -47,6 +47,11 @@ describe('text in a font that is not embedded', () => {
     expect(Math.abs(Math.max(...xs) - (margin + 0.774 * fontSize))).toBeLessThan(2);
   });
 
+  test('takes the stand-in’s widths where the PDF gives none', async () => {
+    const { xs } = await draw(store(await fontlessPdf([{ font: 'Helvetica', text: 'Ж Ж' }])));
+    expect(Math.abs(Math.max(...xs) - (margin + (2 * 0.923 + 0.278) * fontSize))).toBeLessThan(2.5);
+  });
+
   test.each([
     ['a character that no font has', { font: 'Times-Roman', text: 'Sum \u0379' }],
     ['glyph numbers of an unknown font', { font: 'Brand', encoding: 'Identity-H', text: 'Sum' }],

@@ -1,5 +1,5 @@
 const HAS_SHAPE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
-const TAKES_ROOM = /[\p{L}\p{N}\p{P}\p{S}]/u;
+const TAKES_ROOM = /[\p{L}\p{N}\p{P}\p{S}\p{Zs}]/u;
 const UNASSIGNED = ['\u0378', '\u{50000}'];
 const SAMPLE = { size: 32, side: 48, x: 8, baseline: 36 };
 
@@ -34,12 +34,10 @@ export function reviewGlyphs(glyphs, font, cssFont) {
   for (const glyph of glyphs) {
     if (typeof glyph === 'number') continue;
     const character = standIn ? glyph.fontChar : glyph.unicode;
-    if (!HAS_SHAPE.test(character)) continue;
-    if (!glyph.isInFont || (standIn && comesOutAsBox(standIn, character))) {
-      globalThis.pdfjsHost.warn('A glyph could not be drawn');
-    } else if (standIn && glyph.width === 0 && TAKES_ROOM.test(character)) {
-      // A standard font need not state its widths, and those that pdf.js knows are for Latin only.
+    const isMissing = () => !glyph.isInFont || (standIn && comesOutAsBox(standIn, character));
+    if (HAS_SHAPE.test(character) && isMissing()) globalThis.pdfjsHost.warn('A glyph could not be drawn');
+    // A standard font need not state its widths, and those that pdf.js knows are for Latin only.
+    if (standIn && glyph.width === 0 && TAKES_ROOM.test(character))
       glyph.width = sampleOf(standIn, character).width;
-    }
   }
 }
