@@ -4,12 +4,13 @@ import { editRulesOf, throwIfRefused } from '../../lib/protection';
 import { singleLine } from '../../lib/text';
 import { fittedTitle } from '../../lib/titles';
 import { unmarkedVersionOf, withoutMarks } from '../../lib/watermark/marksOf';
-import { markTextProblem } from '../../lib/watermark/markText';
+import { markTextProblem, throwIfUndrawable } from '../../lib/watermark/markText';
 import { strings } from '../../locales';
 import { sizeOf } from '../../services/files';
 import { workOn } from '../documents/documentQueue';
 import { publish } from '../documents/publish';
 import { compose } from '../pages/compose';
+import { loadTypeface } from '../pdfText';
 import { actionCounted } from '../premium/freeActions';
 import { withScratchFolder } from '../scratch';
 
@@ -30,6 +31,7 @@ export const applyWatermark = (wanted, { text, opacity, angle, color }, { replac
     throwIfRefused(document, 'watermark');
     const problem = markTextProblem(text);
     if (problem) throw new UserError(problem);
+    await throwIfUndrawable(await loadTypeface('bold'), text);
     if ((await sizeOf(document.baseUri)) === null) throw new UserError(strings.common.errors.fileMissing);
 
     const base = replace ? unmarkedVersionOf(document) : document;

@@ -3,6 +3,13 @@ import { strings } from '../../locales';
 import { UserError } from '../errors';
 import { inkBoxOf } from '../pdfText/outline';
 import { countCharacters, singleLine } from '../text';
+import { marksOf } from './marksOf';
+
+/** The text of each mark that a Document shows. One that is baked into its pages is only in `watermark`. */
+export function markTextsOf(document) {
+  const texts = [...marksOf(document).map(({ text }) => text), document.watermark];
+  return [...new Set(texts.filter(Boolean))];
+}
 
 /** Why `typed` cannot be a watermark, or null. */
 export function markTextProblem(typed) {

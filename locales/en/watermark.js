@@ -11,8 +11,9 @@ export const watermark = {
   colors: { red: 'Red', black: 'Black', gray: 'Grey', blue: 'Blue', green: 'Green' },
   otherColor: 'Other colour',
   hue: 'Hue',
-  alreadyMarked: (text) =>
-    `This document is already marked “${text}”. A new mark goes on top, so for one mark only, apply it to the original copy.`,
+  usualColors: 'Back to the usual colours',
+  alreadyMarked: (texts) =>
+    `Already marked “${texts.join('”, “')}”. For the new mark alone, apply it to the original copy.`,
   startFrom: 'Apply to',
   versions: { marked: 'This version', unmarked: 'Original copy' },
   apply: 'Apply',
@@ -20,6 +21,17 @@ export const watermark = {
   applied: 'Watermark added',
   appliedToCopy: 'Watermarked copy saved',
   copySuffix: ' (watermarked)',
+  removal: {
+    title: 'Remove watermark',
+    question: (text) => `Remove the watermark “${text}”?`,
+    outcome: 'The pages will be as they were without it.',
+    confirm: 'Remove',
+    one: (text) => `Remove “${text}”`,
+    detail: (angle, opacity) => `${angle}, ${opacity}`,
+    all: 'Remove all',
+    busy: 'Removing…',
+    done: (count) => (count === 1 ? 'Watermark removed' : 'Watermarks removed'),
+  },
   errors: {
     empty: 'Enter the text of the watermark.',
     tooLong: (limit) => `A watermark can have up to ${limit} characters.`,

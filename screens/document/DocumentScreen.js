@@ -15,6 +15,7 @@ import { strings } from '../../locales';
 import { documents } from '../../stores/library';
 import { inform } from '../../stores/overlays';
 import { CompressSheet } from '../compress/CompressSheet';
+import { RemoveMarks } from '../watermark/RemoveMarks';
 import { WatermarkSheet } from '../watermark/WatermarkSheet';
 import { askForTitle, askWhereToMove } from './documentDialogs';
 import { PagePager } from './PagePager';
@@ -63,6 +64,7 @@ function DocumentDetail({ document }) {
         <DocumentBadges document={document}>
           <Badge icon="folder-outline" label={folderName} />
         </DocumentBadges>
+        <RemoveMarks document={document} />
       </ItemHeading>
       <PagePager document={document} />
     </Screen>

@@ -1,29 +1,12 @@
-import { useEffect, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { PagePicture } from '../../components/PagePicture';
 import { radius, space } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
-import { OUTLINE_UNITS_PER_EM, outlineMark } from '../../jobs/watermark/outlineMark';
+import { OUTLINE_UNITS_PER_EM } from '../../jobs/watermark/outlineMark';
 import { placeMark } from '../../lib/watermark/placement';
 import { strings } from '../../locales';
-
-const SHARE_OF_WINDOW = 0.27;
-
-/** Keeps the last outline until the next is ready. Text that cannot be drawn has none; Apply says why. */
-function useOutline(text) {
-  const [outline, setOutline] = useState(null);
-  useEffect(() => {
-    let isWanted = true;
-    outlineMark(text)
-      .catch(() => null)
-      .then((found) => isWanted && setOutline(found));
-    return () => {
-      isWanted = false;
-    };
-  }, [text]);
-  return outline;
-}
 
 function MarkOverlay({ outline, page, mark }) {
   const [a, b, c, d, x, y] = placeMark(outline.ink, mark.angle, page);
@@ -42,12 +25,11 @@ function MarkOverlay({ outline, page, mark }) {
 }
 
 /** The Document's first page with `mark` over it, placed by the same rule as in the file. */
-export function MarkPreview({ document, mark }) {
+export function MarkPreview({ document, mark, outline }) {
   const styles = useStyles();
   const [page, setPage] = useState(null);
-  const outline = useOutline(mark.text);
   return (
-    <View style={[styles.stage, { height: useWindowDimensions().height * SHARE_OF_WINDOW }]}>
+    <View style={styles.stage}>
       <View style={styles.page}>
         <PagePicture
           document={document}
@@ -63,6 +45,6 @@ export function MarkPreview({ document, mark }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  stage: { padding: space.sm, borderRadius: radius.control, backgroundColor: colors.well },
+  stage: { flex: 1, padding: space.sm, borderRadius: radius.control, backgroundColor: colors.well },
   page: { flex: 1 },
 }));

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { DEFAULT_MARK } from '../../config/watermark';
+import { DEFAULT_MARK, MARK_COLORS } from '../../config/watermark';
 import { compressDocument } from '../../jobs/compression/compressDocument';
 import { replaceOriginal } from '../../jobs/compression/keepResult';
 import { applyWatermark } from '../../jobs/watermark/applyWatermark';
@@ -63,7 +63,7 @@ describe('the Watermark sheet', () => {
   test('a second mark goes on top, unless it starts from the original copy', async () => {
     const scan = await addScannedDocument(await coloredPages('green'));
     await openSheetOf(await mark(scan, 'DRAFT'));
-    await see(/already marked “DRAFT”.*original copy/);
+    await see(/Already marked “DRAFT”.*original copy/);
     await type('Watermark text', 'x'.repeat(41));
     await see('A watermark can have up to 40 characters.');
     expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
@@ -96,13 +96,45 @@ describe('the Watermark sheet', () => {
     },
   );
 
-  test('a sheet that is closed opens again with its text', async () => {
-    await openSheetOf(await addScannedDocument(await coloredPages('green')));
+  test('a sheet that is closed opens again as it was left', async () => {
+    const scan = await addScannedDocument(await coloredPages('green'));
+    await openSheetOf(await mark(scan, 'DRAFT'));
     await type('Watermark text', 'For the buyer');
+    for (const choice of ['Original copy', 'Horizontal', 'Blue']) await tap(choice, 'radio');
     await tap('Close');
     await tap('Watermark');
-    expect(await screen.findByLabelText('Watermark text')).toHaveDisplayValue('For the buyer');
+    expect(textsIn((await applyAndShare()).bytes)).toEqual([['For the buyer']]);
+    expect(documents.get(scan.id).marks).toMatchObject([{ angle: 'horizontal', color: MARK_COLORS.blue }]);
   });
+
+  test('text that the device has no font for is refused before Apply, by its characters', async () => {
+    const scan = await addScannedDocument(await coloredPages('green'));
+    await expect(mark(scan, 'DRAFT 机')).rejects.toThrow('no font for 机');
+    await openSheetOf(scan);
+    await type('Watermark text', 'DRAFT 机密 ✅');
+    await see('This device has no font for 机 密. Remove or replace them.');
+    expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
+  });
+});
+
+test('every mark has a badge, and one or all can be removed with no free action left', async () => {
+  const scan = await addScannedDocument(await coloredPages('green'));
+  for (const text of ['DRAFT', 'COPY', 'VOID']) await mark(scan, text);
+  await openApp();
+  await goTo(`/document/${scan.id}`);
+  for (const text of ['DRAFT', 'COPY', 'VOID']) await see(text);
+
+  await tap('Remove watermark');
+  await tap(/Remove “COPY”/);
+  await see('Watermark removed');
+  expect(textsIn(bytesOf(documents.get(scan.id)))).toEqual([['DRAFT', 'VOID']]);
+
+  await tap('Remove watermark');
+  await tap(/Remove all/);
+  await see('Watermarks removed');
+  expect(textsIn(bytesOf(documents.get(scan.id)))).toEqual([[]]);
+  expect(screen.queryByText(/DRAFT|VOID|Remove watermark/)).not.toBeOnTheScreen();
+  expect(premium.get().usage.count).toBe(3);
 });
 
 describe('the watermark job', () => {
