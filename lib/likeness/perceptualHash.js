@@ -24,8 +24,16 @@ export function perceptualHash(rgba) {
   return hash;
 }
 
+const BIT_COUNTS = new Uint8Array(1 << 16);
+for (let value = 1; value < BIT_COUNTS.length; value++)
+  BIT_COUNTS[value] = BIT_COUNTS[value >> 1] + (value & 1);
+
 export function hashDistance(a, b) {
-  return countBits(a[0] ^ b[0]) + countBits(a[1] ^ b[1]);
+  const low = a[0] ^ b[0];
+  const high = a[1] ^ b[1];
+  return (
+    BIT_COUNTS[low & 0xffff] + BIT_COUNTS[low >>> 16] + BIT_COUNTS[high & 0xffff] + BIT_COUNTS[high >>> 16]
+  );
 }
 
 function brightnessOfRow(rgba, y) {
@@ -42,10 +50,4 @@ function lowFrequencies(samples) {
     for (let i = 0; i < HASH_INPUT_SIDE; i++) sum += samples[i] * cosine[i];
     return sum;
   });
-}
-
-function countBits(word) {
-  const pairs = word - ((word >>> 1) & 0x55555555);
-  const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
-  return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
 }
