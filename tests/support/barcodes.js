@@ -14,11 +14,13 @@ prepareZXingModule({
 });
 globalThis.TextDecoder = ownDecoder;
 
-/** The text of every code in a PNG or JPEG. */
+/** The text of every code in a PNG or JPEG. Unmarked text is Latin-1, as the standard says, and not guessed. */
 export const decodeCodes = async (bytes) =>
-  (await readBarcodes(new Uint8Array(bytes), { textMode: 'Plain' })).map(({ text }) => text);
+  (await readBarcodes(new Uint8Array(bytes), { textMode: 'Plain', characterSet: 'ISO8859_1' })).map(
+    ({ text }) => text,
+  );
 
-/** What ZXing reads, then what ZBar reads. They guess differently at a character set that is not named. */
+/** What ZXing reads, then what ZBar reads. */
 export async function decodeTwice(bytes) {
   const { data, info } = await sharp(bytes).flatten().grayscale().raw().toBuffer({ resolveWithObject: true });
   const symbols = await scanGrayBuffer(new Uint8Array(data).buffer, info.width, info.height);
