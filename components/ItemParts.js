@@ -12,22 +12,21 @@ import { Text } from './Text';
 
 const { common } = strings;
 
-/** Its children are the item's badges. */
-export const ItemHeading = ({ title, onRename, children }) => (
+/** Its children are the item's badges, and `actions` stand beside Rename. */
+export const ItemHeading = ({ title, actions, onRename, children }) => (
   <View style={styles.heading}>
     <View style={styles.texts}>
-      <Text role="heading" variant="header">
-        {title}
-      </Text>
+      {title && (
+        <Text role="heading" variant="header">
+          {title}
+        </Text>
+      )}
       {children}
     </View>
-    <IconButton
-      icon="create-outline"
-      tone="primary"
-      label={common.rename}
-      onPress={onRename}
-      style={styles.rename}
-    />
+    <View style={styles.actions}>
+      {actions}
+      <IconButton icon="create-outline" tone="primary" label={common.rename} onPress={onRename} />
+    </View>
   </View>
 );
 
@@ -53,5 +52,5 @@ export const ItemGone = ({ title, message }) => (
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'flex-start' },
   texts: { flex: 1, gap: space.sm },
-  rename: { marginTop: -space.md, marginRight: -space.sm },
+  actions: { flexDirection: 'row', marginVertical: -space.md, marginRight: -space.sm },
 });

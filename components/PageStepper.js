@@ -5,7 +5,8 @@ import { Text } from './Text';
 
 const { page, previousPage, nextPage } = strings.library.document;
 
-export function PageStepper({ index, count, onChange }) {
+/** Its children stand beside the page's number. */
+export function PageStepper({ index, count, onChange, children }) {
   if (count < 2) return null;
   return (
     <View style={styles.stepper}>
@@ -16,9 +17,12 @@ export function PageStepper({ index, count, onChange }) {
         disabled={index === 0}
         onPress={() => onChange(index - 1)}
       />
-      <Text variant="label" tone="secondary" aria-live="polite">
-        {page(index + 1, count)}
-      </Text>
+      <View style={styles.stepper}>
+        <Text variant="label" tone="secondary" aria-live="polite">
+          {page(index + 1, count)}
+        </Text>
+        {children}
+      </View>
       <IconButton
         repeats
         icon="chevron-forward"

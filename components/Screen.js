@@ -94,7 +94,7 @@ export function Screen({
           role="heading"
           variant="header"
           centered
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={textScale.inRow}
           style={styles.fill}
         >

@@ -5,6 +5,9 @@ export const FILTERS = ['original', 'gray', 'bw'];
 
 export const MAX_PAGES = 100;
 
+/** Page review has no dragging beyond this, since that needs a tile for every page at once. */
+export const MAX_DRAGGED_PAGES = 120;
+
 export const MAX_IMAGE_PIXELS = 100_000_000;
 
 /** Pages being encoded at one time. Each holds up to three bitmaps of 35 MB. */

@@ -5,13 +5,14 @@ const IDLE = { busy: false, progress: null };
 
 /**
  * Runs one job at a time for a screen: `run(({ signal, onProgress }) => ...)`. A second `run` while
- * busy does nothing, a failure goes to `onError`, and both give undefined. Leaving cancels the job.
+ * busy does nothing, a failure goes to `onError`, and both give undefined. Leaving cancels the job,
+ * unless it `outlivesScreen`.
  */
-export function useJob() {
+export function useJob({ outlivesScreen } = {}) {
   const [state, setState] = useState(IDLE);
   const running = useRef(null);
   const cancel = useCallback(() => running.current?.abort(), []);
-  useEffect(() => cancel, [cancel]);
+  useEffect(() => (outlivesScreen ? undefined : cancel), [cancel, outlivesScreen]);
 
   const run = useCallback(async (job, onError = reportError) => {
     if (running.current) return undefined;

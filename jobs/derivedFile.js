@@ -1,8 +1,7 @@
-import { UserError } from '../lib/errors';
 import { derivedFolderOf } from '../lib/locations';
-import { strings } from '../locales';
 import { moveFile, sizeOf } from '../services/files';
 import { withScratchFolder } from './scratch';
+import { throwIfMissing } from './throwIfMissing';
 
 const underWay = new Map();
 
@@ -11,7 +10,7 @@ async function make(sourcePath, name, path, produce) {
   // Moved into place only when whole, and only if the source was not deleted meanwhile.
   await withScratchFolder(async (folder) => {
     await produce(`${folder}/${name}`);
-    if ((await sizeOf(sourcePath)) === null) throw new UserError(strings.common.errors.fileMissing);
+    await throwIfMissing(sourcePath);
     await moveFile(`${folder}/${name}`, path);
   });
   return path;

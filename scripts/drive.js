@@ -30,5 +30,5 @@ main(async () => {
 
   const input = readArguments(name, args);
   fs.mkdirSync(input.out, { recursive: true });
-  await loadJob(name).run({ ...input, report: (result) => console.log(JSON.stringify(result)) });
+  await loadJob(name).run({ ...input, fromCaller, report: (result) => console.log(JSON.stringify(result)) });
 });

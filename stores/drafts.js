@@ -9,3 +9,5 @@ export const drafts = createCollection({
   upgrades: { 1: draftFromVersion1 },
   isValid: ({ title, pages }) => isText(title) && pages.every(hasSource),
 });
+
+export const draftEditing = (id) => drafts.all().find(({ documentId }) => documentId === id);

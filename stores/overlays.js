@@ -41,7 +41,8 @@ export const inform = ask('inform');
 export const confirm = ask('confirm', false);
 
 /**
- * `{ title, label, initialValue, confirmLabel, onSubmit(text) }`; resolves to what `onSubmit` gave, or
+ * `{ title, label, initialValue, confirmLabel, input, onSubmit(text) }`, with props for the field in
+ * `input`; resolves to what `onSubmit` gave, or
  * null. If `onSubmit` throws, the dialog stays open and shows why beside the text.
  */
 export const askText = ask('text', null);

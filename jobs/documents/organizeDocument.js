@@ -1,4 +1,6 @@
 import { defaultTitle, typedTitle } from '../../lib/titles';
+import { commit } from '../../stores/commit';
+import { draftEditing, drafts } from '../../stores/drafts';
 import { documents } from '../../stores/library';
 import { changeDocument } from './changeDocument';
 
@@ -13,4 +15,14 @@ export const renameDocument = async ({ id, createdAt }, text) =>
 
 export const moveDocument = ({ id }, folderId) => setField(id, 'folderId', folderId);
 
-export const deleteDocument = ({ id }) => documents.remove(id);
+/** A draft that edits it holds a copy of its pages, and goes in the same step. */
+export function deleteDocument({ id }) {
+  const draft = draftEditing(id);
+  if (!draft) return documents.remove(id);
+  const removeBoth = () =>
+    commit(
+      documents.change(id, () => null),
+      drafts.change(draft.id, () => null),
+    );
+  return documents.withFiles(id, () => drafts.withFiles(draft.id, removeBoth));
+}

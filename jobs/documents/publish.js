@@ -54,7 +54,7 @@ function numbered(pages, documentId) {
   return pages.map((page) => {
     const index = next;
     next += page.count ?? 1;
-    return { ...page, documentId, index };
+    return { ...page, id: page.documentId === documentId ? page.id : newId(), documentId, index };
   });
 }
 

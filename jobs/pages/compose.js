@@ -1,33 +1,16 @@
 import { PAGES_AT_ONCE } from '../../config/scan';
-import { partOf } from '../../lib/locations';
 import { mapAtOnce } from '../../lib/mapAtOnce';
 import { isImagePage, packPages, pdfRun } from '../../lib/pages/pageList';
 import { isUntouched, savedPictureOf } from '../../lib/pages/savedPicture';
 import { pauses } from '../../lib/pause';
-import { readBytes, writeInPieces } from '../../services/files';
-import { openStoredPdf, storePdf } from '../pdfs/storedPdf';
+import { openStoredPdf } from '../pdfs/storedPdf';
 import { asSaved } from './cachedPicture';
+import { writePages } from './writePages';
 
 /** What Save makes of an image page. */
 export async function asItIs(source) {
   const page = await asSaved(source);
   return { page, picture: savedPictureOf(page) };
-}
-
-/** Holds one picture in memory at a time, and gives the part of the file that each has become. */
-async function writePictures(entries, path, pause) {
-  const { startPdf } = await import('../../lib/pdf/pdfWriter');
-  return writeInPieces(path, async (write) => {
-    const pdf = await startPdf(write);
-    const places = [];
-    for (const { picture, source } of entries) {
-      await pause();
-      const bytes = await readBytes(picture.uri);
-      places.push(partOf(path, await pdf.addPage({ ...picture, bytes }, source.rotation), bytes.length));
-    }
-    await pdf.finish();
-    return places;
-  });
 }
 
 /** A page that refers to the new PDF wherever it can, so that its bytes are stored once. */
@@ -47,9 +30,7 @@ export async function compose(pages, folder, { encode = asItIs, openPdf = openSt
   const baseUri = `${folder}/base.pdf`;
   const entryOf = async (source) => ({ source, ...(isImagePage(source) && (await encode(source))) });
   const entries = await mapAtOnce(pages, options.atOnce ?? PAGES_AT_ONCE, entryOf, options);
-  const places = pages.every(isImagePage)
-    ? await writePictures(entries, baseUri, pauses(options.signal))
-    : await storePdf(await openPdf(pages[0].pdfUri), baseUri).then(() => []);
+  const places = await writePages(entries, baseUri, { openPdf, pause: pauses(options.signal) });
   const placed = entries.map((entry, index) => pageIn(baseUri, index, places[index], entry));
   return { baseUri, pages: packPages(placed), isSpare: true };
 }

@@ -1,50 +1,71 @@
+import { Cancelled, describeError, isDiskFull } from '../../lib/errors';
 import { nameOf } from '../../lib/locations';
-import { copyFile } from '../../services/files';
+import { isImagePage, pdfRun } from '../../lib/pages/pageList';
+import { copyFile, sizeOf } from '../../services/files';
 import { newId } from '../../services/ids';
 import { drafts } from '../../stores/drafts';
 import { settings } from '../../stores/settings';
+import { damageNoticeFor } from '../importing/findDamage';
 import { reportRefusals } from '../importing/reportRefusals';
 import { discardPicked, sortFiles } from '../importing/sortFiles';
+import { inspectPdf } from '../pdfs/inspectPdf';
+import { newDraft, throwIfNoRoom, withAdded } from './draftRecord';
 
-export const newDraft = (id, fields) => ({
-  id,
-  title: '',
-  folderId: null,
-  documentId: null,
-  partsSaved: 0,
-  ...fields,
-});
+async function takeImage({ uri, type }, filter, newPath) {
+  const imageUri = newPath(type);
+  await copyFile(uri, imageUri);
+  return { pages: [{ id: newId(), imageUri, rotation: 0, filter, scannedAs: nameOf(uri) }] };
+}
+
+async function takePdf({ uri }, draft, newPath, options) {
+  const pdfBytes = await sizeOf(uri);
+  throwIfNoRoom(draft, { pdfBytes });
+  const fileUri = newPath('pdf');
+  await copyFile(uri, fileUri);
+  const { pageCount, protection } = await inspectPdf(fileUri, options);
+  throwIfNoRoom(draft, { pdfBytes, protection });
+  const damage = await damageNoticeFor({ fileUri, protection }, options);
+  return { pages: [pdfRun(fileUri, pageCount)], protection, pdfBytes, damage };
+}
 
 // The originals go only once the draft names its copies, so that a kill loses no page.
-async function takePages(id, files, filter, commit) {
-  const { images, refusals } = await sortFiles(files);
-  async function copyAndCommit(newPath) {
-    const pages = [];
-    for (const { uri, type } of images) {
-      const imageUri = newPath(type);
-      await copyFile(uri, imageUri);
-      pages.push({ id: newId(), imageUri, rotation: 0, filter, scannedAs: nameOf(uri) });
+async function takeFiles(draft, files, { replacing, signal }) {
+  const { images, pdfs, refusals } = await sortFiles(files, { withPdfs: draft.pages.length > 0, signal });
+  const usable = files.flatMap(({ uri }) => [...images, ...pdfs].find((file) => file.uri === uri) ?? []);
+  const filter = draft.pages.findLast(isImagePage)?.filter ?? settings.get().scanFilter;
+  const damaged = [];
+  const additions = [];
+
+  async function take(file, newPath) {
+    if (file.type !== 'pdf') return additions.push(await takeImage(file, filter, newPath));
+    try {
+      const { damage, ...addition } = await takePdf(file, withAdded(draft, additions), newPath, { signal });
+      if (damage) damaged.push({ name: file.name, cause: damage });
+      additions.push(addition);
+    } catch (error) {
+      if (error instanceof Cancelled || isDiskFull(error)) throw error;
+      refusals.push({ name: file.name, cause: describeError(error) });
     }
-    return commit(pages);
   }
-  const draft = images.length > 0 ? await drafts.withFiles(id, copyAndCommit) : null;
+
+  async function copyAndCommit(newPath) {
+    for (const file of usable) await take(file, newPath);
+    if (additions.length === 0) return null;
+    const add = (current) => withAdded(current, additions, replacing);
+    return draft.pages.length > 0 ? drafts.update(draft.id, add) : drafts.add(add(draft));
+  }
+
+  const changed = usable.length > 0 ? await drafts.withFiles(draft.id, copyAndCommit) : null;
   await discardPicked(files);
-  reportRefusals(refusals);
-  return draft;
+  reportRefusals(refusals, damaged);
+  return changed;
 }
 
 /** Puts scanned pages on disk as a new draft, and gives it. With no usable page there is none. */
-export function startDraft(files, folderId = null) {
-  const id = newId();
-  return takePages(id, files, settings.get().scanFilter, (pages) =>
-    drafts.add(newDraft(id, { folderId, pages })),
-  );
-}
+export const startDraft = (files, folderId = null) => takeFiles(newDraft(newId(), { folderId }), files, {});
 
-/** Appends pages, which take the filter of the draft's last page. */
-export function addToDraft(id, files) {
-  const { filter } = drafts.get(id).pages.slice(-1)[0];
-  return takePages(id, files, filter, (added) =>
-    drafts.update(id, ({ pages }) => ({ pages: [...pages, ...added] })),
-  );
-}
+/**
+ * Appends picked or scanned files, or puts them in the place of the page whose id is `replacing`. Images
+ * take the filter of the draft's last one.
+ */
+export const addToDraft = (id, files, options = {}) => takeFiles(drafts.get(id), files, options);

@@ -1,14 +1,18 @@
+import { isImagePage, pagesOf } from '../../lib/pages/pageList';
 import { movedTo } from '../../lib/pages/pageOrder';
 import { strings } from '../../locales';
 import { drafts } from '../../stores/drafts';
 import { confirm } from '../../stores/overlays';
+import { withPages, withoutPage } from './draftRecord';
 
-const changePages = (id, change) => drafts.update(id, ({ pages }) => ({ pages: change(pages) }));
+const changePages = (id, change) => drafts.update(id, (draft) => withPages(draft, change));
 
 const changePage = (id, pageId, change) =>
   changePages(id, (pages) => pages.map((page) => (page.id === pageId ? { ...page, ...change(page) } : page)));
 
 export const setDraftTitle = (id, title) => drafts.update(id, { title });
+
+export const setDraftFolder = (id, folderId) => drafts.update(id, { folderId });
 
 export const movePage = (id, pageId, index) => changePages(id, (pages) => movedTo(pages, pageId, index));
 
@@ -18,17 +22,28 @@ export const rotatePage = (id, pageId) =>
 export const filterPage = (id, pageId, filter) => changePage(id, pageId, () => ({ filter }));
 
 export const filterAllPages = (id, filter) =>
-  changePages(id, (pages) => pages.map((page) => ({ ...page, filter })));
+  changePages(id, (pages) => pages.map((page) => (isImagePage(page) ? { ...page, filter } : page)));
 
+/** The last page stays. */
 export const deletePage = (id, pageId) =>
-  drafts.withFiles(id, () => changePages(id, (pages) => pages.filter((page) => page.id !== pageId)));
+  drafts.update(id, (draft) => pagesOf(draft).length > 1 && withoutPage(draft, pageId));
+
+/** Puts the page that was deleted last back where it was. */
+export const undoDelete = (id) =>
+  drafts.update(id, (draft) => {
+    const { index, page } = draft.deleted.at(-1) ?? {};
+    const restore = (pages) => movedTo([...pages, page], page.id, index);
+    return page && { ...withPages(draft, restore), deleted: draft.deleted.slice(0, -1) };
+  });
+
+/** Whether a draft holds nothing that its Document does not. */
+export const isUnchanged = ({ isAsOpened, opened, title, folderId }) =>
+  Boolean(isAsOpened) && title === opened.title && folderId === opened.folderId;
 
 export const discardDraft = (id) => drafts.remove(id);
 
-export const confirmDiscard = ({ pages }) =>
-  confirm({
-    title: strings.scan.discard.title,
-    message: strings.scan.discard.message(pages.length),
-    confirmLabel: strings.common.discard,
-    destructive: true,
-  });
+export function confirmDiscard(draft) {
+  const { title, message } = strings.scan.discard[draft.documentId ? 'changes' : 'scan'];
+  const confirmLabel = strings.common.discard;
+  return confirm({ title, message: message(pagesOf(draft).length), confirmLabel, destructive: true });
+}

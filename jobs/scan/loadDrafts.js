@@ -1,15 +1,20 @@
-import { nameOf } from '../../lib/locations';
+import { extensionOf, nameOf } from '../../lib/locations';
 import { newId } from '../../services/ids';
 import { clearLibraryCaches, findLeftoverScans } from '../../services/scanner';
 import { drafts } from '../../stores/drafts';
 import { discardPicked } from '../importing/sortFiles';
 import { reportError } from '../reportError';
-import { newDraft, startDraft } from './addToDraft';
+import { startDraft } from './addToDraft';
+import { newDraft } from './draftRecord';
+import { discardDraft, isUnchanged } from './editDraft';
 
 const pageOf = (imageUri) => ({ id: newId(), imageUri, rotation: 0, filter: 'original' });
 
-const rebuildDraft = (id, newestFirst) =>
-  newestFirst.length > 0 ? newDraft(id, { pages: newestFirst.map(pageOf).reverse() }) : null;
+// Its PDFs are copies of files that the user still has.
+function rebuildDraft(id, newestFirst) {
+  const images = newestFirst.filter((path) => extensionOf(path) !== 'pdf');
+  return images.length > 0 ? newDraft(id, { pages: images.map(pageOf).reverse() }) : null;
+}
 
 async function adoptLeftoverScans() {
   const taken = new Set(drafts.all().flatMap(({ pages }) => pages.map((page) => page.scannedAs)));
@@ -21,6 +26,7 @@ async function adoptLeftoverScans() {
 async function finishInterruptedWork() {
   await drafts.recover(rebuildDraft);
   await adoptLeftoverScans();
+  for (const { id } of drafts.all().filter(isUnchanged)) await discardDraft(id);
   await clearLibraryCaches();
 }
 

@@ -3,10 +3,12 @@ import { UndecodableImage } from '../../lib/images/UndecodableImage';
 import { packPages, pagesOf } from '../../lib/pages/pageList';
 import { splitIntoParts } from '../../lib/pages/pageOrder';
 import { partTitle } from '../../lib/pages/partTitle';
-import { typedTitle } from '../../lib/titles';
+import { editRulesOf } from '../../lib/protection';
+import { fittedTitle, typedTitle } from '../../lib/titles';
 import { strings } from '../../locales';
 import { drafts } from '../../stores/drafts';
-import { folders } from '../../stores/library';
+import { documents, folders } from '../../stores/library';
+import { workOn } from '../documents/documentQueue';
 import { publish } from '../documents/publish';
 import { asItIs, compose } from '../pages/compose';
 import { withScratchFolder } from '../scratch';
@@ -17,35 +19,56 @@ const namingFailures = (pages) => (page) =>
     throw new UserError(strings.scan.review.unreadablePage(pages.indexOf(page) + 1));
   });
 
-/** Saves a draft as a Document, or as several when it has too many pages for one, and gives them. */
-export async function savePages(id, typed, { signal, onProgress } = {}) {
-  const title = typedTitle(typed);
-  const draft = drafts.get(id);
+/** A title or folder that the draft left alone follows the Document, which may have changed meanwhile. */
+function fieldsOf(draft, document, isCopy) {
+  const latest = (field) => (document && draft[field] === draft.opened[field] ? document : draft)[field];
+  const title = latest('title');
+  return {
+    title: isCopy && title === document.title ? fittedTitle(title, strings.scan.copySuffix) : title,
+    folderId: folders.get(latest('folderId'))?.id ?? null,
+    source: document?.source ?? 'scan',
+  };
+}
+
+async function saveParts(draft, document, { asNew, signal, onProgress }) {
+  const isCopy = Boolean(document) && (asNew || editRulesOf(document, 'edit').copyOnly);
+  const { title, ...fields } = fieldsOf(draft, document, isCopy);
+  const { marks = [] } = document ?? draft;
   const pages = pagesOf(draft);
   const parts = splitIntoParts(pages);
 
   async function savePart(index, folder) {
+    const id = index === 0 && !isCopy ? document?.id : undefined;
     const number = draft.partsSaved + index;
     const before = pages.indexOf(parts[index][0]);
-    const base = await compose(parts[index], folder, {
-      signal,
-      encode: namingFailures(parts[index]),
-      onProgress: (done) => onProgress?.(before + done, pages.length),
-    });
-    const fields = {
-      title: partTitle(title, number, draft.partsSaved + parts.length),
-      source: 'scan',
-      folderId: folders.get(draft.folderId)?.id ?? null,
-    };
+    const composeBase = () =>
+      compose(parts[index], folder, {
+        signal,
+        encode: namingFailures(parts[index]),
+        onProgress: (done) => onProgress?.(before + done, pages.length),
+      });
     const left = packPages(parts.slice(index + 1).flat());
-    const rest = left.length > 0 ? { ...draft, pages: left, partsSaved: number + 1 } : null;
-    return publish(base, [], { fields, signal, alongside: [drafts.change(id, () => rest)] });
+    const rest = { ...draft, title, marks, documentId: null, pages: left, partsSaved: number + 1 };
+    return publish(id && draft.isAsOpened ? document : await composeBase(), marks, {
+      id,
+      signal,
+      fields: { ...fields, title: id ? title : partTitle(title, number, draft.partsSaved + parts.length) },
+      alongside: [drafts.change(draft.id, () => (left.length > 0 ? rest : null))],
+    });
   }
 
   const saved = [];
-  await drafts.withFiles(id, async () => {
-    for (const index of parts.keys())
-      saved.push(await withScratchFolder((folder) => savePart(index, folder)));
-  });
+  for (const index of parts.keys()) saved.push(await withScratchFolder((folder) => savePart(index, folder)));
   return saved;
+}
+
+/**
+ * Saves a draft to the Document that it edits, or as a new one where there is none, it is protected, or
+ * `asNew` is set. Scanned pages beyond the limit of one become further Documents. Gives them all.
+ */
+export async function savePages(id, typed, options = {}) {
+  const draft = { ...drafts.get(id), title: typedTitle(typed) };
+  const save = (document) => drafts.withFiles(id, () => saveParts(draft, document, options));
+  const edited = documents.get(draft.documentId);
+  return edited ? workOn(edited, save) : save();
 }

@@ -1,4 +1,4 @@
-import { PDFDocument } from 'pdf-lib';
+import { PDFBool, PDFDocument } from 'pdf-lib';
 import { passwordOf, setPassword } from '../pdf/encryption';
 import { numberOf, valueAt } from '../pdf/objects';
 import { adoptSource } from './adoptSource';
@@ -10,6 +10,9 @@ import { mergeCatalogs } from './mergeCatalogs';
 import { repeatPage } from './repeatPage';
 
 const versionOf = (header) => Number(header.getVersionString());
+
+/** Such a file's pages are a placeholder: Acrobat lays out the real ones from its XFA. */
+export const isDynamicForm = ({ catalog }) => valueAt(catalog, 'NeedsRendering') === PDFBool.True;
 
 function turn(node, rotation) {
   const written = numberOf(valueAt(node, 'Rotate'));

@@ -1,10 +1,25 @@
 import { MAX_PAGES } from '../../config/scan';
+import { strings } from '../../locales';
+import { UserError } from '../errors';
+import { isImagePage } from './pageList';
 
-/** The pages in runs that each fit one Document. */
-export const splitIntoParts = (pages) =>
-  Array.from({ length: Math.ceil(pages.length / MAX_PAGES) }, (_, part) =>
-    pages.slice(part * MAX_PAGES, (part + 1) * MAX_PAGES),
-  );
+/** The pages in runs that each fit one Document. Pages of PDFs do not count. */
+export function splitIntoParts(pages) {
+  const parts = [];
+  let images = 0;
+  for (const page of pages) {
+    if (isImagePage(page)) images++;
+    (parts[Math.max(0, Math.ceil(images / MAX_PAGES) - 1)] ??= []).push(page);
+  }
+  return parts;
+}
+
+/** The index of the page whose number was typed. */
+export function typedPlace(text, count) {
+  const number = Number(/^\d+$/.exec(text.normalize('NFKC').trim()));
+  if (number < 1 || number > count) throw new UserError(strings.scan.review.moveTo.outOfRange(count));
+  return number - 1;
+}
 
 export function movedTo(pages, id, index) {
   const others = pages.filter((page) => page.id !== id);

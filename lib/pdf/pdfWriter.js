@@ -1,9 +1,11 @@
 import { PDFContext, PDFHeader, PDFString } from 'pdf-lib';
 import { imageXObject } from './imageXObject';
-import { bytesOf } from './objects';
+import { bytesOf, valueAt } from './objects';
 import { objectWriter } from './objectWriter';
 
 const toHundredths = (points) => Math.round(points * 100) / 100;
+
+export const pictureStreamOf = (page) => valueAt(page, 'Resources', 'XObject', 'Scan');
 
 /**
  * Writes a PDF of one image a page through `write(bytes)`, keeping no page once it is written. Await

@@ -43,6 +43,9 @@ export const library = {
   },
   document: {
     title: 'Document',
+    edit: 'Edit pages',
+    allPages: 'All pages',
+    goToPage: (number) => `Go to page ${number}`,
     compress: 'Compress',
     watermark: 'Watermark',
     move: 'Move to folder',

@@ -12,6 +12,7 @@ export const pdfs = {
   wrongPassword: 'That password does not open this PDF.',
   cannotDeleteCleanly:
     'A page that cannot be read shares content with a page that you deleted. Keep both pages, or delete both.',
+  dynamicForm: 'This PDF is a form that only Adobe’s reader lays out, so its pages cannot be rearranged.',
   noPreview: 'This page cannot be shown here. It is unchanged in the file.',
   renderer: {
     stopped: 'Drawing this PDF took too long or ran out of memory. The file is unchanged.',

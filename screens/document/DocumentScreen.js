@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Badge } from '../../components/Badge';
-import { ActionButton, ActionRow, Button } from '../../components/Button';
+import { ActionButton, ActionRow, Button, IconButton } from '../../components/Button';
 import { DocumentBadges } from '../../components/DocumentBadges';
 import { DeleteItemButton, ItemGone, ItemHeading } from '../../components/ItemParts';
 import { Screen } from '../../components/Screen';
@@ -9,29 +9,33 @@ import { useFreeLimit } from '../../hooks/useFreeLimit';
 import { useJob } from '../../hooks/useJob';
 import { useSortedFolders } from '../../hooks/useSortedFolders';
 import { deleteDocument } from '../../jobs/documents/organizeDocument';
+import { startEditing } from '../../jobs/scan/draftFromDocument';
 import { shareFile } from '../../jobs/shareFile';
 import { editRulesOf } from '../../lib/protection';
 import { strings } from '../../locales';
 import { documents } from '../../stores/library';
 import { inform } from '../../stores/overlays';
 import { CompressSheet } from '../compress/CompressSheet';
+import { folderNameOf } from '../folders/askForPlace';
+import { openDraft } from '../scan/useAddDocuments';
 import { RemoveMarks } from '../watermark/RemoveMarks';
 import { WatermarkSheet } from '../watermark/WatermarkSheet';
+import { AllPages } from './AllPages';
 import { askForTitle, askWhereToMove } from './documentDialogs';
 import { PagePager } from './PagePager';
 
-const { library } = strings;
-const text = library.document;
+const text = strings.library.document;
 
-const SHEETS = { compress: CompressSheet, watermark: WatermarkSheet };
+const SHEETS = { compress: CompressSheet, watermark: WatermarkSheet, allPages: AllPages };
 
 function DocumentDetail({ document }) {
   const [openSheet, setOpenSheet] = useState(null);
+  const [wantedPage, showPage] = useState(0);
+  const pageIndex = Math.max(0, Math.min(wantedPage, document.pageCount - 1));
   const folders = useSortedFolders();
   const withinFreeLimit = useFreeLimit();
   const job = useJob();
   const OpenSheet = SHEETS[openSheet];
-  const folderName = folders.find(({ id }) => id === document.folderId)?.name ?? library.folders.none;
 
   const edit = (action) => {
     const { refusal } = editRulesOf(document, action);
@@ -41,32 +45,50 @@ function DocumentDetail({ document }) {
   const share = () =>
     job.run(() => shareFile(document.fileUri, { title: document.title, ownerId: document.id }));
   const move = () => job.run(() => askWhereToMove(document, folders));
+  const editPages = () => job.run(async () => openDraft(await startEditing(document)));
 
   const question = { title: text.deleteTitle(document.title), message: text.deleteMessage };
   const footer = (
     <>
       <ActionRow>
+        <ActionButton icon="albums-outline" label={text.edit} onPress={editPages} />
         <ActionButton icon="contract-outline" label={text.compress} onPress={() => edit('compress')} />
         <ActionButton icon="water-outline" label={text.watermark} onPress={() => edit('watermark')} />
-        <ActionButton icon="folder-outline" label={text.move} onPress={move} />
       </ActionRow>
       <Button icon="share-outline" label={text.share} onPress={share} />
     </>
   );
   return (
     <Screen
-      title={text.title}
+      title={document.title}
       action={<DeleteItemButton question={question} onDelete={() => deleteDocument(document)} />}
       footer={footer}
-      overlay={OpenSheet && <OpenSheet document={document} onClose={() => setOpenSheet(null)} />}
+      overlay={
+        OpenSheet && (
+          <OpenSheet
+            document={document}
+            pageIndex={pageIndex}
+            onShowPage={showPage}
+            onClose={() => setOpenSheet(null)}
+          />
+        )
+      }
     >
-      <ItemHeading title={document.title} onRename={() => askForTitle(document)}>
+      <ItemHeading
+        actions={<IconButton icon="folder-outline" tone="primary" label={text.move} onPress={move} />}
+        onRename={() => askForTitle(document)}
+      >
         <DocumentBadges document={document}>
-          <Badge icon="folder-outline" label={folderName} />
+          <Badge icon="folder-outline" label={folderNameOf(document.folderId, folders)} />
         </DocumentBadges>
         <RemoveMarks document={document} />
       </ItemHeading>
-      <PagePager document={document} />
+      <PagePager
+        document={document}
+        pageIndex={pageIndex}
+        onShowPage={showPage}
+        onShowAll={() => setOpenSheet('allPages')}
+      />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
+import { IconButton } from '../../components/Button';
 import { PagePicture } from '../../components/PagePicture';
 import { PageStepper } from '../../components/PageStepper';
 import { Touchable } from '../../components/Touchable';
@@ -8,11 +9,11 @@ import { radius, shadows, space } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { strings } from '../../locales';
 
-const { page, enlargePage } = strings.library.document;
+const { page, enlargePage, allPages } = strings.library.document;
 
-export function PagePager({ document }) {
+export function PagePager({ document, ...props }) {
   const styles = useStyles();
-  if (document.pageCount > 0) return <Pages document={document} />;
+  if (document.pageCount > 0) return <Pages document={document} {...props} />;
   // A locked PDF has no known pages. Its one picture says why, and is no button.
   return (
     <View style={[styles.card, styles.stage]}>
@@ -21,21 +22,24 @@ export function PagePager({ document }) {
   );
 }
 
-function Pages({ document }) {
+function Pages({ document, pageIndex, onShowPage, onShowAll }) {
   const styles = useStyles();
   const list = useRef(null);
   const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
-  const [current, setCurrent] = useState(0);
+  const scrolledTo = useRef(0);
   const count = document.pageCount;
   const indexes = useMemo(() => Array.from({ length: count }, (_, index) => index), [count]);
 
-  const show = (index) => {
-    setCurrent(index);
-    list.current?.scrollToIndex({ index, animated: false });
-  };
-  const follow = ({ nativeEvent }) => {
-    if (width) setCurrent(Math.min(Math.max(Math.round(nativeEvent.contentOffset.x / width), 0), count - 1));
-  };
+  useEffect(() => {
+    if (scrolledTo.current !== pageIndex) list.current.scrollToIndex({ index: pageIndex, animated: false });
+    scrolledTo.current = pageIndex;
+  }, [pageIndex]);
+
+  function follow({ nativeEvent }) {
+    if (!width) return;
+    scrolledTo.current = Math.min(Math.max(Math.round(nativeEvent.contentOffset.x / width), 0), count - 1);
+    onShowPage(scrolledTo.current);
+  }
 
   return (
     <View style={styles.card}>
@@ -64,7 +68,9 @@ function Pages({ document }) {
           )}
         />
       </View>
-      <PageStepper index={current} count={count} onChange={show} />
+      <PageStepper index={pageIndex} count={count} onChange={onShowPage}>
+        <IconButton icon="grid-outline" size={20} tone="primary" label={allPages} onPress={onShowAll} />
+      </PageStepper>
     </View>
   );
 }

@@ -20,12 +20,13 @@ export function PageScreen() {
       scroll={false}
       footer={count > 1 && <PageStepper index={index} count={count} onChange={setIndex} />}
     >
-      <ZoomView key={index}>
+      <ZoomView key={index} onSwipe={(step) => setIndex(Math.min(Math.max(index + step, 0), count - 1))}>
         <PagePicture
           document={document}
           index={index}
           size="zoom"
           allowDownscaling={false}
+          draggable={false}
           label={strings.library.document.page(index + 1, count)}
         />
       </ZoomView>

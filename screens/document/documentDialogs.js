@@ -1,7 +1,7 @@
 import { moveDocument, renameDocument } from '../../jobs/documents/organizeDocument';
 import { strings } from '../../locales';
-import { askText, choose } from '../../stores/overlays';
-import { askForNewFolder } from '../folders/askForFolder';
+import { askText } from '../../stores/overlays';
+import { askForPlace } from '../folders/askForPlace';
 
 const { common, library } = strings;
 
@@ -14,15 +14,6 @@ export const askForTitle = (document) =>
   });
 
 export async function askWhereToMove(document, folders) {
-  const currentId = folders.find(({ id }) => id === document.folderId)?.id ?? null;
-  const places = [{ id: null, name: library.folders.none }, ...folders].map(({ id, name }) => ({
-    id,
-    label: name,
-    icon: id ? 'folder-outline' : 'documents-outline',
-    selected: id === currentId,
-  }));
-  const newFolder = { label: library.folders.new, icon: 'add', tone: 'primary' };
-  const choice = await choose({ title: library.document.move, options: [...places, newFolder] });
-  const place = choice === newFolder ? await askForNewFolder() : choice;
-  if (place && place.id !== currentId) await moveDocument(document, place.id);
+  const place = await askForPlace(library.document.move, document.folderId, folders);
+  if (place) await moveDocument(document, place.id);
 }

@@ -60,7 +60,7 @@ export function ConfirmDialog(dialog) {
 }
 
 export function TextDialog(dialog) {
-  const { label, initialValue = '', confirmLabel = common.save, onSubmit, answer } = dialog;
+  const { label, initialValue = '', confirmLabel = common.save, input, onSubmit, answer } = dialog;
   const [text, setText] = useState(initialValue);
   const [error, setError] = useState(null);
   const job = useJob();
@@ -76,6 +76,7 @@ export function TextDialog(dialog) {
       buttons={[cancelButton(dialog), { label: confirmLabel, onPress: submit }]}
     >
       <Field
+        {...input}
         label={label}
         value={text}
         error={error && describeError(error)}

@@ -3,7 +3,7 @@ import { ActionRow, HalfButton } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { space } from '../../constants/theme';
 import { reportError } from '../../jobs/reportError';
-import { confirmDiscard, discardDraft } from '../../jobs/scan/editDraft';
+import { confirmDiscard, discardDraft, isUnchanged } from '../../jobs/scan/editDraft';
 import { pagesOf } from '../../lib/pages/pageList';
 import { strings } from '../../locales';
 import { drafts } from '../../stores/drafts';
@@ -15,7 +15,9 @@ function DraftNotice({ draft }) {
   const discard = async () => (await confirmDiscard(draft)) && discardDraft(draft.id).catch(reportError);
   return (
     <View style={styles.notice}>
-      <Notice message={banner.message(draft.title.trim(), pagesOf(draft).length)}>
+      <Notice
+        message={banner[draft.documentId ? 'changes' : 'scan'](draft.title.trim(), pagesOf(draft).length)}
+      >
         <ActionRow>
           <HalfButton kind="plain" label={strings.common.discard} onPress={discard} />
           <HalfButton label={banner.resume} onPress={() => openDraft(draft)} />
@@ -25,8 +27,12 @@ function DraftNotice({ draft }) {
   );
 }
 
-/** Offers to resume each scan that was left unsaved. */
-export const DraftBanner = () => drafts.useAll().map((draft) => <DraftNotice key={draft.id} draft={draft} />);
+/** Offers to resume each scan or edit that was left unsaved. */
+export const DraftBanner = () =>
+  drafts
+    .useAll()
+    .filter((draft) => !isUnchanged(draft))
+    .map((draft) => <DraftNotice key={draft.id} draft={draft} />);
 
 const styles = StyleSheet.create({
   notice: { marginBottom: space.md },

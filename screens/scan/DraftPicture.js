@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { StoredImage } from '../../components/StoredImage';
 import { pagePreview } from '../../jobs/pages/pagePreview';
+import { lookOf } from '../../lib/pages/savedPicture';
 
 /** A draft's page as it will be saved. A new picture is made only while `isInView`. */
 export function DraftPicture({ page, longSide, isInView = true, ...props }) {
-  const imageKey = `${page.id} ${page.rotation} ${page.filter}`;
+  const imageKey = `${page.id} ${page.rotation} ${lookOf(page)}`;
   const [seenKey, setSeenKey] = useState(null);
   if (isInView && seenKey !== imageKey) setSeenKey(imageKey);
   if (seenKey !== imageKey) return null;

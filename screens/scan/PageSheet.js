@@ -1,79 +1,81 @@
 import { useWindowDimensions, View } from 'react-native';
-import { IconButton } from '../../components/Button';
+import { ActionButton, ActionRow } from '../../components/Button';
+import { PageStepper } from '../../components/PageStepper';
 import { Segments } from '../../components/Segments';
 import { Sheet } from '../../components/Sheet';
 import { ZoomView } from '../../components/ZoomView';
 import { REVIEW_PREVIEW } from '../../config/scan';
-import { radius } from '../../constants/theme';
+import { radius, space } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { reportError } from '../../jobs/reportError';
-import { filterPage, movePage, rotatePage } from '../../jobs/scan/editDraft';
-import { movesFrom } from '../../lib/pages/pageOrder';
+import { filterPage, rotatePage } from '../../jobs/scan/editDraft';
+import { isImagePage } from '../../lib/pages/pageList';
 import { strings } from '../../locales';
 import { DraftPicture } from './DraftPicture';
+import { PageMoves } from './PageMoves';
 
+const { common } = strings;
 const { review, filters } = strings.scan;
 
-const MOVE_ICONS = {
-  first: 'play-skip-back-outline',
-  earlier: 'arrow-back',
-  later: 'arrow-forward',
-  last: 'play-skip-forward-outline',
-};
+// The picture takes the height that the controls leave.
+const [CONTROLS_HEIGHT, MIN_PICTURE_HEIGHT] = [420, 190];
 
-/** One page, large enough to check, with its own filter and the moves that need no dragging. */
-export function PageSheet({ draftId, pages, index, onClose }) {
+/** One page, large enough to check, with all that can be done to it. `onOpen(id)` turns to another. */
+export function PageSheet({ draftId, pages, index, onOpen, onRetake, onDelete, onClose }) {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
+  const height = Math.max(MIN_PICTURE_HEIGHT, useWindowDimensions().height - CONTROLS_HEIGHT);
   const page = pages[index];
-  const moves = new Map(movesFrom(index, pages.length));
+  const turnTo = (next) => pages[next] && onOpen(pages[next].id);
+  const closingFor = (action) => () => {
+    onClose();
+    action(page.id);
+  };
   return (
-    <Sheet
-      title={review.pageOf(index + 1, pages.length)}
-      enableContentPanningGesture={false}
-      onClose={onClose}
-    >
-      <View style={[styles.picture, { height: height * 0.52 }]}>
-        <ZoomView>
-          <DraftPicture
-            page={page}
-            longSide={REVIEW_PREVIEW.sheet}
-            allowDownscaling={false}
-            label={review.preview(index + 1)}
-          />
-        </ZoomView>
+    <Sheet title={review.page(index + 1)} enableContentPanningGesture={false} onClose={onClose}>
+      <View style={pages.length > 1 && styles.withStepper}>
+        <View style={[styles.picture, { height }]}>
+          <ZoomView key={page.id} onSwipe={(step) => turnTo(index + step)}>
+            <DraftPicture
+              page={page}
+              longSide={REVIEW_PREVIEW.sheet}
+              allowDownscaling={false}
+              label={review.preview(index + 1)}
+            />
+          </ZoomView>
+        </View>
+        <PageStepper index={index} count={pages.length} onChange={turnTo} />
       </View>
-      <Segments
-        label={review.filterOne}
-        options={filters}
-        value={page.filter}
-        onChange={(filter) => filterPage(draftId, page.id, filter).catch(reportError)}
-      />
-      <View style={styles.tools}>
-        {Object.entries(MOVE_ICONS).map(([name, icon]) => (
-          <IconButton
-            repeats
-            key={name}
-            icon={icon}
-            tone="primary"
-            label={review.moves[name]}
-            disabled={!moves.has(name)}
-            onPress={() => movePage(draftId, page.id, moves.get(name)).catch(reportError)}
-          />
-        ))}
-        <IconButton
+      {isImagePage(page) && (
+        <Segments
+          label={review.filterOne}
+          options={filters}
+          value={page.filter}
+          onChange={(filter) => filterPage(draftId, page.id, filter).catch(reportError)}
+        />
+      )}
+      <ActionRow>
+        <ActionButton
           repeats
           icon="refresh"
-          tone="primary"
           label={review.rotate}
           onPress={() => rotatePage(draftId, page.id).catch(reportError)}
         />
-      </View>
+        <ActionButton icon="camera-outline" label={review.retake} onPress={closingFor(onRetake)} />
+        <ActionButton
+          icon="trash-outline"
+          tone="error"
+          label={common.delete}
+          onPress={closingFor(onDelete)}
+        />
+      </ActionRow>
+      {pages.length > 1 && (
+        <PageMoves draftId={draftId} pageId={page.id} index={index} count={pages.length} />
+      )}
     </Sheet>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   picture: { overflow: 'hidden', borderRadius: radius.control, backgroundColor: colors.well },
-  tools: { flexDirection: 'row', justifyContent: 'space-around' },
+  withStepper: { marginBottom: -space.md },
 }));

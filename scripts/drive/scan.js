@@ -4,10 +4,15 @@ import { FILTERS, MAX_PAGES } from '../../config/scan';
 import { goBack } from '../../tests/browser/pages/controls';
 import { documentDetailPage } from '../../tests/browser/pages/documentDetail';
 import { scanPage, takeRefusals } from '../../tests/browser/pages/scan';
+import { storedBytes } from '../../tests/browser/pages/system';
 import { withApp } from '../../tests/browser/support/openApp';
 
 export const usage = `--out DIR [--filter ${FILTERS.join('|')}] [--each] IMAGE...`;
 export const options = { filter: { type: 'string', default: 'original' }, each: { type: 'boolean' } };
+
+/** What the files of the Document on screen occupy outside the cache. */
+const bytesStoredFor = (page) =>
+  storedBytes(page, `document/documents/${new URL(page.url()).pathname.split('/').at(-1)}/`);
 
 /** `ms` runs from the tap on Save until the Document is on screen. */
 async function scanAndShare(page, images, filter, output) {
@@ -21,8 +26,9 @@ async function scanAndShare(page, images, filter, output) {
   await review.save();
   const ms = Math.round(performance.now() - start);
   await fs.writeFile(output, (await documentDetailPage(page).share()).bytes);
+  const bytesStored = await bytesStoredFor(page);
   await goBack(page);
-  return { output, outcome: 'saved', message, ms };
+  return { output, outcome: 'saved', message, ms, bytesStored };
 }
 
 export async function run({ values: { filter, each }, files, out, report }) {

@@ -34,7 +34,7 @@ export async function describePdf(location, options) {
 
 /**
  * Draws a page at `dpi`, or with `longSide` pixels, and writes it to `toPath` as a JPEG. A page too
- * large for a canvas comes out smaller. Without `upright`, the page's rotation is not applied.
+ * large for a canvas comes out smaller. Without `upright`, the page's rotation is not applied; with it, `turn` is added.
  *
  * Gives `{ whole, width, height, dpi, size, box }`: whether nothing was left out, the pixels and the dpi
  * reached, the size in points, and the visible box in the page's coordinates. Gives null, and writes

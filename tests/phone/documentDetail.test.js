@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
+import { derivedFolderOf } from '../../lib/locations';
 import { documents } from '../../stores/library';
 import { openApp, restartApp, see, tap, type } from '../support/app';
 import { device, diskPath, filesOnDisk, injectFault } from '../support/device';
@@ -100,5 +101,5 @@ test('a tap on a page opens it large, and the others can be reached from there',
   await screen.findByRole('heading', { name: 'Lease' });
   await tap('Next page');
   const { source } = (await screen.findByLabelText('Page 2 of 2')).props;
-  expect(source.uri).toContain(pages[1].imageUri);
+  expect(source.uri).toContain(derivedFolderOf(pages[1].imageUri));
 });

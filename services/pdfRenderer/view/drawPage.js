@@ -22,7 +22,10 @@ function isBlank(context, { width, height }) {
 
 /** Draws a pdf.js page and encodes it. `isWhole()` is asked once the drawing is done. */
 export async function drawPage({ pdfjs, createCanvas }, page, request, isWhole) {
-  const shown = page.getViewport({ scale: 1, rotation: request.upright ? page.rotate : 0 });
+  const shown = page.getViewport({
+    scale: 1,
+    rotation: request.upright ? (page.rotate + (request.turn ?? 0)) % 360 : 0,
+  });
   const scale = scaleFor(shown, request);
   const [width, height] = [shown.width, shown.height].map((side) => Math.max(1, Math.round(side * scale)));
   const canvas = createCanvas(width, height);

@@ -38,7 +38,6 @@ export function scanPage(page) {
         .first()
         .waitFor(LONG_JOB);
     },
-    addPages: (files) => chooseFiles(page, () => button(page, review.addPages).click(), files),
     setTitle: (title) => page.getByRole('textbox', { name: common.title }).fill(title),
     async setFilter(filter) {
       const name = scan.filters[filter];

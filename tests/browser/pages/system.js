@@ -16,3 +16,17 @@ export async function receiveShare(page, share) {
 
 /** The path of every file that the app has in the browser's storage. */
 export const storedFiles = (page) => page.evaluate(storedPaths);
+
+/** What the app's files under a path occupy. */
+export async function storedBytes(page, under) {
+  const paths = (await storedFiles(page)).filter((path) => path.startsWith(under));
+  return page.evaluate(async (files) => {
+    let total = 0;
+    for (const names of files.map((path) => path.split('/'))) {
+      let folder = await navigator.storage.getDirectory();
+      for (const name of names.slice(0, -1)) folder = await folder.getDirectoryHandle(name);
+      total += (await (await folder.getFileHandle(names.at(-1))).getFile()).size;
+    }
+    return total;
+  }, paths);
+}

@@ -7,6 +7,8 @@ import { createFolder, deleteFolder } from '../../../jobs/folders';
 import { importFiles } from '../../../jobs/importing/importFiles';
 import { launch } from '../../../jobs/launch';
 import { startDraft } from '../../../jobs/scan/addToDraft';
+import { addDocument, startEditing } from '../../../jobs/scan/draftFromDocument';
+import { deletePage } from '../../../jobs/scan/editDraft';
 import { savePages } from '../../../jobs/scan/savePages';
 import { applyWatermark } from '../../../jobs/watermark/applyWatermark';
 import { DEFAULT_MARK } from '../../../config/watermark';
@@ -48,6 +50,25 @@ describe('a failure, a full disk or a kill at any operation leaves the old state
   test('saving a scan', async () => {
     await startDraft((await twoPages()).map((bytes, index) => picked(`${index}.jpg`, bytes)));
     await sweepFaults({ job: () => savePages(drafts.all()[0].id, 'Lease') });
+  });
+
+  test('saving the edited pages of a marked scan', async () => {
+    const { id, pages } = await startEditing(await applyWatermark(await addScan(), DEFAULT_MARK));
+    await deletePage(id, pages[0].id);
+    await sweepFaults({ job: () => savePages(id, 'Lease') });
+  });
+
+  test('opening a PDF’s pages and adding a scan to them', async () => {
+    const [pdf, scan] = [await addPdf(), await addScan()];
+    await sweepFaults({ job: async () => addDocument((await startEditing(pdf)).id, scan) });
+  });
+
+  test.each([
+    ['saving a merge', (id) => savePages(id, 'Merged')],
+    ['deleting a Document that is being edited', (id) => deleteDocument({ id: drafts.get(id).documentId })],
+  ])('%s', async (_, finish) => {
+    const { id } = await addDocument((await startEditing(await addPdf())).id, await addScan());
+    await sweepFaults({ job: () => finish(id) });
   });
 
   test('importing an image', async () => {

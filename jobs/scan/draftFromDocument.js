@@ -1,0 +1,50 @@
+import { fileOf, inCopy } from '../../lib/locations';
+import { isPdfPage, relocated } from '../../lib/pages/pageList';
+import { marksOn } from '../../lib/watermark/marksOf';
+import { copyFile, sizeOf } from '../../services/files';
+import { newId } from '../../services/ids';
+import { draftEditing, drafts } from '../../stores/drafts';
+import { workOn } from '../documents/documentQueue';
+import { throwIfMissing } from '../throwIfMissing';
+import { newDraft, throwIfNoRoom, withAdded } from './draftRecord';
+
+/** A Document's pages on copies of its files, so that nothing done to it later can take them from a draft. */
+async function copyPages(document, draft, newPath) {
+  const { baseUri, protection } = document;
+  await throwIfMissing(baseUri);
+  const pdfBytes = document.pages.some(isPdfPage) ? await sizeOf(baseUri) : 0;
+  throwIfNoRoom(draft, { pdfBytes, protection });
+  const baseCopy = newPath('pdf');
+  const copies = new Map([[baseUri, baseCopy]]);
+  function copyOf(location) {
+    if (fileOf(location) === fileOf(baseUri)) return inCopy(location, baseCopy);
+    return copies.set(location, newPath('jpg')).get(location);
+  }
+  const pages = document.pages.map(({ documentId, index, ...page }) => relocated(page, copyOf));
+  for (const [from, toPath] of copies) await copyFile(from, toPath);
+  return { pages, protection, pdfBytes };
+}
+
+/** The draft in which a Document's pages are edited: the one left for later, or else a new one. */
+export const startEditing = (wanted) =>
+  workOn(wanted, (document) => {
+    const { id: documentId, title, folderId } = document;
+    const draft = newDraft(newId(), { documentId, title, folderId, opened: { title, folderId } });
+    const open = async (newPath) =>
+      drafts.add({ ...withAdded(draft, [await copyPages(document, draft, newPath)]), isAsOpened: true });
+    return draftEditing(documentId) ?? drafts.withFiles(draft.id, open);
+  });
+
+/** Appends a Document's pages, each with the marks that it shows there. */
+export const addDocument = (id, wanted) =>
+  workOn(wanted, (document) =>
+    drafts.withFiles(id, async (newPath) => {
+      const addition = await copyPages(document, drafts.get(id), newPath);
+      const pages = addition.pages.map((page) => ({
+        ...page,
+        id: newId(),
+        marks: marksOn(page, document.marks),
+      }));
+      return drafts.update(id, (draft) => withAdded(draft, [{ ...addition, pages }]));
+    }),
+  );

@@ -1,0 +1,53 @@
+import { MAX_EDITABLE_BYTES } from '../../config/compression';
+import { UserError } from '../../lib/errors';
+import { packPages, pagesOf } from '../../lib/pages/pageList';
+import { strings } from '../../locales';
+
+export const newDraft = (id, fields) => ({
+  id,
+  title: '',
+  folderId: null,
+  documentId: null,
+  partsSaved: 0,
+  pages: [],
+  ...fields,
+});
+
+/** A draft with the pages that `change` makes of its own. */
+export const withPages = (draft, change) => ({
+  ...draft,
+  pages: packPages(change(pagesOf(draft))),
+  isAsOpened: false,
+});
+
+/** A draft with `replacements` in the place of a page, which it remembers for Undo. */
+export function withoutPage(draft, pageId, replacements = []) {
+  const index = pagesOf(draft).findIndex(({ id }) => id === pageId);
+  if (index < 0) return draft;
+  return {
+    ...withPages(draft, (pages) => pages.flatMap((page) => (page.id === pageId ? replacements : page))),
+    deleted: [...(draft.deleted ?? []), { index, page: pagesOf(draft)[index] }],
+  };
+}
+
+/** An addition is `{ pages }`, and for pages of a PDF its `protection` and its size, `pdfBytes`. */
+export function withAdded(draft, additions, replacing) {
+  const added = additions.flatMap(pagesOf);
+  const protections = [
+    ...(draft.protections ?? []),
+    ...additions.flatMap(({ protection }) => protection ?? []),
+  ];
+  return {
+    ...(replacing ? withoutPage(draft, replacing, added) : withPages(draft, (pages) => [...pages, ...added])),
+    protections: [...new Set(protections)],
+    pdfBytes: [draft, ...additions].reduce((total, { pdfBytes = 0 }) => total + pdfBytes, 0),
+  };
+}
+
+/** Save holds all of a draft's PDFs in memory at once. */
+export function throwIfNoRoom(draft, { pdfBytes, protection }) {
+  const { password, tooLarge } = strings.protection;
+  if (protection === 'password') throw new UserError(password.edit);
+  if ((draft.pdfBytes ?? 0) + pdfBytes <= MAX_EDITABLE_BYTES) return;
+  throw new UserError(tooLarge[draft.pdfBytes ? 'merge' : 'edit'](MAX_EDITABLE_BYTES / 1e6));
+}
