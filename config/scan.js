@@ -1,7 +1,7 @@
 /** How Save stores a page. */
 export const STORED_PAGE = { dpi: 300, quality: 0.85 };
 
-export const FILTERS = ['original', 'gray', 'bw'];
+export const FILTERS = ['original', 'enhance', 'gray', 'bw'];
 
 export const MAX_PAGES = 100;
 

@@ -1,4 +1,4 @@
-import { toBitRows } from '../lib/bilevel/threshold';
+import { toBitRows } from '../lib/images/bitRows';
 import { drawImage, withDisposal } from '../lib/images/drawing';
 import { startsRightToLeft } from '../lib/pdfText/scripts';
 import { loadSkia } from './skia';

@@ -1,7 +1,7 @@
 import { common } from './common';
 
 export const scan = {
-  filters: { original: 'Original', gray: 'Grayscale', bw: 'Black & white' },
+  filters: { original: 'Original', enhance: 'Enhance', gray: 'Grayscale', bw: 'Black & white' },
   undecodable: 'This device could not read the image. It may be damaged.',
   partSuffix: (part, parts) => ` (${part} of ${parts})`,
   copySuffix: ' (edited)',

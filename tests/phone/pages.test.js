@@ -5,7 +5,7 @@ import { pagePreview } from '../../jobs/pages/pagePreview';
 import { diskPath, filesOnDisk, injectFault } from '../support/device';
 import { FakeBitmap } from '../support/FakeBitmap';
 import { bytesAt, putFile } from '../support/libraryFiles';
-import { pageJpeg } from '../support/pageImages';
+import { colorName, pageJpeg } from '../support/pageImages';
 import { readPdf, readPdfImages, renderPdf } from '../support/readPdf';
 import { restart } from '../support/restart';
 import { addScannedDocument } from '../support/scannedDocument';
@@ -45,6 +45,17 @@ test('grayscale takes the colour out of the PDF and leaves it in the stored page
   expect(shown).toEqual(Array(3).fill(expect.closeTo(70, -1)));
   const [red, green] = await sharp(diskPath(pages[0].imageUri)).raw().toBuffer();
   expect(red - green).toBeGreaterThan(150);
+});
+
+test('Enhance whitens the paper in the PDF, keeps its colours and leaves the stored page as it was', async () => {
+  const drawing = '<rect x="500" width="500" height="1500" opacity="0.5"/>';
+  const { fileUri, pages } = await addScannedDocument([await pageJpeg({ drawing })], { filter: 'enhance' });
+  const [page] = renderPdf(diskPath(fileUri), { dpi: 20 });
+  expect(Math.min(...page.colorAt(0.35, 0.05), ...page.colorAt(0.8, 0.05))).toBeGreaterThan(250);
+  expect(colorName(page.colorAt(0.05, 0.05))).toBe('red');
+  const corner = { left: 340, top: 30, width: 1, height: 1 };
+  const [stored] = await sharp(diskPath(pages[0].imageUri)).extract(corner).raw().toBuffer();
+  expect(stored).toBeLessThan(130);
 });
 
 test('black and white whitens a hard shadow, keeps pencil in and out of it, and is previewed truly', async () => {

@@ -15,7 +15,7 @@ export function colorName(pixel) {
   return known.reduce((best, next) => (distance(next) < distance(best) ? next : best))[0];
 }
 
-function randomNumbers(seed) {
+export function randomNumbers(seed) {
   let state = seed + 1;
   return () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32;
 }
