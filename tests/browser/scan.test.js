@@ -54,7 +54,7 @@ test('a draft outlives a reload, and is saved turned and at one bit a pixel', as
   await review.save();
   const { bytes } = await documentDetailPage(page).share();
   expect(readPdf(bytes).pages[0].images).toMatchObject([
-    { filter: 'CCITTFaxDecode', width: 2376, height: 1680 },
+    { filter: 'CCITTFaxDecode', width: 1680, height: 2376 },
   ]);
   // The black box was at the top.
   const [{ colorAt }] = renderPdf(bytes);
