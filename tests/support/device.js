@@ -55,6 +55,7 @@ export function operate(name, { grows, halfDone }, perform) {
   const { kind, at = Infinity } = device.fault ?? {};
   const strikes = { failure: index === at, full: index >= at && grows, kill: index >= at }[kind];
   if (!strikes) return perform();
+  device.fault.firstStrike ??= index;
   if (index === at || kind === 'full') halfDone?.();
   throw new Error(
     kind === 'full' ? 'write failed: ENOSPC (No space left on device)' : `${name}: ${kind} injected`,

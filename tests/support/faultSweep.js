@@ -40,8 +40,9 @@ export async function sweepFaults({ begin, job, check = isOldOrNew }) {
     injectFault(kind, at);
     const [{ status, reason }] = await Promise.allSettled([(async () => job(input))()]);
     const operations = [...device.operations];
+    const { firstStrike = at } = device.fault ?? {};
     await restart();
-    return { operations, reason, succeeded: status === 'fulfilled' };
+    return { operations, firstStrike, reason, succeeded: status === 'fulfilled' };
   }
 
   await restart();
@@ -51,21 +52,22 @@ export async function sweepFaults({ begin, job, check = isOldOrNew }) {
   const after = describeLibrary();
   expect(after).not.toEqual(before);
 
+  let count = 0;
   for (const kind of FAULTS) {
-    for (const [at, operation] of operations.entries()) {
-      const { succeeded } = await attempt(kind, at);
+    for (let at = 0; at < operations.length; count++) {
+      const { succeeded, firstStrike } = await attempt(kind, at);
       try {
         check(describeLibrary(), { before, after, succeeded });
         expect(findStrays()).toEqual([]);
       } catch (error) {
-        error.message = `After a ${kind} at operation ${at} (${operation}):\n${error.message}`;
+        error.message = `After a ${kind} at operation ${at} (${operations[at]}):\n${error.message}`;
         throw error;
       }
+      // A disk that fills at any point before the next write gives this same run.
+      at = firstStrike + 1;
     }
   }
   if (process.env.SHEAF_COUNT_FAULTS) {
-    process.stderr.write(
-      `${FAULTS.length * operations.length} faults: ${expect.getState().currentTestName}\n`,
-    );
+    process.stderr.write(`${count} faults: ${expect.getState().currentTestName}\n`);
   }
 }
