@@ -6,6 +6,7 @@ import { drafts } from '../stores/drafts';
 import { openJournal } from '../stores/journal';
 import { documents, folders } from '../stores/library';
 import { inform } from '../stores/overlays';
+import { forgetPasswords } from '../stores/passwords';
 import { premium } from '../stores/premium';
 import { recordings } from '../stores/recordings';
 import { settings } from '../stores/settings';
@@ -19,6 +20,7 @@ import { discardScratch } from './scratch';
 
 /** Reads every store, and finishes whatever a kill interrupted. */
 export async function launch() {
+  forgetPasswords();
   await claimStorage();
   await inTurn(openJournal);
   const stores = [documents, folders, codes, settings, premium];

@@ -3,9 +3,8 @@ import { strings } from '../locales';
 import { UserError } from './errors';
 import { isPdfPage } from './pages/pageList';
 
-function refusalOf({ protection, pages, sizeBytes }, action) {
-  const { password, tooLarge } = strings.protection;
-  if (protection === 'password') return password[action];
+function refusalOf({ pages, sizeBytes }, action) {
+  const { tooLarge } = strings.protection;
   // To change pages of a PDF, the whole file has to be held in memory.
   if (pages.some(isPdfPage) && sizeBytes > MAX_EDITABLE_BYTES)
     return tooLarge[action](MAX_EDITABLE_BYTES / 1e6);
@@ -17,11 +16,10 @@ function refusalOf({ protection, pages, sizeBytes }, action) {
  * `refusal` says why it cannot be done, `warning` what the result will lack, and `copyOnly` that the
  * original must stay.
  */
-export const editRulesOf = (document, action) => ({
-  refusal: refusalOf(document, action),
-  warning: strings.protection.warnings[document.protection] ?? null,
-  copyOnly: Boolean(document.protection),
-});
+export function editRulesOf(document, action) {
+  const warning = strings.protection.warnings[document.isSigned ? 'signed' : document.protection] ?? null;
+  return { refusal: refusalOf(document, action), warning, copyOnly: Boolean(warning) };
+}
 
 export function throwIfRefused(document, action) {
   const refusal = refusalOf(document, action);

@@ -32,7 +32,7 @@ async function compressInto(folder, original, choice, options) {
   const version = await writeVersion(base, original.marks, (extension) => newPathIn(folder, extension));
   throwIfCancelled(options.signal);
   if (!isWorthKeeping(original.sizeBytes, version.sizeBytes)) return null;
-  const compressed = { ...original, ...version, protection: null };
+  const compressed = { ...original, ...version };
   return { ...choice, original, compressed, renderedPages: renderedPages.sort((a, b) => a - b), folder };
 }
 

@@ -1,14 +1,14 @@
-import { UserError } from '../../lib/errors';
 import { isImagePage, pagesOf } from '../../lib/pages/pageList';
-import { strings } from '../../locales';
+import { PasswordError } from '../../lib/pdf/PasswordError';
 import { pagePreview } from '../pages/pagePreview';
 import { renderedPreview } from '../pdfs/renderedPreview';
 
 /** The path of a picture of one page, as the file shows it. An image is quicker, while the file is its base. */
 export async function documentPreview(document, index, longSide) {
-  const { fileUri, baseUri, protection } = document;
-  if (protection === 'password') throw new UserError(strings.library.document.locked);
+  const { fileUri, baseUri } = document;
   const page = pagesOf(document)[index];
+  // A PDF's pages are not known until its password has been given once.
+  if (!page) throw new PasswordError();
   const isAsStored = fileUri === baseUri && isImagePage(page);
   return isAsStored ? pagePreview(page, longSide) : renderedPreview(fileUri, index, longSide);
 }

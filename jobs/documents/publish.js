@@ -46,7 +46,8 @@ export async function writeVersion(base, marks, newPath) {
     await appendMarks(fileUri, marksByPage);
   }
   const sizeBytes = await sizeOf(fileUri);
-  return { fileUri, baseUri, sizeBytes, pages, pageCount: marksByPage.length, marks, watermark };
+  const { protection = null } = base;
+  return { fileUri, baseUri, sizeBytes, pages, pageCount: marksByPage.length, marks, watermark, protection };
 }
 
 function numbered(pages, documentId) {
@@ -59,7 +60,7 @@ function numbered(pages, documentId) {
 }
 
 /**
- * Makes a base, `{ baseUri, pages }`, with `marks` over it, the file of the Document `id`, or of a new one,
+ * Makes a base, `{ baseUri, pages, protection }`, with `marks` over it, the file of the Document `id`, or of a new one,
  * and gives its record. A base that `isSpare` is moved and not copied. `fields` are set as well, and the
  * changes `alongside` are made in the same step.
  */

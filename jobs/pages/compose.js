@@ -30,7 +30,10 @@ export async function compose(pages, folder, { encode = asItIs, openPdf = openSt
   const baseUri = `${folder}/base.pdf`;
   const entryOf = async (source) => ({ source, ...(isImagePage(source) && (await encode(source))) });
   const entries = await mapAtOnce(pages, options.atOnce ?? PAGES_AT_ONCE, entryOf, options);
-  const places = await writePages(entries, baseUri, { openPdf, pause: pauses(options.signal) });
+  const { places, protection } = await writePages(entries, baseUri, {
+    openPdf,
+    pause: pauses(options.signal),
+  });
   const placed = entries.map((entry, index) => pageIn(baseUri, index, places[index], entry));
-  return { baseUri, pages: packPages(placed), isSpare: true };
+  return { baseUri, pages: packPages(placed), protection, isSpare: true };
 }

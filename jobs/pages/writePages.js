@@ -1,5 +1,5 @@
-// Each entry is a page's `source`, and for an image page its `picture`. Both writers give, for each
-// picture, the part of the new file that it has become.
+// Each entry is a page's `source`, and for an image page its `picture`. Both writers give the `places`:
+// for each picture, the part of the new file that it has become.
 import { UserError } from '../../lib/errors';
 import { partOf } from '../../lib/locations';
 import { strings } from '../../locales';
@@ -18,7 +18,7 @@ async function writePictures(entries, path, { pause }) {
       places.push(partOf(path, await pdf.addPage({ ...picture, bytes }, source.rotation), bytes.length));
     }
     await pdf.finish();
-    return places;
+    return { places };
   });
 }
 
@@ -36,6 +36,7 @@ async function assemble(pages, pause) {
 /** Carries the pages of PDFs over as they are, which takes those files in memory. */
 async function writeWithPdfPages(entries, path, { pause, openPdf }) {
   const { pictureStreamOf } = await import('../../lib/pdf/pdfWriter');
+  const { passwordOf } = await import('../../lib/pdf/encryption');
   const sources = new Map();
   for (const { source } of entries.filter(({ picture }) => !picture)) {
     if (!sources.has(source.pdfUri)) sources.set(source.pdfUri, await openPdf(source.pdfUri));
@@ -51,9 +52,11 @@ async function writeWithPdfPages(entries, path, { pause, openPdf }) {
     if (entry.picture) return { pdf: scan, index: images.indexOf(entry), rotation: 0 };
     return { pdf: sources.get(pdfUri), index: pdfPage, rotation };
   });
-  const starts = await storePdf(await assemble(pages, pause), path);
+  const pdf = await assemble(pages, pause);
+  const starts = await storePdf(pdf, path);
   const placeOf = (stream) => starts.has(stream) && partOf(path, starts.get(stream), stream.contents.length);
-  return entries.map((entry) => placeOf(streams.get(entry)));
+  const places = entries.map((entry) => placeOf(streams.get(entry)));
+  return { places, protection: passwordOf(pdf) && 'password' };
 }
 
 export const writePages = (entries, path, options) =>

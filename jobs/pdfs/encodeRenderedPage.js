@@ -1,6 +1,7 @@
 import { renderPdfPage } from '../../services/pdfRenderer';
 import { encodePage } from '../pages/encodePage';
 import { withScratchFolder } from '../scratch';
+import { withPassword } from './withPassword';
 
 const POINTS_PER_INCH = 72;
 
@@ -11,7 +12,9 @@ const POINTS_PER_INCH = 72;
 export const encodeRenderedPage = (location, index, { dpi, ...encoding }, { signal, ...view }) =>
   withScratchFolder(async (folder) => {
     const imageUri = `${folder}/page.jpg`;
-    const drawn = await renderPdfPage(location, index, { dpi, ...view }, imageUri, { signal });
+    const drawn = await withPassword(location, (password) =>
+      renderPdfPage(location, index, { dpi, ...view }, imageUri, { signal, password }),
+    );
     if (!drawn?.whole) return null;
     // It has its final pixels already: at one pixel a point, the encoder leaves them as they are.
     const size = { width: drawn.width, height: drawn.height };

@@ -1,9 +1,11 @@
 import { readBytes, readRange, sizeOf, writeInPieces } from '../../services/files';
+import { withPassword } from './withPassword';
 
 /** Loads a PDF whole, for changing. */
 export async function openStoredPdf(location) {
   const { loadPdf } = await import('../../lib/pdf/loadPdf');
-  return loadPdf(await readBytes(location));
+  const bytes = await readBytes(location);
+  return withPassword(location, (password) => loadPdf(bytes, { password }));
 }
 
 /** Gives a Map from each stream to where its contents start in the file. */

@@ -9,6 +9,7 @@ import { damageNoticeFor } from '../importing/findDamage';
 import { reportRefusals } from '../importing/reportRefusals';
 import { discardPicked, sortFiles } from '../importing/sortFiles';
 import { inspectPdf } from '../pdfs/inspectPdf';
+import { unlockPdf } from '../pdfs/unlock';
 import { newDraft, throwIfNoRoom, withAdded } from './draftRecord';
 
 async function takeImage({ uri, type }, filter, newPath) {
@@ -17,15 +18,15 @@ async function takeImage({ uri, type }, filter, newPath) {
   return { pages: [{ id: newId(), imageUri, rotation: 0, filter, scannedAs: nameOf(uri) }] };
 }
 
-async function takePdf({ uri }, draft, newPath, options) {
+async function takePdf({ uri, name }, draft, newPath, options) {
   const pdfBytes = await sizeOf(uri);
-  throwIfNoRoom(draft, { pdfBytes });
+  throwIfNoRoom(draft, pdfBytes);
   const fileUri = newPath('pdf');
   await copyFile(uri, fileUri);
-  const { pageCount, protection } = await inspectPdf(fileUri, options);
-  throwIfNoRoom(draft, { pdfBytes, protection });
+  const { protection, ...facts } = await inspectPdf(fileUri, options);
+  const { pageCount, signed } = protection === 'password' ? await unlockPdf(fileUri, name) : facts;
   const damage = await damageNoticeFor({ fileUri, protection }, options);
-  return { pages: [pdfRun(fileUri, pageCount)], protection, pdfBytes, damage };
+  return { pages: [pdfRun(fileUri, pageCount)], protection, isSigned: signed, pdfBytes, damage };
 }
 
 // The originals go only once the draft names its copies, so that a kill loses no page.

@@ -10,10 +10,10 @@ import { newDraft, throwIfNoRoom, withAdded } from './draftRecord';
 
 /** A Document's pages on copies of its files, so that nothing done to it later can take them from a draft. */
 async function copyPages(document, draft, newPath) {
-  const { baseUri, protection } = document;
+  const { baseUri, protection, isSigned } = document;
   await throwIfMissing(baseUri);
   const pdfBytes = document.pages.some(isPdfPage) ? await sizeOf(baseUri) : 0;
-  throwIfNoRoom(draft, { pdfBytes, protection });
+  throwIfNoRoom(draft, pdfBytes);
   const baseCopy = newPath('pdf');
   const copies = new Map([[baseUri, baseCopy]]);
   function copyOf(location) {
@@ -22,7 +22,7 @@ async function copyPages(document, draft, newPath) {
   }
   const pages = document.pages.map(({ documentId, index, ...page }) => relocated(page, copyOf));
   for (const [from, toPath] of copies) await copyFile(from, toPath);
-  return { pages, protection, pdfBytes };
+  return { pages, protection, isSigned, pdfBytes };
 }
 
 /** The draft in which a Document's pages are edited: the one left for later, or else a new one. */

@@ -30,12 +30,12 @@ export function withoutPage(draft, pageId, replacements = []) {
   };
 }
 
-/** An addition is `{ pages }`, and for pages of a PDF its `protection` and its size, `pdfBytes`. */
+/** An addition is `{ pages }`, and for pages of a PDF its `protection`, `isSigned` and size, `pdfBytes`. */
 export function withAdded(draft, additions, replacing) {
   const added = additions.flatMap(pagesOf);
   const protections = [
     ...(draft.protections ?? []),
-    ...additions.flatMap(({ protection }) => protection ?? []),
+    ...additions.flatMap(({ protection, isSigned }) => [protection, isSigned && 'signed'].filter(Boolean)),
   ];
   return {
     ...(replacing ? withoutPage(draft, replacing, added) : withPages(draft, (pages) => [...pages, ...added])),
@@ -45,9 +45,8 @@ export function withAdded(draft, additions, replacing) {
 }
 
 /** Save holds all of a draft's PDFs in memory at once. */
-export function throwIfNoRoom(draft, { pdfBytes, protection }) {
-  const { password, tooLarge } = strings.protection;
-  if (protection === 'password') throw new UserError(password.edit);
+export function throwIfNoRoom(draft, pdfBytes) {
+  const { tooLarge } = strings.protection;
   if ((draft.pdfBytes ?? 0) + pdfBytes <= MAX_EDITABLE_BYTES) return;
   throw new UserError(tooLarge[draft.pdfBytes ? 'merge' : 'edit'](MAX_EDITABLE_BYTES / 1e6));
 }

@@ -6,13 +6,13 @@ import { fittedTitle } from '../../lib/titles';
 import { unmarkedVersionOf, withoutMarks } from '../../lib/watermark/marksOf';
 import { markTextProblem, throwIfUndrawable } from '../../lib/watermark/markText';
 import { strings } from '../../locales';
-import { sizeOf } from '../../services/files';
 import { workOn } from '../documents/documentQueue';
 import { publish } from '../documents/publish';
 import { compose } from '../pages/compose';
 import { loadTypeface } from '../pdfText';
 import { actionCounted } from '../premium/freeActions';
 import { withScratchFolder } from '../scratch';
+import { throwIfMissing } from '../throwIfMissing';
 
 function markCopy(document, marks, options) {
   const { source, folderId } = document;
@@ -32,7 +32,7 @@ export const applyWatermark = (wanted, { text, opacity, angle, color }, { replac
     const problem = markTextProblem(text);
     if (problem) throw new UserError(problem);
     await throwIfUndrawable(await loadTypeface('bold'), text);
-    if ((await sizeOf(document.baseUri)) === null) throw new UserError(strings.common.errors.fileMissing);
+    await throwIfMissing(document.baseUri);
 
     const base = replace ? unmarkedVersionOf(document) : document;
     const marks = [...base.marks, { text: singleLine(text), opacity, angle, color }];

@@ -1,4 +1,6 @@
 import { PDFBool, PDFDocument } from 'pdf-lib';
+import { strings } from '../../locales';
+import { UserError } from '../errors';
 import { passwordOf, setPassword } from '../pdf/encryption';
 import { numberOf, valueAt } from '../pdf/objects';
 import { adoptSource } from './adoptSource';
@@ -25,7 +27,7 @@ function turn(node, rotation) {
  * Makes one document for `savePdf` out of `pages`: `[{ pdf, index, rotation }]`, with `pdf` from `loadPdf`
  * and `rotation` added clockwise. The sources are used up, and their streams move over as they are. A page
  * that is not listed is deleted, with every trace of it. `pause()` is awaited often, and may throw to cancel.
- * If any source needs a password, the result needs the first such source's.
+ * If any source needs a password, the result needs the same.
  */
 export async function assemblePdf(pages, { pause = () => {} } = {}) {
   if (pages.length === 0) throw new RangeError('A PDF needs a page');
@@ -41,7 +43,10 @@ export async function assemblePdf(pages, { pause = () => {} } = {}) {
     order.push({ source, index, rotation, page: source.pages[index] });
   }
 
-  setPassword(result, [...sources.keys()].map(passwordOf).find(Boolean));
+  const [password, another] = new Set([...sources.keys()].map(passwordOf).filter(Boolean));
+  // Either one would open pages that needed the other.
+  if (another) throw new UserError(strings.protection.password.different);
+  setPassword(result, password);
   for (const pdf of sources.keys()) {
     if (versionOf(pdf.context.header) > versionOf(context.header)) context.header = pdf.context.header;
   }

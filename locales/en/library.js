@@ -58,7 +58,6 @@ export const library = {
     enlargePage: (number) => `Enlarge page ${number}`,
     previousPage: 'Previous page',
     nextPage: 'Next page',
-    locked: 'This PDF needs a password, so it has no preview. You can still share it.',
     protection: { password: 'Password', encrypted: 'Encrypted', signed: 'Signed' },
   },
 };

@@ -1,8 +1,12 @@
 export const protection = {
   password: {
-    compress: 'This PDF needs a password to open, so it can’t be compressed. You can still share it.',
-    watermark: 'This PDF needs a password to open, so it can’t be watermarked. You can still share it.',
-    edit: 'This PDF needs a password to open, so its pages can’t be edited.',
+    locked: 'This PDF needs a password',
+    lockedHint: 'Enter it to see or change the pages. You can share the file without it.',
+    enter: 'Enter password',
+    question: { title: 'Open protected PDF', label: 'Password', confirmLabel: 'Open' },
+    message: (name) =>
+      `${name ? `“${name}”` : 'This PDF'} needs its password. Sheaf forgets it when the app closes.`,
+    different: 'These pages come from PDFs with different passwords, and one file can have only one.',
   },
   tooLarge: {
     edit: (megabytes) => `The pages of PDFs over ${megabytes} MB can’t be edited.`,
@@ -11,6 +15,7 @@ export const protection = {
     watermark: (megabytes) => `PDFs over ${megabytes} MB can’t be watermarked. You can still share this one.`,
   },
   inDraft: {
+    password: 'Pages here come from a protected PDF. What you save will need the same password.',
     encrypted:
       'Pages here come from an encrypted PDF. That file stays as it is, and what you save will have no protection.',
     signed:

@@ -9,6 +9,7 @@ import { useFreeLimit } from '../../hooks/useFreeLimit';
 import { useJob } from '../../hooks/useJob';
 import { useSortedFolders } from '../../hooks/useSortedFolders';
 import { deleteDocument } from '../../jobs/documents/organizeDocument';
+import { unlockDocument } from '../../jobs/pdfs/unlock';
 import { startEditing } from '../../jobs/scan/draftFromDocument';
 import { shareFile } from '../../jobs/shareFile';
 import { editRulesOf } from '../../lib/protection';
@@ -37,15 +38,16 @@ function DocumentDetail({ document }) {
   const job = useJob();
   const OpenSheet = SHEETS[openSheet];
 
+  const unlocked = (work) => job.run(() => unlockDocument(document).then(work));
   const edit = (action) => {
     const { refusal } = editRulesOf(document, action);
     if (refusal) inform({ title: text[action], message: refusal });
-    else withinFreeLimit(() => setOpenSheet(action));
+    else withinFreeLimit(() => unlocked(() => setOpenSheet(action)));
   };
   const share = () =>
     job.run(() => shareFile(document.fileUri, { title: document.title, ownerId: document.id }));
   const move = () => job.run(() => askWhereToMove(document, folders));
-  const editPages = () => job.run(async () => openDraft(await startEditing(document)));
+  const editPages = () => unlocked(async () => openDraft(await startEditing(document)));
 
   const question = { title: text.deleteTitle(document.title), message: text.deleteMessage };
   const footer = (

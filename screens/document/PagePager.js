@@ -8,17 +8,16 @@ import { Touchable } from '../../components/Touchable';
 import { radius, shadows, space } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { strings } from '../../locales';
+import { LockedPages } from './LockedPages';
 
 const { page, enlargePage, allPages } = strings.library.document;
 
-export function PagePager({ document, ...props }) {
-  const styles = useStyles();
-  if (document.pageCount > 0) return <Pages document={document} {...props} />;
-  // A locked PDF has no known pages. Its one picture says why, and is no button.
-  return (
-    <View style={[styles.card, styles.stage]}>
-      <PagePicture document={document} label={document.title} style={styles.pages} />
-    </View>
+export function PagePager(props) {
+  const pages = <Pages {...props} />;
+  return props.document.protection === 'password' ? (
+    <LockedPages document={props.document}>{pages}</LockedPages>
+  ) : (
+    pages
   );
 }
 

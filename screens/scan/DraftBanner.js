@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionRow, HalfButton } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { space } from '../../constants/theme';
+import { unlockDraft } from '../../jobs/pdfs/unlock';
 import { reportError } from '../../jobs/reportError';
 import { confirmDiscard, discardDraft, isUnchanged } from '../../jobs/scan/editDraft';
 import { pagesOf } from '../../lib/pages/pageList';
@@ -13,6 +14,7 @@ const { banner } = strings.scan;
 
 function DraftNotice({ draft }) {
   const discard = async () => (await confirmDiscard(draft)) && discardDraft(draft.id).catch(reportError);
+  const resume = () => unlockDraft(draft).then(() => openDraft(draft), reportError);
   return (
     <View style={styles.notice}>
       <Notice
@@ -20,7 +22,7 @@ function DraftNotice({ draft }) {
       >
         <ActionRow>
           <HalfButton kind="plain" label={strings.common.discard} onPress={discard} />
-          <HalfButton label={banner.resume} onPress={() => openDraft(draft)} />
+          <HalfButton label={banner.resume} onPress={resume} />
         </ActionRow>
       </Notice>
     </View>

@@ -5,6 +5,7 @@ import { IconButton } from '../../components/Button';
 import { goBack, Screen } from '../../components/Screen';
 import { MAX_PAGES } from '../../config/scan';
 import { useJob } from '../../hooks/useJob';
+import { unlockDraft } from '../../jobs/pdfs/unlock';
 import { reportError } from '../../jobs/reportError';
 import { confirmDiscard, deletePage, discardDraft, setDraftTitle } from '../../jobs/scan/editDraft';
 import { savePages } from '../../jobs/scan/savePages';
@@ -64,6 +65,7 @@ function Review({ draft }) {
   const save = (asNew) =>
     run(async (options) => {
       Keyboard.dismiss();
+      await unlockDraft(draft);
       options.onProgress(0, pages.length);
       const saved = await savePages(id, title, { ...options, asNew });
       haptics.success();

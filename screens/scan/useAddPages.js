@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { UserError, describeError } from '../../lib/errors';
 import { reportRefusals } from '../../jobs/importing/reportRefusals';
+import { unlockDocument } from '../../jobs/pdfs/unlock';
 import { addToDraft } from '../../jobs/scan/addToDraft';
 import { capturePages } from '../../jobs/scan/capturePages';
 import { addDocument } from '../../jobs/scan/draftFromDocument';
@@ -37,6 +38,7 @@ export function useAddPages({ id, documentId }, run) {
       setPicking(false);
       const refusals = [];
       for (const document of picked) {
+        await unlockDocument(document);
         await addDocument(id, document).catch((error) => {
           if (!(error instanceof UserError)) throw error;
           refusals.push({ name: document.title, cause: describeError(error) });

@@ -3,6 +3,7 @@ import { Badge } from '../../components/Badge';
 import { Touchable } from '../../components/Touchable';
 import { space } from '../../constants/theme';
 import { useJob } from '../../hooks/useJob';
+import { unlockDocument } from '../../jobs/pdfs/unlock';
 import { removeMarks } from '../../jobs/watermark/applyWatermark';
 import { canUnmark, marksOf } from '../../lib/watermark/marksOf';
 import { strings } from '../../locales';
@@ -33,6 +34,7 @@ export function RemoveMarks({ document }) {
     job.run(async ({ onProgress }) => {
       const marks = await askWhich(marksOf(document));
       if (!marks) return;
+      await unlockDocument(document);
       onProgress(0, 1);
       await removeMarks(document, marks);
       showToast({ title: removal.done(marks.length) });

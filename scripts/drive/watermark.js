@@ -35,7 +35,7 @@ async function markOne(page, file, mark) {
   if (notImported) return { message: notImported, ms: 0 };
   await homePage(page).documents.first().click();
   const sheet = watermarkPage(page);
-  const refusal = await sheet.open();
+  const refusal = (await documentDetailPage(page).unlock()) ?? (await sheet.open());
   if (!refusal) await sheet.fill(mark);
   const start = performance.now();
   const message = refusal ?? (await sheet.apply());

@@ -33,16 +33,23 @@ export async function describePdf(location, options) {
 }
 
 /**
- * Draws a page at `dpi`, or with `longSide` pixels, and writes it to `toPath` as a JPEG. A page too
- * large for a canvas comes out smaller. Without `upright`, the page's rotation is not applied; with it, `turn` is added.
+ * Draws a page at `dpi`, or with `longSide` pixels. A page too large for a canvas comes out smaller. Without
+ * `upright`, the page's rotation is not applied; with it, `turn` is added.
  *
- * Gives `{ whole, width, height, dpi, size, box }`: whether nothing was left out, the pixels and the dpi
- * reached, the size in points, and the visible box in the page's coordinates. Gives null, and writes
- * nothing, when the page cannot be drawn at all.
+ * Gives `{ jpeg, whole, width, height, dpi, size, box }`: the picture in base64, whether nothing was left
+ * out, the pixels and the dpi reached, the size in points, and the visible box in the page's coordinates.
+ * Gives null when the page cannot be drawn at all.
  */
+export const drawPdfPage = (location, index, settings, options) =>
+  resultOf(
+    location,
+    { task: 'render', index, annotations: true, upright: true, quality: 1, ...settings },
+    options,
+  );
+
+/** The same, with the JPEG written to `toPath`. */
 export async function renderPdfPage(location, index, settings, toPath, options) {
-  const request = { task: 'render', index, annotations: true, upright: true, quality: 1, ...settings };
-  const result = await resultOf(location, request, options);
+  const result = await drawPdfPage(location, index, settings, options);
   if (!result) return null;
   const { jpeg, ...page } = result;
   await writeBase64(toPath, jpeg);

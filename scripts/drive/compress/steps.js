@@ -106,7 +106,9 @@ export async function shareTo(page, output) {
 }
 
 /** From Document detail to the kept copy's, or back to the same one when there is nothing to keep. */
-export async function compressAndShare(page, { level, bilevel }, output) {
+export async function compressAndShare(page, { level, bilevel, password }, output) {
+  const locked = await documentDetailPage(page).unlock(password);
+  if (locked) return { outcome: 'refused', message: locked };
   const { refused, ...times } = await openSheet(page, { bilevel });
   if (refused) return { outcome: 'refused', message: refused };
   const figures = { ...times, ...(await runLevel(page, level)) };

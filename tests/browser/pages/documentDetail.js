@@ -16,6 +16,27 @@ export function documentDetailPage(page) {
     openCompress: () => button(page, text.compress).click(),
     openWatermark: () => button(page, text.watermark).click(),
     share: () => receiveShare(page, () => shareButton.click()),
+    /** Gives null once the Document is open, with `password` if it needs one, or else the app's message. */
+    async unlock(password) {
+      const { enter, question } = strings.protection.password;
+      await shareButton.waitFor();
+      if (!(await button(page, enter).isVisible())) return null;
+      await button(page, enter).click();
+      const [field, opened] = [
+        page.getByLabel(question.label, { exact: true }),
+        button(page, text.enlargePage(1)),
+      ];
+      await field.or(opened).waitFor();
+      if (await opened.isVisible()) return null;
+      await field.fill(password ?? '');
+      await answerDialog(page, question.confirmLabel);
+      const problem = dialog(page).getByRole('alert');
+      await problem.or(opened).waitFor();
+      if (await opened.isVisible()) return null;
+      const message = await problem.innerText();
+      await answerDialog(page, common.cancel);
+      return message;
+    },
     async rename(title) {
       await button(page, common.rename).click();
       await fillDialog(page, title);

@@ -53,7 +53,9 @@ export function editPagesPage(page) {
   }
 
   return {
-    open: async () => (await outcomeOf(() => button(page, library.document.edit).click(), saveAsNew)).message,
+    open: async () =>
+      (await documentDetailPage(page).unlock()) ??
+      (await outcomeOf(() => button(page, library.document.edit).click(), saveAsNew)).message,
     pageCount: async () => (await lastTile())[1],
     rotate: (number) => reveal(number).then(() => button(page, review.rotatePage(number)).click()),
     async remove(number) {
