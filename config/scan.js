@@ -13,6 +13,9 @@ export const MAX_IMAGE_PIXELS = 100_000_000;
 /** Pages being encoded at one time. Each holds up to three bitmaps of 35 MB. */
 export const PAGES_AT_ONCE = 2;
 
+/** The long side, in pixels, at which a picture is searched for a page. */
+export const PAGE_SEARCH_SIDE = 960;
+
 export const PREVIEW_QUALITY = 0.8;
 
 /** The long side, in pixels, of the pictures in Page review. */

@@ -1,11 +1,10 @@
-import { resize, withLongSide } from '../../lib/pixels/resize';
+import { longSideOf, resize, withLongSide } from '../../lib/pixels/resize';
 import { strokeWidthOf } from '../../lib/pixels/strokeWidth';
 import { turn } from '../../lib/pixels/turn';
 import { decodePicture } from '../pictures/decodePicture';
 import { ENCODERS } from '../pictures/encoders';
 import { FILTERS } from '../pictures/filters';
 
-const longSideOf = ({ width, height }) => Math.max(width, height);
 const scale = (picture, longSide) => resize(picture, withLongSide(picture, longSide));
 
 /** At least `longSide`, and up to `maxLongSide` if the picture's strokes need it to stay `minStroke` wide. */
@@ -15,19 +14,24 @@ function legibleLongSide(picture, longSide, { minStroke, maxLongSide }) {
 }
 
 /**
- * Decodes the file `image`, scales it to `longSide`, puts it through `filters`, turns and encodes it. A
+ * Scales a picture to `longSide`, puts it through `filters`, turns and encodes it. A
  * preview is scaled once more, to `shownLongSide`. Neither that nor turning changes what a filter sees, so
  * a preview shows exactly what is saved.
  */
-export async function encodePicture(
+export async function encodeDecoded(
+  picture,
   { longSide, smallPrint, filters = [], shownLongSide, rotation, encoder, ...settings },
-  { read },
 ) {
-  let picture = await decodePicture(await read('image'), smallPrint?.maxLongSide ?? longSide);
   picture = scale(picture, smallPrint ? legibleLongSide(picture, longSide, smallPrint) : longSide);
   for (const name of filters) picture = FILTERS[name](picture);
   if (shownLongSide < longSideOf(picture)) picture = scale(picture, shownLongSide);
   picture = turn(picture, rotation);
   const { kind, encode } = ENCODERS[encoder];
   return { kind, bytes: await encode(picture, settings), width: picture.width, height: picture.height };
+}
+
+/** The same for the file `image`. */
+export async function encodePicture(params, { read }) {
+  const neededLongSide = params.smallPrint?.maxLongSide ?? params.longSide;
+  return encodeDecoded(await decodePicture(await read('image'), neededLongSide), params);
 }

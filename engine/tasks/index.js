@@ -1,5 +1,7 @@
 import { compareWriting } from './compareWriting';
+import { encodeCrop } from './encodeCrop';
 import { encodePicture } from './encodePicture';
+import { findCorners } from './findCorners';
 
 /**
  * What `runInEngine` can run. A task is `(params, { read }) => result`, where `read(name)` resolves with
@@ -8,5 +10,7 @@ import { encodePicture } from './encodePicture';
  */
 export const TASKS = {
   compareWriting,
+  encodeCrop,
   encodePicture,
+  findCorners,
 };

@@ -21,12 +21,20 @@ export async function cachedPicture(page, encoding) {
   return { ...facts, uri: partOf(path, HEAD_BYTES, length) };
 }
 
+async function storedSourceOf({ imageUri }) {
+  const { uri, width, height } = await cachedPicture({ imageUri }, STORED_PAGE);
+  return { imageUri: uri, width, height };
+}
+
+const encodedOf = async (page) => ({ ...(await cachedPicture(page, STORED_PAGE)), look: lookOf(page) });
+
 /** An image page as Save keeps it: on an upright, unfiltered JPEG, and with its saved picture. */
 export async function asSaved({ scannedAs, encodedBytes, ...page }) {
-  if (!page.width) {
-    const { uri, width, height } = await cachedPicture({ imageUri: page.imageUri }, STORED_PAGE);
-    return asSaved({ ...page, imageUri: uri, width, height });
+  if (!page.width && page.crop) {
+    // The stored source has its dpi across the whole picture, so the photo has more to give a part of it.
+    const [source, encoded] = await Promise.all([storedSourceOf(page), encodedOf(page)]);
+    return { ...page, ...source, encoded };
   }
-  if (savedPictureOf(page)) return page;
-  return { ...page, encoded: { ...(await cachedPicture(page, STORED_PAGE)), look: lookOf(page) } };
+  if (!page.width) return asSaved({ ...page, ...(await storedSourceOf(page)) });
+  return savedPictureOf(page) ? page : { ...page, encoded: await encodedOf(page) };
 }

@@ -1,27 +1,26 @@
-import { UserError } from '../../lib/errors';
 import { withoutMetadata } from '../../lib/images/withoutMetadata';
-import { narrownessOf, pageSize, scaleForDpi } from '../../lib/pdf/pageSize';
-import { strings } from '../../locales';
+import { longSideForCrop, resolutionFor } from '../../lib/pages/resolution';
+import { pageSize } from '../../lib/pdf/pageSize';
 import { runInEngine } from '../../services/engine';
 import { ViewCannotStart } from '../../services/hiddenViews/connection';
 import { encodeJpeg, imageForEngine } from '../../services/images';
-import { inspectFile } from './inspectFile';
+import { inspectImage } from './inspectFile';
 
 // One bit a pixel needs more pixels than grey does to draw a letter, so small pictures are enlarged.
 const MAX_BILEVEL_ENLARGEMENT = 4;
-// About the stroke of 7-point type.
-const FINEST_STROKE_INCHES = 1 / 120;
 
-function longSideAt(dpi, { size }, header, maxScale) {
-  const scale = Math.min(scaleForDpi(header, dpi, size), maxScale);
-  return Math.round(Math.max(header.width, header.height) * scale);
-}
-
-async function encodeNatively(page, header, { dpi, quality, maxLongSide = Infinity }) {
-  const longSide = Math.min(longSideAt(dpi, page, header, 1), maxLongSide);
-  const { imageUri, rotation } = page;
+async function encodeNatively({ imageUri, rotation, size }, header, { dpi, quality, maxLongSide }) {
+  const { longSide } = resolutionFor(header, { dpi, size, bound: maxLongSide });
   const jpeg = await encodeJpeg(imageUri, { longSide, rotation, quality, transparent: header.transparent });
   return { kind: 'jpeg', ...jpeg, bytes: withoutMetadata(jpeg.bytes) };
+}
+
+/** The engine's task for a page, its part of the parameters, and how much of the source it needs. */
+function geometryOf({ crop, size }, header, wanted) {
+  if (crop)
+    return { task: 'encodeCrop', neededLongSide: longSideForCrop(header, crop, wanted), crop, wanted };
+  const { most, ...resolution } = resolutionFor(header, { ...wanted, size });
+  return { task: 'encodePicture', neededLongSide: most, ...resolution };
 }
 
 async function encodeInEngine(page, header, encoding, options) {
@@ -29,27 +28,27 @@ async function encodeInEngine(page, header, encoding, options) {
   const filters = [...new Set([page.filter, bilevel && 'bw'].filter(Boolean))];
   const isOneBit = filters.includes('bw');
   const dpi = (isOneBit && !bilevel && encoding.bilevelDpi) || encoding.dpi;
-  const sideAt = (density) => longSideAt(density, page, header, isOneBit ? MAX_BILEVEL_ENLARGEMENT : 1);
-  // A threshold gives other pixels at another size, so its preview is made from the page at full size.
-  const bound = (!isOneBit && maxLongSide) || Infinity;
-  const longSide = Math.min(sideAt(dpi), bound);
-  const most = Math.min(sideAt(dpi * narrownessOf(page.size ?? pageSize(header))), sideAt(Infinity), bound);
+  const { task, ...geometry } = geometryOf(page, header, {
+    dpi,
+    maxScale: isOneBit ? MAX_BILEVEL_ENLARGEMENT : 1,
+    // A threshold gives other pixels at another size, so its preview is made from the page at full size.
+    bound: isOneBit ? undefined : maxLongSide,
+  });
   const [quick, small] = isOneBit && !maxLongSide ? ['group4', 'jbig2'] : ['quickJpeg', 'smallJpeg'];
   const params = {
-    longSide,
-    smallPrint: most > longSide ? { minStroke: dpi * FINEST_STROKE_INCHES, maxLongSide: most } : undefined,
+    ...geometry,
     filters,
     shownLongSide: maxLongSide,
     rotation: page.rotation,
     encoder: smallest ? small : quick,
     quality,
   };
-  const image = await imageForEngine(page.imageUri, header, most);
-  return runInEngine('encodePicture', params, { ...options, files: { image } });
+  const image = await imageForEngine(page.imageUri, header, geometry.neededLongSide);
+  return runInEngine(task, params, { ...options, files: { image } });
 }
 
 async function encode(page, header, encoding, options) {
-  const isPlain = (page.filter ?? 'original') === 'original' && !encoding.bilevel;
+  const isPlain = (page.filter ?? 'original') === 'original' && !page.crop && !encoding.bilevel;
   if (isPlain && !encoding.smallest) return encodeNatively(page, header, encoding);
   try {
     return await encodeInEngine(page, header, encoding, options);
@@ -60,9 +59,9 @@ async function encode(page, header, encoding, options) {
 }
 
 /**
- * Turns a page, `{ imageUri, rotation?, filter?, size? }`, into the image that a PDF holds:
+ * Turns a page, `{ imageUri, crop?, rotation?, filter?, size? }`, into the image that a PDF holds:
  * `{ kind: 'jpeg' | 'bilevel' | 'jbig2', bytes, width, height, size }`. `size` is the page's, in points, and
- * follows from the image's shape unless the page has one.
+ * follows from the image's shape unless the page has one and is not cropped.
  *
  * The encoding is `{ dpi, quality }` and may add:
  * - `smallest`, to spend time on fewer bytes, as Compress does;
@@ -71,11 +70,10 @@ async function encode(page, header, encoding, options) {
  * - `maxLongSide`, for a preview: a JPEG of no more pixels than that.
  */
 export async function encodePage(page, encoding, { signal, background } = {}) {
-  const header = await inspectFile(page.imageUri);
-  if (!header) throw new UserError(strings.common.errors.fileMissing);
+  const header = await inspectImage(page.imageUri);
   const image = await encode(page, header, encoding, {
     signal,
     background,
   });
-  return { ...image, size: page.size ?? pageSize(header, image) };
+  return { ...image, size: page.crop ? pageSize(image) : (page.size ?? pageSize(header, image)) };
 }

@@ -11,6 +11,9 @@ const MAX_LONG_SIDE = 14400;
 const sidesOf = ({ width, height }) => ({ short: Math.min(width, height), long: Math.max(width, height) });
 const shapeOf = ({ short, long }) => long / short;
 
+/** The long side over the short one of the usual sheets. */
+export const PAPER_SHAPES = [A4, LETTER].map(shapeOf);
+
 function sidesForShape(shape) {
   const paper = [A4, LETTER].find((sides) => Math.abs(shape / shapeOf(sides) - 1) <= SHAPE_TOLERANCE);
   if (paper) return paper;

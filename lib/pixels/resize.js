@@ -1,5 +1,7 @@
 import { blankPicture, pixelsOf } from './picture';
 
+export const longSideOf = ({ width, height }) => Math.max(width, height);
+
 /** The size of the same shape whose longer side is `longSide`. */
 export function withLongSide({ width, height }, longSide) {
   const scale = longSide / Math.max(width, height);

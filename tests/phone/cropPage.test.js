@@ -1,0 +1,54 @@
+import sharp from 'sharp';
+import { STORED_PAGE } from '../../config/scan';
+import { encodePage } from '../../jobs/pages/encodePage';
+import { findPage } from '../../jobs/pages/findPage';
+import { pagePreview } from '../../jobs/pages/pagePreview';
+import { deskPhoto, pictureOf } from '../support/deskPhotos';
+import { overlapOf } from '../support/deskPhotos/overlap';
+import { diskPath } from '../support/device';
+import { putFile } from '../support/libraryFiles';
+import { colorName, drawPage, pageJpeg } from '../support/pageImages';
+import { restart } from '../support/restart';
+
+const A4 = { width: 595.28, height: 841.89 };
+
+/** Stored on its side, as a phone stores an upright photo. */
+async function photographedPage() {
+  const picture = await pictureOf(await drawPage({ color: 'red' }));
+  const { jpeg, corners } = await deskPhoto([{ picture, turn: 12, tilt: 25, axis: 40 }], { desk: 'dark' });
+  const sideways = await sharp(jpeg).rotate(270).withMetadata({ orientation: 6 }).toBuffer();
+  return { imageUri: putFile('outside', 'photo', sideways), crop: corners };
+}
+
+async function cornerColors(image) {
+  const pixels = await sharp(image).resize(20, 20, { fit: 'fill' }).raw().toBuffer();
+  return [0, 19, 399, 380].map((at) => colorName(pixels.subarray(at * 3)));
+}
+
+beforeEach(restart);
+
+test('the page is found in the upright picture, and a flat scan is not to be cropped', async () => {
+  const { imageUri, crop } = await photographedPage();
+  const { corners } = await findPage(imageUri);
+  expect(overlapOf(corners, crop).iou).toBeGreaterThan(0.97);
+  expect((await findPage(putFile('outside', 'scan', await pageJpeg())))?.isSure).toBeFalsy();
+});
+
+test('a cropped page and its preview show the sheet and no desk, in no more pixels than it had', async () => {
+  const page = await photographedPage();
+  const { bytes, size, height } = await encodePage(page, STORED_PAGE);
+  expect(size).toEqual(A4);
+  expect(height).toBeLessThan(500);
+  expect(await cornerColors(bytes)).toEqual(['red', 'white', 'white', 'white']);
+
+  const preview = diskPath(await pagePreview({ ...page, rotation: 90 }, 99));
+  expect(await sharp(preview).metadata()).toMatchObject({ width: 99, height: 70 });
+  expect(await cornerColors(preview)).toEqual(['white', 'red', 'white', 'white']);
+});
+
+test('dpi counts dots of the straightened page, whatever size the whole picture had', async () => {
+  const page = { ...(await photographedPage()), size: { width: 150, height: 200 } };
+  const { size, height } = await encodePage(page, { dpi: 20, quality: 0.8 });
+  expect(size).toEqual(A4);
+  expect(height / (A4.height / 72)).toBeCloseTo(20, 0);
+});
