@@ -2,6 +2,9 @@ import { compareWriting } from './compareWriting';
 import { encodeCrop } from './encodeCrop';
 import { encodePicture } from './encodePicture';
 import { findCorners } from './findCorners';
+import { recodeBilevel } from './recodeBilevel';
+import { recodePicture } from './recodePicture';
+import { deflateStreams, readContents } from './streams';
 
 /**
  * What `runInEngine` can run. A task is `(params, { read }) => result`, where `read(name)` resolves with
@@ -10,7 +13,11 @@ import { findCorners } from './findCorners';
  */
 export const TASKS = {
   compareWriting,
+  deflateStreams,
   encodeCrop,
   encodePicture,
   findCorners,
+  readContents,
+  recodeBilevel,
+  recodePicture,
 };

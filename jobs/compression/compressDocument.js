@@ -1,7 +1,7 @@
 import { COMPRESSED_AT_ONCE } from '../../config/compression';
 import { encodingOf, isWorthKeeping } from '../../lib/compression/levels';
 import { throwIfCancelled } from '../../lib/errors';
-import { pagesOf } from '../../lib/pages/pageList';
+import { isPdfPage, pagesOf } from '../../lib/pages/pageList';
 import { throwIfRefused } from '../../lib/protection';
 import { newPathIn } from '../../stores/recordFiles';
 import { workOn } from '../documents/documentQueue';
@@ -9,12 +9,27 @@ import { writeVersion } from '../documents/publish';
 import { asItIs, compose } from '../pages/compose';
 import { discardScratch, newScratchFolder } from '../scratch';
 import { smallerImage } from './shrinkImages';
-import { smallerPdf } from './shrinkPdfPages';
+import { openPdfPages } from './shrinkPdfPages';
 
 async function compressInto(folder, original, choice, options) {
   const encoding = encodingOf(choice.level, choice.bilevel);
   const pages = pagesOf(original);
-  const renderedPages = [];
+  const { signal, onProgress } = options;
+  const pdfPageCount = pages.filter(isPdfPage).length;
+  // The PDF's pages take the first part of the progress, and image pages the rest.
+  const between = (first, last) => ({
+    signal,
+    onProgress: (done, total) =>
+      onProgress?.(Math.floor(first + ((last - first) * done) / total), pages.length),
+  });
+  const pdfPages = pdfPageCount > 0 && (await openPdfPages(original, choice, { signal }));
+  const {
+    pdf,
+    saveOptions,
+    changed = [],
+    losesText = false,
+  } = pdfPages ? await pdfPages.smaller(encoding, between(0, pdfPageCount)) : {};
+  const renderedPages = [...changed];
 
   async function encode(page) {
     const smaller = await smallerImage(page, encoding);
@@ -22,18 +37,19 @@ async function compressInto(folder, original, choice, options) {
     return smaller ?? asItIs(page);
   }
 
-  async function openPdf() {
-    const { pdf, changed } = await smallerPdf(original, encoding, options);
-    renderedPages.push(...changed);
-    return pdf;
-  }
-
-  const base = await compose(pages, folder, { ...options, encode, openPdf, atOnce: COMPRESSED_AT_ONCE });
+  const base = await compose(pages, folder, {
+    ...between(pdfPageCount, pages.length),
+    encode,
+    openPdf: () => pdf,
+    saveOptions,
+    atOnce: COMPRESSED_AT_ONCE,
+  });
   const version = await writeVersion(base, original.marks, (extension) => newPathIn(folder, extension));
   throwIfCancelled(options.signal);
   if (!isWorthKeeping(original.sizeBytes, version.sizeBytes)) return null;
   const compressed = { ...original, ...version };
-  return { ...choice, original, compressed, renderedPages: renderedPages.sort((a, b) => a - b), folder };
+  renderedPages.sort((a, b) => a - b);
+  return { ...choice, original, compressed, renderedPages, losesText, folder };
 }
 
 /**

@@ -4,7 +4,7 @@ import { byLevel, encodingOf } from '../../lib/compression/levels';
 import { isImagePage, isPdfPage } from '../../lib/pages/pageList';
 import { throwIfRefused } from '../../lib/protection';
 import { weighImages } from './shrinkImages';
-import { weighPdfPages } from './shrinkPdfPages';
+import { openPdfPages } from './shrinkPdfPages';
 
 /**
  * Calls `onEstimate({ low, medium, strong }, settled)` with ever closer sizes, in bytes.
@@ -12,12 +12,13 @@ import { weighPdfPages } from './shrinkPdfPages';
  * Each kind of source lists its `items`, `{ bytes, guess, canShrink, measure }`, whose functions take an
  * encoding, and tells what is `savedWith` pairs of an item and its new bytes.
  */
-export async function estimateDocument(document, { bilevel }, options) {
+export async function estimateDocument(document, { bilevel, keepText }, options) {
   throwIfRefused(document, 'compress');
   const encodings = byLevel((level) => encodingOf(level, bilevel));
   const kinds = [await weighImages(document.pages.filter(isImagePage))];
   if (document.pages.some(isPdfPage)) {
-    kinds.push(await weighPdfPages(document, Object.values(encodings), options.signal));
+    const { weigh } = await openPdfPages(document, { keepText }, options);
+    kinds.push(await weigh({ signal: options.signal }));
   }
   const pages = kinds.flatMap((kind) =>
     kind.items

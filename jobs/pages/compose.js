@@ -24,7 +24,8 @@ function pageIn(pdfUri, index, uri, { source, page }) {
  * Writes pages as a PDF in a scratch `folder`, and gives it as a base for `publish`.
  *
  * `encode(page)` gives an image page's `picture` and the `page` as it is to be kept; without the latter,
- * it becomes a page of the PDF. `openPdf(location)` loads a PDF that pages come from.
+ * it becomes a page of the PDF. `openPdf(location)` loads a PDF that pages come from, and
+ * `saveOptions` are for `writePdf`.
  */
 export async function compose(pages, folder, { encode = asItIs, openPdf = openStoredPdf, ...options } = {}) {
   const baseUri = `${folder}/base.pdf`;
@@ -32,6 +33,7 @@ export async function compose(pages, folder, { encode = asItIs, openPdf = openSt
   const entries = await mapAtOnce(pages, options.atOnce ?? PAGES_AT_ONCE, entryOf, options);
   const { places, protection } = await writePages(entries, baseUri, {
     openPdf,
+    saveOptions: options.saveOptions,
     pause: pauses(options.signal),
   });
   const placed = entries.map((entry, index) => pageIn(baseUri, index, places[index], entry));

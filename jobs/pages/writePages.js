@@ -34,7 +34,7 @@ async function assemble(pages, pause) {
 }
 
 /** Carries the pages of PDFs over as they are, which takes those files in memory. */
-async function writeWithPdfPages(entries, path, { pause, openPdf }) {
+async function writeWithPdfPages(entries, path, { pause, openPdf, saveOptions }) {
   const { pictureStreamOf } = await import('../../lib/pdf/pdfWriter');
   const { passwordOf } = await import('../../lib/pdf/encryption');
   const sources = new Map();
@@ -53,7 +53,7 @@ async function writeWithPdfPages(entries, path, { pause, openPdf }) {
     return { pdf: sources.get(pdfUri), index: pdfPage, rotation };
   });
   const pdf = await assemble(pages, pause);
-  const starts = await storePdf(pdf, path);
+  const starts = await storePdf(pdf, path, saveOptions);
   const placeOf = (stream) => starts.has(stream) && partOf(path, starts.get(stream), stream.contents.length);
   const places = entries.map((entry) => placeOf(streams.get(entry)));
   return { places, protection: passwordOf(pdf) && 'password' };

@@ -9,9 +9,23 @@ export async function openStoredPdf(location) {
 }
 
 /** Gives a Map from each stream to where its contents start in the file. */
-export async function storePdf(pdf, toPath) {
+export async function storePdf(pdf, toPath, saveOptions) {
   const { writePdf } = await import('../../lib/pdf/savePdf');
-  return writeInPieces(toPath, (write) => writePdf(pdf, write));
+  return writeInPieces(toPath, (write) => writePdf(pdf, write, saveOptions));
+}
+
+/** A loaded PDF as it would be saved, which shares nothing with it. */
+export async function copyOfPdf(pdf, saveOptions) {
+  const { loadPdf } = await import('../../lib/pdf/loadPdf');
+  const { savePdf } = await import('../../lib/pdf/savePdf');
+  const { passwordOf } = await import('../../lib/pdf/encryption');
+  return loadPdf(await savePdf(pdf, saveOptions), { password: passwordOf(pdf) });
+}
+
+/** How many bytes smaller a loaded PDF would be than the file at `location`. */
+export async function savedByRewriting(pdf, location, saveOptions) {
+  const { savedSize } = await import('../../lib/pdf/savePdf');
+  return (await sizeOf(location)) - (await savedSize(pdf, saveOptions));
 }
 
 /** Opens a PDF that was composed of image pages alone. It may be of any size, since no image is read. */

@@ -13,6 +13,10 @@ const squareInches = ({ width, height }) => (width * height) / 72 ** 2;
 
 export const pixelsOf = (page, dpi) => squareInches(page.size) * dpi ** 2;
 
+/** Rough bytes for so many pixels of text. Measuring corrects it, so only its proportions matter. */
+export const guessBytes = (pixels, { quality, bilevel }) =>
+  bilevel ? 12 * pixels ** 0.5 : (0.7 + 1.6 * quality ** 2) * pixels ** 0.8;
+
 /** The level's dpi, or less for a picture that has less or a page too large for a canvas; null if too little. */
 export function dpiFor(page, { dpi, bilevel }) {
   const wanted = page.isPictureAlone && !bilevel ? Math.min(dpi, page.pictureDpi ?? dpi) : dpi;

@@ -1,5 +1,5 @@
 import { PDFName, PDFRawStream } from 'pdf-lib';
-import { dictAt, isNamed, listOf, numberOf, reachable, refsIn, valueAt } from '../pdf/objects';
+import { dictAt, isImage, listOf, numberOf, reachable, refsIn, valueAt } from '../pdf/objects';
 import { pageGeometry } from '../pdf/pageGeometry';
 
 const CONTENT_KEYS = [PDFName.Contents, PDFName.Resources];
@@ -15,7 +15,6 @@ const SHAPE_TOLERANCE = 0.02;
 const sum = (values) => values.reduce((total, value) => total + value, 0);
 const refsUnder = (dict, wanted) =>
   dict.entries().flatMap(([key, value]) => (wanted(key) ? refsIn(value) : []));
-const isImage = (object) => object instanceof PDFRawStream && isNamed(valueAt(object, 'Subtype'), 'Image');
 const sidesOf = (image) => ['Width', 'Height'].map((key) => numberOf(valueAt(image, key)) ?? 0);
 const shapeOf = (sides) => Math.max(...sides) / Math.min(...sides);
 

@@ -1,5 +1,5 @@
 import { PDFName, PDFNull, PDFStream } from 'pdf-lib';
-import { dictAt, isNamed, listOf, valueAt } from './objects';
+import { dictAt, isNamed, listOf, valueAt, valuesOf } from './objects';
 import { streamText } from './streamText';
 
 // Many writers list every image and font of a file in the resources of every page. Only the content tells
@@ -23,8 +23,6 @@ const GAP = `(?:[\\0\\t\\n\\f\\r ]|${COMMENT})*`;
 // A page's content may be split between a name and its operator, so the end stands for any operator.
 const USE = `${NAME}${GAP}(?:[-+.,\\deE]+${GAP})?(?:(${Object.keys(KIND_BY_OPERATOR).join('|')})|$)`;
 const [ONE_USE, EVERY_USE] = [new RegExp(USE), new RegExp(USE, 'g')];
-
-export const valuesOf = (dict) => dict?.values().map((value) => dict.context.lookup(value)) ?? [];
 
 export const isDrawing = (object) =>
   object instanceof PDFStream &&

@@ -1,4 +1,4 @@
-import { PDFArray, PDFDict, PDFInvalidObject, PDFName, PDFNumber, PDFRef, PDFStream } from 'pdf-lib';
+import { PDFArray, PDFBool, PDFDict, PDFInvalidObject, PDFName, PDFNumber, PDFRef, PDFStream } from 'pdf-lib';
 import { toLatin1 } from '../base64';
 
 // pdf-lib's typed look-ups throw on a value of another type, which real files are full of.
@@ -26,6 +26,28 @@ export const isNamed = (value, name) => value === PDFName.of(name);
 export function listOf(value) {
   if (value instanceof PDFArray) return value.asArray().map((item) => value.context.lookup(item));
   return value ? [value] : [];
+}
+
+export const valuesOf = (dict) => dict?.values().map((value) => dict.context.lookup(value)) ?? [];
+
+/** A dictionary's numbers and booleans as a plain object. */
+export function plainValues(dict) {
+  const keys = dict instanceof PDFDict ? dict.keys() : [];
+  const plain = (value) => (value instanceof PDFBool ? value.asBoolean() : numberOf(value));
+  return Object.fromEntries(keys.map((key) => [key.decodeText(), plain(dict.lookup(key))]));
+}
+
+export const isImage = (object) =>
+  object instanceof PDFStream && isNamed(valueAt(object, 'Subtype'), 'Image');
+
+/** A copy of a dictionary with other entries, given as pdf-lib's literals. Undefined removes one. */
+export function withEntries(dict, entries) {
+  const copy = dict.clone();
+  for (const [key, value] of Object.entries(entries)) {
+    if (value === undefined) copy.delete(PDFName.of(key));
+    else copy.set(PDFName.of(key), dict.context.obj(value));
+  }
+  return copy;
 }
 
 export const allObjects = (context) => [...context.indirectObjects.values()];

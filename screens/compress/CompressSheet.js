@@ -11,7 +11,6 @@ import { space } from '../../constants/theme';
 import { useJob } from '../../hooks/useJob';
 import { useColors } from '../../hooks/useTheme';
 import { compressDocument } from '../../jobs/compression/compressDocument';
-import { mayHaveText } from '../../lib/compression/losses';
 import { describeError } from '../../lib/errors';
 import { formatSize } from '../../lib/format';
 import { editRulesOf } from '../../lib/protection';
@@ -42,7 +41,6 @@ function Warnings({ document, estimateError }) {
   return (
     <>
       {warning && <Notice tone="warning" message={warning} />}
-      {mayHaveText(document) && <Notice tone="warning" message={text.rasterizeWarning} />}
       {estimateError && <Notice tone="error" message={text.estimateFailed(describeError(estimateError))} />}
     </>
   );

@@ -1,8 +1,8 @@
 import { PDFDict, PDFStream } from 'pdf-lib';
 import { strings } from '../../../locales';
 import { UserError } from '../../errors';
-import { RESOURCE_KINDS, contentOf, createContentReader, valuesOf } from '../../pdf/drawnResources';
-import { dictAt, reachable, valueAt } from '../../pdf/objects';
+import { RESOURCE_KINDS, contentOf, createContentReader } from '../../pdf/drawnResources';
+import { dictAt, reachable, valueAt, valuesOf } from '../../pdf/objects';
 import { dictsAt } from '../entries';
 import { inSteps } from '../inSteps';
 

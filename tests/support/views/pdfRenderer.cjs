@@ -4,19 +4,6 @@ const { DOMMatrix, GlobalFonts, Path2D, createCanvas } = require('@napi-rs/canva
 const packed = require('../../../generated/pdfjs.json');
 const { load, servePages } = require('./servePages.cjs');
 
-// Every supported web view has these two, and Node 20 has neither.
-Promise.withResolvers ??= () => {
-  const settlers = {};
-  const promise = new Promise((resolve, reject) => Object.assign(settlers, { resolve, reject }));
-  return { promise, ...settlers };
-};
-// eslint-disable-next-line no-extend-native
-ArrayBuffer.prototype.transferToFixedLength ??= function (length = this.byteLength) {
-  const resized = new Uint8Array(length);
-  resized.set(new Uint8Array(this, 0, Math.min(length, this.byteLength)));
-  return resized.buffer;
-};
-
 const warnings = [];
 const pdfjsHost = {
   createCanvas,

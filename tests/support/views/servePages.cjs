@@ -4,6 +4,19 @@ const vm = require('node:vm');
 const { parentPort } = require('node:worker_threads');
 const { buildSync } = require('esbuild');
 
+// Every supported web view has these two, and Node 20 has neither.
+Promise.withResolvers ??= () => {
+  const settlers = {};
+  const promise = new Promise((resolve, reject) => Object.assign(settlers, { resolve, reject }));
+  return { promise, ...settlers };
+};
+// eslint-disable-next-line no-extend-native
+ArrayBuffer.prototype.transferToFixedLength ??= function (length = this.byteLength) {
+  const resized = new Uint8Array(length);
+  resized.set(new Uint8Array(this, 0, Math.min(length, this.byteLength)));
+  return resized.buffer;
+};
+
 /** The exports of one of the app's files. */
 function load(file) {
   const entryPoints = [path.join(__dirname, '../../..', file)];

@@ -1,0 +1,89 @@
+import { zlibSync } from 'fflate';
+import { SHRINK } from '../../config/shrink';
+import { blackAndWhite } from '../../lib/bilevel/blackAndWhite';
+import { predictFromAbove } from '../../lib/pdf/predictor';
+import { resize } from '../../lib/pixels/resize';
+import { joinComponents } from '../../lib/shrink/bytes/jpegSegments';
+import { withPalette } from '../../lib/shrink/pixels/palette';
+import { grayOfPlates } from '../../lib/shrink/pixels/plates';
+import { spreadColours } from '../../lib/shrink/pixels/spreadColours';
+import { decodePlates } from '../pictures/decodePdfImage';
+import { encodeJpeg } from '../pictures/encodeJpeg';
+import { asJbig2 } from './recodeBilevel';
+
+const PAPER_SHADE = 150;
+// JPEG's noise in a mask lets hidden colours through, so it has to save most of the bytes.
+const MASK_JPEG = { quality: 0.85, fromBytes: 8000, share: 0.4 };
+
+const entriesOf = ({ width, height }, Filter) => ({
+  Width: width,
+  Height: height,
+  BitsPerComponent: 8,
+  Filter,
+});
+
+async function asJpeg(plates, quality) {
+  const jpegs = [];
+  for (const plate of plates) jpegs.push(await encodeJpeg(plate, { quality }));
+  return {
+    bytes: jpegs.length > 1 ? joinComponents(jpegs) : jpegs[0],
+    entries: entriesOf(plates[0], 'DCTDecode'),
+  };
+}
+
+/** Charts, drawings and screenshots of few colours are often smallest with every pixel kept. */
+function asIndexed(picture) {
+  const indexed = withPalette(picture);
+  if (!indexed) return null;
+  const { rows, depth, palette, colours } = indexed;
+  const entries = { ...entriesOf(picture, 'FlateDecode'), BitsPerComponent: depth };
+  return { bytes: zlibSync(rows), entries, palette, colours };
+}
+
+async function asMask(picture) {
+  const { rows, parameters } = predictFromAbove(picture.data, picture.width);
+  const exact = {
+    bytes: zlibSync(rows),
+    entries: { ...entriesOf(picture, 'FlateDecode'), DecodeParms: parameters },
+  };
+  const jpeg = exact.bytes.length >= MASK_JPEG.fromBytes && (await asJpeg([picture], MASK_JPEG.quality));
+  return jpeg && jpeg.bytes.length <= exact.bytes.length * MASK_JPEG.share ? jpeg : exact;
+}
+
+const isMostlyPaper = ({ data }) =>
+  data.reduce((count, shade) => count + (shade >= PAPER_SHADE), 0) > data.length / 2;
+
+async function withLoss(plates, { alpha, isMixed, size, quality, presentMaskBytes }, read) {
+  let mask;
+  if (alpha) {
+    const [opacity] = await decodePlates(alpha, (name) => read(`alpha.${name}`));
+    if (!isMixed) for (const plate of plates) spreadColours(plate, opacity.data);
+    const scaled = resize(opacity, size);
+    mask = await asMask(scaled);
+    if (scaled === opacity && mask.bytes.length >= presentMaskBytes) mask = undefined;
+  }
+  const jpeg = await asJpeg(
+    plates.map((plate) => resize(plate, size)),
+    quality,
+  );
+  return { ...jpeg, alphaBytes: mask?.bytes, alphaEntries: mask?.entries };
+}
+
+/** A PDF's image as lib/shrink/picture plans it: new `bytes` and dictionary `entries`, unless none are smaller. */
+export async function recodePicture(plan, { read }) {
+  const { format, asGray, scanSize, isNearText, isMixed, presentBytes, presentMaskBytes } = plan;
+  const decoded = await decodePlates(format, read);
+  const plates = asGray ? [grayOfPlates(decoded)] : decoded;
+  // Made white, a dark picture would hide light text that lies over it.
+  if (scanSize && (!isNearText || isMostlyPaper(plates[0]))) {
+    const scan = asJbig2(blackAndWhite(resize(decoded.length === 1 ? decoded[0] : plates[0], scanSize)));
+    if (scan.bytes.length < presentBytes) return { ...scan, isGray: true };
+  }
+
+  const indexed = !format.codec && !isMixed && plates.length === 1 ? asIndexed(plates[0]) : null;
+  const exactBytes = Math.min(presentBytes, (indexed?.bytes.length ?? Infinity) + presentMaskBytes);
+  const lossy = await withLoss(plates, plan, read);
+  const lossyBytes = lossy.bytes.length + (lossy.alphaBytes?.length ?? presentMaskBytes);
+  if (lossyBytes <= exactBytes * SHRINK.lossyShare) return { ...lossy, isGray: asGray };
+  return { ...indexed, isGray: asGray, isLossless: !asGray };
+}
