@@ -12,16 +12,18 @@ const tidied = (text) => singleLine(text).replace(/\s+/g, ' ');
 const lookOf = (name) =>
   tidied(name.normalize('NFKC').replace(/\p{Default_Ignorable_Code_Point}/gu, '')).toLowerCase();
 
+export const folderCalled = (name, exceptId) =>
+  folders.all().find((other) => other.id !== exceptId && lookOf(other.name) === lookOf(name));
+
 function checkedName(text, id) {
   if (text === folders.get(id)?.name) return text;
   const name = tidied(text);
   if (!name) throw new UserError(nameEmpty);
   if (countCharacters(name) > MAX_FOLDER_NAME_LENGTH)
     throw new UserError(nameTooLong(MAX_FOLDER_NAME_LENGTH));
-  const looksTheSame = (other) => lookOf(other) === lookOf(name);
-  const reserved = [all, none].find(looksTheSame);
+  const reserved = [all, none].find((label) => lookOf(label) === lookOf(name));
   if (reserved) throw new UserError(nameReserved(reserved));
-  const twin = folders.all().find((other) => other.id !== id && looksTheSame(other.name));
+  const twin = folderCalled(name, id);
   if (twin) throw new UserError(nameTaken(twin.name));
   return name;
 }

@@ -5,7 +5,7 @@ import { openShareSheet } from '../services/sharing';
 import { discardScratch, newScratchFolder } from './scratch';
 import { throwIfMissing } from './throwIfMissing';
 
-const MIME_TYPES = { pdf: 'application/pdf', png: 'image/png' };
+const MIME_TYPES = { pdf: 'application/pdf', png: 'image/png', zip: 'application/zip' };
 
 /** Shares a copy named after `title`. The copy outlives the sheet, since the receiver may read it later. */
 export async function shareFile(path, { title, ownerId }) {

@@ -10,6 +10,8 @@ export const isUri = (location) => /^[a-z][a-z\d+.-]*:/i.test(location);
 /** Which of the app's two folders a path is in, and the names that lead from there. */
 export function splitPath(path) {
   const names = path.split('/');
+  // Names of cached files are made from records' fields, and a record may come from a backup.
+  if (names.includes('..')) throw new Error(`${path} leads out of its folder`);
   return names[0] === CACHE ? { inCache: true, names: names.slice(1) } : { inCache: false, names };
 }
 

@@ -1,3 +1,4 @@
+import { backup } from './en/backup';
 import { cleanup } from './en/cleanup';
 import { codes } from './en/codes';
 import { common } from './en/common';
@@ -13,6 +14,7 @@ import { settings } from './en/settings';
 import { watermark } from './en/watermark';
 
 export const strings = {
+  backup,
   cleanup,
   codes,
   common,

@@ -125,3 +125,5 @@ export async function listFolder(path) {
   const folder = folderAt(path);
   return folder.exists ? folder.list().map((entry) => entry.name) : [];
 }
+
+export const freeBytes = async () => Paths.availableDiskSpace ?? Infinity;

@@ -116,3 +116,5 @@ export function listFolder(path) {
     .then((folder) => Array.fromAsync(folder.keys()));
   return unlessMissing(names, []);
 }
+
+export const freeBytes = () => navigator.storage.estimate().then(({ quota, usage }) => quota - usage);

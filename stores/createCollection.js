@@ -108,6 +108,10 @@ export function createCollection({ name, folder, isValid = () => true, upgrades 
     add: (record) => write(record.id, () => record),
     update: (id, fields) => commit(changeFields(id, fields)),
     remove: folder ? (id) => withFiles(id, () => erase(id)) : erase,
+    /** Also by a record that cannot be read. */
+    isTaken: (id) => Boolean(get(id)) || unreadable.has(id) || newer.has(id),
+    decode: (text) => decodeRecord(text, isValid, upgrades),
+    folder,
     hasNewer: () => newer.size > 0,
     change,
     changeFields,

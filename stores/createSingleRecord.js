@@ -19,7 +19,23 @@ export function createSingleRecord(name, defaults, isValid) {
       id: ID,
     }));
 
-  const { load, hasNewer } = collection;
-  const update = (fields) => commit(changeFields(fields));
-  return { useStore, get: useStore.getState, load, hasNewer, changeFields, update };
+  /** Takes over those of `fields` that were never set here. */
+  function fillIn(fields) {
+    const known = Object.entries(fields).filter(([field]) => Object.hasOwn(defaults, field));
+    return collection.write(ID, (stored) => ({ ...Object.fromEntries(known), ...stored, id: ID }));
+  }
+
+  const { load, hasNewer, decode } = collection;
+  return {
+    useStore,
+    get: useStore.getState,
+    /** The record without its defaults. */
+    chosen: () => collection.get(ID) ?? { id: ID },
+    update: (fields) => commit(changeFields(fields)),
+    changeFields,
+    decode,
+    fillIn,
+    hasNewer,
+    load,
+  };
 }

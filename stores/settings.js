@@ -3,6 +3,7 @@ import { deviceLanguageTag } from '../services/deviceLanguage';
 import { createSingleRecord } from './createSingleRecord';
 
 export const settings = createSingleRecord('settings', {
+  backedUpAt: null,
   scanFilter: 'original',
   compressionLevel: 'medium',
   language: defaultLanguageFor(deviceLanguageTag()),

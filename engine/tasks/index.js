@@ -1,3 +1,4 @@
+import { checksum } from './checksum';
 import { compareWriting } from './compareWriting';
 import { encodeCrop } from './encodeCrop';
 import { encodePicture } from './encodePicture';
@@ -12,6 +13,7 @@ import { deflateStreams, readContents } from './streams';
  * task keeps in its module lasts as long as its worker.
  */
 export const TASKS = {
+  checksum,
   compareWriting,
   deflateStreams,
   encodeCrop,

@@ -3,18 +3,13 @@ import { formatRanges } from '../../lib/format';
 import { touchesJpegPicture } from '../../lib/images/headers/jpeg';
 import { findZeroRuns } from '../../lib/zeroRuns';
 import { strings } from '../../locales';
-import { readRange, sizeOf } from '../../services/files';
 import { findDamagedObjects, findPagesUsing, isSoundImage } from '../../services/pdfRenderer';
+import { rangesOf } from '../rangesOf';
 
 const { partlyDamaged } = strings.pdfs;
 
 // Longer than any padded key or palette, and encrypted data has no runs at all.
 const LONGEST_RUN_WHEN_LOCKED = 1000;
-
-const fileAt = async (location) => ({
-  size: await sizeOf(location),
-  read: (start, length) => readRange(location, start, length),
-});
 
 // A check that cannot be made is no reason to turn a file away.
 const orIfUnknown = (answer) => (error) => {
@@ -24,7 +19,7 @@ const orIfUnknown = (answer) => (error) => {
 
 /** Whether part of a JPEG's or PNG's picture has been overwritten with zeros. */
 export async function isDamagedImage(location, type, options) {
-  const file = await fileAt(location);
+  const file = await rangesOf(location);
   const runs = await findZeroRuns(file, options.signal);
   if (runs.length === 0 || (type === 'jpeg' && !(await touchesJpegPicture(file, runs)))) return false;
   return (await isSoundImage(location, type, runs, options).catch(orIfUnknown(true))) === false;
@@ -32,7 +27,7 @@ export async function isDamagedImage(location, type, options) {
 
 /** Null for a sound PDF, or the indices of those damaged pages that are known. */
 async function damagedPagesOf({ fileUri: location, protection }, options) {
-  const file = await fileAt(location);
+  const file = await rangesOf(location);
   const runs = (await findZeroRuns(file, options.signal)).filter(({ end }) => end < file.size);
   if (runs.length === 0) return null;
   if (protection === 'password') return runs[0].end - runs[0].start > LONGEST_RUN_WHEN_LOCKED ? [] : null;

@@ -28,15 +28,19 @@ async function rebuildRecord(id, paths) {
 
 export const loadRecordings = () => recordings.load();
 
-/** Mends what a kill, a full disk or a damaged record left. */
-export async function recoverRecordings() {
-  const { saved, errors } = await saveEarlierTakes();
-  if (saved.length > 0) showToast({ tone: 'primary', title: strings.recording.recovered });
-  await recordings.recover(rebuildRecord);
+export async function markStoppedTranscriptions() {
   for (const { id, transcriptState } of recordings.all()) {
     if (transcriptState === 'running' && useTranscripts.getState().running?.id !== id) {
       await recordings.update(id, { transcriptState: 'failed', transcriptProblem: 'stopped' });
     }
   }
+}
+
+/** Mends what a kill, a full disk or a damaged record left. */
+export async function recoverRecordings() {
+  const { saved, errors } = await saveEarlierTakes();
+  if (saved.length > 0) showToast({ tone: 'primary', title: strings.recording.recovered });
+  await recordings.recover(rebuildRecord);
+  await markStoppedTranscriptions();
   if (errors.length > 0) throw new UserError(strings.recording.recorder.unsaved(describeError(errors[0])));
 }

@@ -8,7 +8,10 @@ import { strings } from '../../locales';
 import { codes } from '../../stores/codes';
 import { choose, confirm, showToast } from '../../stores/overlays';
 import { settings } from '../../stores/settings';
+import { AboutSection } from './AboutSection';
+import { BackupSection } from './BackupSection';
 import { PremiumSection } from './PremiumSection';
+import { useBackup } from './useBackup';
 
 const text = strings.settings;
 
@@ -67,17 +70,20 @@ function ClearHistoryRow() {
 }
 
 export function SettingsScreen() {
+  const { overlay, ...backupActions } = useBackup();
   return (
-    <TabScreen title={text.title}>
+    <TabScreen title={text.title} overlay={overlay}>
       <PremiumSection />
       <Card title={text.defaults}>
         {Object.keys(CHOICES).map((name) => (
           <SettingRow key={name} name={name} />
         ))}
       </Card>
+      <BackupSection {...backupActions} />
       <Card title={text.history}>
         <ClearHistoryRow />
       </Card>
+      <AboutSection />
     </TabScreen>
   );
 }

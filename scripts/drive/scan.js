@@ -11,8 +11,7 @@ export const usage = `--out DIR [--filter ${FILTERS.join('|')}] [--each] IMAGE..
 export const options = { filter: { type: 'string', default: 'original' }, each: { type: 'boolean' } };
 
 /** What the files of the Document on screen occupy outside the cache. */
-const bytesStoredFor = (page) =>
-  storedBytes(page, `document/documents/${new URL(page.url()).pathname.split('/').at(-1)}/`);
+const bytesStoredFor = (page) => storedBytes(page, `document/documents/${documentDetailPage(page).id()}/`);
 
 /** `ms` runs from the tap on Save until the Document is on screen. */
 async function scanAndShare(page, images, filter, output) {

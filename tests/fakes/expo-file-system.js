@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Platform } from 'react-native';
-import { device, diskUri, operate } from '../support/device';
+import { device, diskUri, onNewDevice, operate } from '../support/device';
 
 // Follows the native module on real files, taking the stricter platform where the two differ.
 
@@ -10,6 +10,16 @@ export const FileMode = { ReadWrite: 'rw', ReadOnly: 'r', WriteOnly: 'w', Append
 
 const stat = (file) => fs.statSync(file, { throwIfNoEntry: false });
 const firstHalf = (content) => content.slice(0, content.length >> 1);
+
+export const disk = {};
+
+/** The paths that the folder picker gives, in turn. With none left it is cancelled. */
+export const folderPicks = [];
+
+onNewDevice(() => {
+  disk.freeBytes = 10e9;
+  folderPicks.splice(0);
+});
 
 class Entry {
   constructor(uri) {
@@ -102,7 +112,11 @@ export class File extends Entry {
     return operate('read', {}, () => fs.readFileSync(this.path, 'base64'));
   }
 
-  async copy(target, { overwrite } = {}) {
+  async copy(destination, { overwrite } = {}) {
+    const isFolder = destination instanceof Directory;
+    // Android deletes a provider's document before it copies onto it.
+    if (!isFolder && destination.uri.startsWith('content:')) throw new Error('FileNotFoundException');
+    const target = isFolder ? new File(destination.uri + encodeURIComponent(this.name)) : destination;
     if (target.exists && !overwrite) throw new Error('Destination already exists');
     const halfDone = () => fs.writeFileSync(target.path, firstHalf(fs.readFileSync(this.path)));
     operate('copy', { grows: true, halfDone }, () => fs.copyFileSync(this.path, target.path));
@@ -118,6 +132,15 @@ export class File extends Entry {
 }
 
 export class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    const isAndroid = Platform.OS === 'android';
+    if (folderPicks.length === 0)
+      throw new Error(`${isAndroid ? 'The file picker' : 'File picking'} was cancelled by the user`);
+    return new Directory(
+      pathToFileURL(folderPicks.shift()).href.replace('file:', isAndroid ? 'content:' : 'file:'),
+    );
+  }
+
   constructor(uri) {
     super(uri.replace(/\/?$/, '/'));
   }
@@ -143,6 +166,9 @@ export class Directory extends Entry {
 }
 
 export const Paths = {
+  get availableDiskSpace() {
+    return disk.freeBytes;
+  },
   get document() {
     return new Directory(diskUri(''));
   },

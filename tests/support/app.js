@@ -19,8 +19,9 @@ export async function openApp(firstText = 'Library') {
 }
 
 /** Kills the app and launches it again. */
-export async function restartApp() {
+export async function restartApp(meanwhile) {
   await cleanup();
+  meanwhile?.();
   powerOn();
   await openApp();
 }

@@ -10,6 +10,7 @@ export function documentDetailPage(page) {
   return {
     shareButton,
     title: (title) => page.getByRole('heading', { name: title, exact: true }),
+    id: () => new URL(page.url()).pathname.split('/').at(-1),
     readTitle: () => shareButton.waitFor().then(() => page.getByRole('heading').innerText()),
     preview: (number, count) => page.getByRole('img', { name: text.page(number, count), exact: true }),
     nextPage: () => button(page, text.nextPage).click(),
