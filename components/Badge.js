@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, tint } from '../constants/theme';
 import { useColors } from '../hooks/useTheme';
@@ -15,6 +16,21 @@ export function Badge({ label, icon, tone = 'secondary' }) {
   );
 }
 
+/** What every item has, such as its size, is plain text. That leaves badges for what sets one apart. */
+export const Facts = ({ facts }) =>
+  facts.filter(Boolean).map((fact, index) => (
+    <Fragment key={index}>
+      {index > 0 && (
+        <Text variant="caption" tone="secondary" aria-hidden>
+          ·
+        </Text>
+      )}
+      <Text variant="caption" tone="secondary">
+        {fact}
+      </Text>
+    </Fragment>
+  ));
+
 export const BadgeRow = ({ children }) => <View style={styles.row}>{children}</View>;
 
 const styles = StyleSheet.create({
@@ -28,5 +44,5 @@ const styles = StyleSheet.create({
     borderRadius: 6,
   },
   label: { flexShrink: 1 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: space.xs },
 });

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { radius, shadows, space } from '../constants/theme';
 import { themedStyles } from '../hooks/useTheme';
+import { CardTitle } from './CardTitle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,17 +20,30 @@ export function Card({ title, style, children }) {
   );
 }
 
-/** An item of a list: a 60-point `leading` picture, a title, `badges` and a caption, then `trailing` controls. */
-export function ListCard({ title, wrapsTitle, leading, badges, caption, trailing, style, ...props }) {
+/**
+ * An item of a list: a `leading` picture with a `corner` over it, a title, `badges` and a caption, then
+ * `trailing` controls. Children go under the title.
+ */
+export function ListCard({
+  title,
+  leading,
+  leadingStyle,
+  corner,
+  badges,
+  caption,
+  trailing,
+  style,
+  children,
+  ...props
+}) {
   const styles = useStyles();
   return (
-    <View style={[styles.item, style]}>
+    <View style={[styles.item, props.checked && styles.checked, style]}>
       <Touchable style={styles.itemButton} {...props}>
-        {leading && <View style={styles.leading}>{leading}</View>}
+        {leading && <View style={[styles.leading, leadingStyle]}>{leading}</View>}
         <View style={styles.texts}>
-          <Text variant="cardTitle" numberOfLines={wrapsTitle ? undefined : 1}>
-            {title}
-          </Text>
+          <CardTitle title={title} />
+          {children}
           {badges}
           {caption && (
             <Text variant="caption" tone="secondary">
@@ -37,6 +51,7 @@ export function ListCard({ title, wrapsTitle, leading, badges, caption, trailing
             </Text>
           )}
         </View>
+        {corner}
       </Touchable>
       {trailing}
     </View>
@@ -56,11 +71,13 @@ const useStyles = themedStyles((colors) => ({
     ...shadows.card,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: space.xs,
     borderRadius: radius.card,
+    borderWidth: 2,
+    borderColor: colors.card,
     backgroundColor: colors.card,
   },
-  itemButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md + 2 },
+  checked: { borderColor: colors.primary, backgroundColor: colors.selected },
+  itemButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm + 2 },
   leading: {
     width: 60,
     height: 60,
@@ -72,5 +89,5 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.field,
   },
-  texts: { flex: 1, gap: space.xs },
+  texts: { flex: 1, gap: 2 },
 }));

@@ -78,7 +78,7 @@ export const typography = {
   heading: face('bold', 24, 30),
   header: face('semibold', 18, 24),
   row: face('semibold', 17, 22),
-  cardTitle: face('bold', 16, 22),
+  cardTitle: face('semibold', 16, 21),
   button: face('semibold', 16, 22),
   body: face('regular', 16, 23),
   chip: face('semibold', 15, 20),
@@ -99,6 +99,7 @@ export const shadows = {
 };
 
 export const TOUCH_TARGET = 44;
+export const WIDEST_PHONE = 430;
 export const SMALL_PHONE = { width: 360, height: 640 };
 
 /** How far system text sizes enlarge text. Words that share a row with others would break in two. */

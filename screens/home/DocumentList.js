@@ -1,32 +1,17 @@
 import { router } from 'expo-router';
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { ActionRow, Button, HalfButton } from '../../components/Button';
-import { ListCard } from '../../components/Card';
 import { CardList } from '../../components/CardList';
-import { DocumentBadges } from '../../components/DocumentBadges';
+import { DocumentCard } from '../../components/DocumentCard';
 import { EmptyState } from '../../components/EmptyState';
-import { PagePicture } from '../../components/PagePicture';
 import { Row } from '../../components/Row';
-import { formatDate } from '../../lib/format';
-import { newestFirst } from '../../lib/ordering';
-import { searchByTitle } from '../../lib/titles';
 import { strings } from '../../locales';
-import { documents } from '../../stores/library';
 import { DraftBanner } from '../scan/DraftBanner';
 
 const { home } = strings.library;
 
-const DocumentCard = memo(function DocumentCard({ document }) {
-  return (
-    <ListCard
-      title={document.title}
-      wrapsTitle
-      leading={<PagePicture document={document} size="thumbnail" contentFit="cover" contentPosition="top" />}
-      badges={<DocumentBadges document={document} />}
-      caption={formatDate(document.updatedAt)}
-      onPress={() => router.navigate(`/document/${document.id}`)}
-    />
-  );
+const ListedDocument = memo(function ListedDocument({ document }) {
+  return <DocumentCard document={document} onPress={() => router.navigate(`/document/${document.id}`)} />;
 });
 
 function NothingListed({ query, folderId, firstActions: [first, ...others] }) {
@@ -58,30 +43,21 @@ function MatchesElsewhere({ count, isAlone, onShow }) {
   return <Row label={home.searchEverywhere} detail={message} tone="primary" opens onPress={onShow} />;
 }
 
-export function DocumentList(props) {
-  const { query, folderId, onLeaveFolder } = props;
-  const all = documents.useAll();
-  const sorted = useMemo(() => newestFirst(all, 'updatedAt'), [all]);
-  const matches = useMemo(() => searchByTitle(sorted, query), [sorted, query]);
-  const found = useMemo(
-    () => (folderId ? matches.filter((document) => document.folderId === folderId) : matches),
-    [matches, folderId],
-  );
-  const count = query.trim() ? matches.length - found.length : 0;
-  const elsewhere = count > 0 && (
-    <MatchesElsewhere count={count} isAlone={found.length === 0} onShow={onLeaveFolder} />
+export function DocumentList({ listed, elsewhere, onLeaveFolder, ...props }) {
+  const others = elsewhere > 0 && (
+    <MatchesElsewhere count={elsewhere} isAlone={listed.length === 0} onShow={onLeaveFolder} />
   );
   return (
     <CardList
-      items={found}
-      renderCard={(document) => <DocumentCard document={document} />}
+      items={listed}
+      renderCard={(document) => <ListedDocument document={document} />}
       header={
         <>
           <DraftBanner />
-          {found.length > 0 && elsewhere}
+          {listed.length > 0 && others}
         </>
       }
-      empty={elsewhere || <NothingListed {...props} />}
+      empty={others || <NothingListed {...props} />}
     />
   );
 }

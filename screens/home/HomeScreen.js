@@ -9,9 +9,10 @@ import { strings } from '../../locales';
 import { folders } from '../../stores/library';
 import { RecordingList } from '../recording/RecordingList';
 import { useAddDocuments } from '../scan/useAddDocuments';
-import { AddButton } from './AddButton';
+import { AddButtons } from './AddButtons';
 import { DocumentList } from './DocumentList';
 import { FolderChips } from './FolderChips';
+import { useListedDocuments } from './useListedDocuments';
 
 const { home } = strings.library;
 
@@ -21,6 +22,7 @@ export function HomeScreen() {
   const [chosenFolderId, setFolderId] = useState(null);
   const query = useDeferredValue(typed);
   const folderId = folders.useOne(chosenFolderId)?.id ?? null;
+  const found = useListedDocuments(query, folderId);
   const { scan, importFiles, overlay } = useAddDocuments(folderId);
 
   // Whatever is added has to be in view afterwards.
@@ -41,6 +43,7 @@ export function HomeScreen() {
     { label: home.actions.cleanup, icon: 'sparkles-outline', onPress: () => router.navigate('/cleanup') },
   ];
   const [scanAction, recordAction, importAction] = actions;
+  const showsFirstActions = list === 'documents' && found.listed.length === 0 && !query.trim() && !folderId;
 
   return (
     <TabScreen title={home.title} scroll={false} overlay={overlay}>
@@ -52,6 +55,7 @@ export function HomeScreen() {
         <>
           <FolderChips folderId={folderId} onChange={setFolderId} />
           <DocumentList
+            {...found}
             query={query}
             folderId={folderId}
             firstActions={[scanAction, importAction, recordAction]}
@@ -61,7 +65,7 @@ export function HomeScreen() {
       ) : (
         <RecordingList query={query} />
       )}
-      <AddButton actions={actions} />
+      <AddButtons actions={actions} shortcut={!showsFirstActions && scanAction} />
     </TabScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { Badge, BadgeRow } from '../../components/Badge';
+import { Badge, BadgeRow, Facts } from '../../components/Badge';
 import { formatDuration } from '../../lib/format';
 import { strings } from '../../locales';
 import { useTranscripts } from '../../stores/recordings';
@@ -11,7 +11,7 @@ export function RecordingBadges({ recording: { id, durationSec, transcriptState,
   const state = isRunning ? 'running' : stored;
   return (
     <BadgeRow>
-      <Badge tone="primary" label={formatDuration(durationSec)} />
+      <Facts facts={[formatDuration(durationSec)]} />
       <Badge tone={TONES[state]} label={strings.recording.transcript.states[state]} />
       {children}
     </BadgeRow>

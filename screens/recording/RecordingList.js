@@ -20,7 +20,6 @@ const RecordingCard = memo(function RecordingCard({ recording }) {
   return (
     <ListCard
       title={recording.title}
-      wrapsTitle
       leading={<Icon name="mic" size={28} tone="primary" />}
       badges={<RecordingBadges recording={recording} />}
       caption={formatDate(recording.createdAt)}

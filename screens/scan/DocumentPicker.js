@@ -1,17 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
 import { CardList } from '../../components/CardList';
-import { DocumentBadges } from '../../components/DocumentBadges';
+import { DocumentCard } from '../../components/DocumentCard';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/Field';
 import { Modal } from '../../components/Modal';
-import { PagePicture } from '../../components/PagePicture';
 import { Screen } from '../../components/Screen';
 import { space } from '../../constants/theme';
-import { useColors } from '../../hooks/useTheme';
 import { newestFirst } from '../../lib/ordering';
 import { searchByTitle } from '../../lib/titles';
 import { strings } from '../../locales';
@@ -22,32 +18,18 @@ const text = strings.scan.merge;
 
 /** Chooses Documents other than `exceptId`, and gives them to `onPick` in the order tapped. */
 export function DocumentPicker({ exceptId, onPick, onClose }) {
-  const { primary } = useColors();
   const [query, setQuery] = useState('');
   const [ids, setIds] = useState([]);
   const others = documents.useAll().filter(({ id }) => id !== exceptId);
   const toggle = (id) => setIds(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
 
-  function renderCard(document) {
-    const place = ids.indexOf(document.id) + 1;
-    return (
-      <ListCard
-        role="checkbox"
-        checked={place > 0}
-        title={document.title}
-        leading={
-          <PagePicture document={document} size="thumbnail" contentFit="cover" contentPosition="top" />
-        }
-        badges={
-          <DocumentBadges document={document}>
-            {place > 0 && <Badge tone="primary" icon="checkmark" label={String(place)} />}
-          </DocumentBadges>
-        }
-        style={[styles.card, place > 0 && { borderColor: primary }]}
-        onPress={() => toggle(document.id)}
-      />
-    );
-  }
+  const renderCard = (document) => (
+    <DocumentCard
+      document={document}
+      place={ids.indexOf(document.id) + 1}
+      onPress={() => toggle(document.id)}
+    />
+  );
 
   const footer = (
     <Button
@@ -76,5 +58,4 @@ export function DocumentPicker({ exceptId, onPick, onClose }) {
 
 const styles = StyleSheet.create({
   search: { padding: space.lg, paddingBottom: space.sm },
-  card: { borderWidth: 2, borderColor: 'transparent' },
 });
