@@ -13,6 +13,8 @@ const DEVELOPMENT_PERMISSIONS = ['android.permission.INTERNET', 'android.permiss
 // expo-network asks for this only to report the IP address.
 const UNUSED_PERMISSIONS = ['android.permission.ACCESS_WIFI_STATE'];
 
+const OPENED_TYPES = ['application/pdf', 'image/*'];
+
 module.exports = {
   name: 'Sheaf',
   slug: 'sheaf',
@@ -24,8 +26,20 @@ module.exports = {
   ios: {
     bundleIdentifier: 'app.sheaf.scanner',
     deploymentTarget: '18.0',
-    // Otherwise a restored phone gets the files back without their records.
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    infoPlist: {
+      // Otherwise a restored phone gets the files back without their records.
+      RCTAsyncStorageExcludeFromBackup: false,
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'PDF or image',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: ['com.adobe.pdf', 'public.image'],
+        },
+      ],
+      // iOS then hands over a copy, never the sender's file.
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
   },
   android: {
     package: 'app.sheaf.scanner',
@@ -35,6 +49,13 @@ module.exports = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: BLUE,
     },
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: OPENED_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+    ],
     blockedPermissions: [...UNUSED_PERMISSIONS, ...(isRelease ? DEVELOPMENT_PERMISSIONS : [])],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
@@ -55,6 +76,12 @@ module.exports = {
       },
     ],
     ['./plugins/withAsyncStorageSize', { megabytes: 256 }],
+    [
+      'expo-sharing',
+      {
+        android: { enabled: true, singleShareMimeTypes: OPENED_TYPES, multipleShareMimeTypes: OPENED_TYPES },
+      },
+    ],
     ['expo-camera', { cameraPermission: CAMERA, microphonePermission: MICROPHONE }],
     [
       'expo-image-picker',

@@ -16,13 +16,15 @@ async function copyOf({ uri, name }, path) {
   }
 }
 
-/** Swaps each content:// URI, which names the user's own file, for a copy: jobs remove what they are given. */
-export async function asCopies(picked, { signal, onProgress } = {}) {
+const isFromProvider = (uri) => uri.startsWith('content:');
+
+/** Swaps each URI that names the user's own file for a copy: jobs remove what they are given. */
+export async function asCopies(picked, { isUsersOwn = isFromProvider, signal, onProgress } = {}) {
   const files = [];
   const paths = [];
   try {
     for (const { uri, name } of picked) {
-      if (!uri.startsWith('content:')) {
+      if (!isUsersOwn(uri)) {
         files.push({ uri, name });
         continue;
       }

@@ -91,6 +91,7 @@ export const scan = {
     title: 'Importing',
     progress: (done, total) => `File ${Math.min(done + 1, total)} of ${total}`,
     done: (count) => `Imported ${common.documents(count)}`,
+    open: 'Open',
     unnamed: (number) => `Photo ${number}`,
   },
   refused: {

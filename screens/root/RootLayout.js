@@ -19,6 +19,7 @@ import { HiddenViews } from '../../services/hiddenViews/HiddenViews';
 import { dismissQuestions } from '../../stores/overlays';
 import { BrokenScreen, ErrorBoundary } from './ErrorBoundary';
 import { Failure } from './Failure';
+import { IncomingImports } from './IncomingImports';
 import { OverlayHost } from './OverlayHost';
 
 preventAutoHideAsync();
@@ -73,6 +74,7 @@ function Screens() {
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
           </Stack>
+          <IncomingImports />
         </OverlayHost>
       </ErrorBoundary>
     </ThemeProvider>

@@ -1,18 +1,16 @@
 import { router } from 'expo-router';
-import { Progress } from '../../components/Progress';
-import { Sheet } from '../../components/Sheet';
-import { MAX_PAGES } from '../../config/scan';
 import { useJob } from '../../hooks/useJob';
 import { importFiles } from '../../jobs/importing/importFiles';
-import { reportRefusals } from '../../jobs/importing/reportRefusals';
+import { reportImport } from '../../jobs/importing/reportImport';
 import { startDraft } from '../../jobs/scan/addToDraft';
 import { capturePages } from '../../jobs/scan/capturePages';
 import { strings } from '../../locales';
 import { pickFiles } from '../../services/filePicker';
 import { pickPhotos } from '../../services/photoPicker';
-import { choose, showToast } from '../../stores/overlays';
+import { choose } from '../../stores/overlays';
+import { ImportProgress } from './ImportProgress';
 
-const { importing, split } = strings.scan;
+const { importing } = strings.scan;
 
 const SOURCES = [
   { label: importing.files, detail: importing.filesDetail, icon: 'folder-open-outline', pick: pickFiles },
@@ -20,12 +18,6 @@ const SOURCES = [
 ];
 
 export const openDraft = ({ id }) => router.navigate(`/scan/${id}`);
-
-function reportImport({ documents, refusals, damaged, imageParts }) {
-  const detail = imageParts > 1 ? split(MAX_PAGES, imageParts) : undefined;
-  if (documents.length > 0) showToast({ title: importing.done(documents.length), detail });
-  reportRefusals(refusals, damaged);
-}
 
 /** Home's Scan and Import, which add to the folder given. `overlay` shows an import's progress. */
 export function useAddDocuments(folderId) {
@@ -44,15 +36,7 @@ export function useAddDocuments(folderId) {
       if (files?.length) reportImport(await importFiles(files, { folderId, ...options }));
     });
 
-  const overlay = progress && (
-    <Sheet title={importing.title} dismissible={false} onClose={cancel}>
-      <Progress
-        label={importing.progress(progress.done, progress.total)}
-        progress={progress}
-        onCancel={cancel}
-      />
-    </Sheet>
-  );
+  const overlay = progress && <ImportProgress progress={progress} onCancel={cancel} />;
 
   return { scan, importFiles: pickAndImport, overlay };
 }

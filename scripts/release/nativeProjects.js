@@ -67,12 +67,22 @@ function mergedPermissions(manifests) {
   return [...new Set(labels)].sort();
 }
 
+/** The actions by which other apps can hand the app a file of this type. */
+const actionsTaking = (manifest, type) =>
+  manifest.application[0].activity[0]['intent-filter']
+    .filter(({ data = [] }) => data.some(({ $ }) => $['android:mimeType'] === type))
+    .map(({ action }) => action[0].$['android:name'].split('.').at(-1))
+    .sort();
+
 async function checkAndroid(project) {
   const manifest = await readManifest(path.join(project, 'app/src/main/AndroidManifest.xml'));
   const libraries = await Promise.all(libraryManifests().map(readManifest));
   assert.ok(mergedPermissions(libraries).includes('INTERNET'), "The libraries' manifests were not read");
   assert.deepEqual(mergedPermissions([manifest, ...libraries]), ANDROID_PERMISSIONS);
   assert.equal(manifest.application[0].$['android:allowBackup'], 'false', 'Android backup must be off');
+  for (const type of ['application/pdf', 'image/*']) {
+    assert.deepEqual(actionsTaking(manifest, type), ['SEND', 'SEND_MULTIPLE', 'VIEW']);
+  }
   assert.match(read(project, 'gradle.properties'), /^AsyncStorage_db_size_in_MB=\d{3,}$/m);
 }
 
@@ -93,6 +103,8 @@ function checkIos(project) {
 
   assert.ok(info.UIApplicationSceneManifest, 'Built with Xcode 27, the app would be ended at launch');
   assert.doesNotMatch(read(project, 'Sheaf/AppDelegate.swift'), /UIWindow\(/, 'The scene makes the window');
+  assert.deepEqual(info.CFBundleDocumentTypes[0].LSItemContentTypes, ['com.adobe.pdf', 'public.image']);
+  assert.equal(info.LSSupportsOpeningDocumentsInPlace, false, 'Other apps must hand over copies');
   assert.deepEqual(info.UIBackgroundModes, ['audio']);
   assert.equal(info.RCTAsyncStorageExcludeFromBackup, false, 'Records must be backed up with their files');
   assert.deepEqual(Object.keys(plist.parse(read(project, 'Sheaf/Sheaf.entitlements'))), []);

@@ -16,6 +16,9 @@ export const disk = {};
 /** The paths that the folder picker gives, in turn. With none left it is cancelled. */
 export const folderPicks = [];
 
+/** What providers call their files, by URI. */
+export const providerNames = new Map();
+
 onNewDevice(() => {
   disk.freeBytes = 10e9;
   folderPicks.splice(0);
@@ -77,6 +80,10 @@ class FileHandle {
 }
 
 export class File extends Entry {
+  get displayName() {
+    return Platform.OS === 'android' ? (providerNames.get(this.uri) ?? this.name) : undefined;
+  }
+
   get exists() {
     return !!stat(this.path)?.isFile();
   }

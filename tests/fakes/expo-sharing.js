@@ -36,3 +36,10 @@ export async function shareAsync(uri, { mimeType }) {
   });
   shareSheet.close = null;
 }
+
+/** The URIs of the last SEND intent, which stay until they are cleared. */
+export const sharedWithApp = [];
+
+export const getSharedPayloads = () => sharedWithApp.map((value) => ({ value, shareType: 'file' }));
+
+export const clearSharedPayloads = () => void sharedWithApp.splice(0);

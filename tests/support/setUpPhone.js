@@ -11,7 +11,7 @@ require('react-native-reanimated').setUpTests();
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `sheaf://${path}`,
-  addEventListener: () => ({ remove() {} }),
+  ...jest.requireActual('./links').fakeLinking,
   openSettings: jest.fn(async () => {}),
   openURL: jest.fn(async () => true),
 }));
