@@ -11,6 +11,7 @@ import { protection } from './en/protection';
 import { recording } from './en/recording';
 import { scan } from './en/scan';
 import { settings } from './en/settings';
+import { sharing } from './en/sharing';
 import { watermark } from './en/watermark';
 
 export const strings = {
@@ -27,5 +28,6 @@ export const strings = {
   recording,
   scan,
   settings,
+  sharing,
   watermark,
 };

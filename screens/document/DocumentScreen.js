@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Badge } from '../../components/Badge';
-import { ActionButton, ActionRow, Button, IconButton } from '../../components/Button';
+import { ActionButton, ActionRow, IconButton } from '../../components/Button';
 import { DocumentBadges } from '../../components/DocumentBadges';
 import { DeleteItemButton, ItemGone, ItemHeading } from '../../components/ItemParts';
 import { Screen } from '../../components/Screen';
@@ -9,9 +9,10 @@ import { useFreeLimit } from '../../hooks/useFreeLimit';
 import { useJob } from '../../hooks/useJob';
 import { useSortedFolders } from '../../hooks/useSortedFolders';
 import { deleteDocument } from '../../jobs/documents/organizeDocument';
+import { packDocument } from '../../jobs/documents/packDocuments';
 import { unlockDocument } from '../../jobs/pdfs/unlock';
 import { startEditing } from '../../jobs/scan/draftFromDocument';
-import { shareFile } from '../../jobs/shareFile';
+import { shareOutgoing } from '../../jobs/shareFile';
 import { editRulesOf } from '../../lib/protection';
 import { strings } from '../../locales';
 import { documents } from '../../stores/library';
@@ -24,6 +25,8 @@ import { WatermarkSheet } from '../watermark/WatermarkSheet';
 import { AllPages } from './AllPages';
 import { askForTitle, askWhereToMove } from './documentDialogs';
 import { PagePager } from './PagePager';
+import { ShareButtons } from './ShareButtons';
+import { useSharePictures } from './useSharePictures';
 
 const text = strings.library.document;
 
@@ -36,6 +39,7 @@ function DocumentDetail({ document }) {
   const folders = useSortedFolders();
   const withinFreeLimit = useFreeLimit();
   const job = useJob();
+  const pictures = useSharePictures(document);
   const OpenSheet = SHEETS[openSheet];
 
   const unlocked = (work) => job.run(() => unlockDocument(document).then(work));
@@ -44,8 +48,7 @@ function DocumentDetail({ document }) {
     if (refusal) inform({ title: text[action], message: refusal });
     else withinFreeLimit(() => unlocked(() => setOpenSheet(action)));
   };
-  const share = () =>
-    job.run(() => shareFile(document.fileUri, { title: document.title, ownerId: document.id }));
+  const share = () => job.run(() => packDocument(document).then(shareOutgoing));
   const move = () => job.run(() => askWhereToMove(document, folders));
   const editPages = () => unlocked(async () => openDraft(await startEditing(document)));
 
@@ -57,7 +60,7 @@ function DocumentDetail({ document }) {
         <ActionButton icon="contract-outline" label={text.compress} onPress={() => edit('compress')} />
         <ActionButton icon="water-outline" label={text.watermark} onPress={() => edit('watermark')} />
       </ActionRow>
-      <Button icon="share-outline" label={text.share} onPress={share} />
+      <ShareButtons onShare={share} more={[pictures.option]} />
     </>
   );
   return (
@@ -66,14 +69,15 @@ function DocumentDetail({ document }) {
       action={<DeleteItemButton question={question} onDelete={() => deleteDocument(document)} />}
       footer={footer}
       overlay={
-        OpenSheet && (
+        pictures.overlay ||
+        (OpenSheet && (
           <OpenSheet
             document={document}
             pageIndex={pageIndex}
             onShowPage={showPage}
             onClose={() => setOpenSheet(null)}
           />
-        )
+        ))
       }
     >
       <ItemHeading

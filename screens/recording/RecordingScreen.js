@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { Badge } from '../../components/Badge';
-import { ActionRow, HalfButton } from '../../components/Button';
+import { ActionRow, HalfButton, IconButton } from '../../components/Button';
 import { DeleteItemButton, ItemGone, ItemHeading } from '../../components/ItemParts';
 import { Progress } from '../../components/Progress';
 import { Screen } from '../../components/Screen';
@@ -9,6 +9,7 @@ import { useTranscript } from '../../hooks/useTranscript';
 import { exportTranscript } from '../../jobs/recording/exportTranscript';
 import { deleteRecording } from '../../jobs/recording/organizeRecording';
 import { stopTranscribing } from '../../jobs/recording/transcribe';
+import { shareFile } from '../../jobs/shareFile';
 import { formatDuration, formatSize } from '../../lib/format';
 import { strings } from '../../locales';
 import { recordings, useTranscripts } from '../../stores/recordings';
@@ -27,6 +28,7 @@ function RecordingDetail({ recording }) {
   const transcript = useTranscript(recording);
   const { transcribeAll, transcribeRest } = useTranscribing(id);
   const exporting = useJob();
+  const sharing = useJob();
   const hasText = !!transcript.text?.trim();
 
   const exportPdf = () =>
@@ -34,6 +36,7 @@ function RecordingDetail({ recording }) {
       const document = await exportTranscript(id, options);
       router.navigate(`/document/${document.id}`);
     });
+  const share = () => sharing.run(() => shareFile(recording.audioUri, { title, ownerId: id }));
   const question = { title: text.deleteTitle(title), message: text.deleteMessage };
 
   return (
@@ -42,7 +45,13 @@ function RecordingDetail({ recording }) {
       title={text.title}
       action={<DeleteItemButton question={question} onDelete={() => deleteRecording(recording)} />}
     >
-      <ItemHeading title={title} onRename={() => askForRecordingTitle(recording)}>
+      <ItemHeading
+        title={title}
+        actions={
+          <IconButton icon="share-outline" tone="primary" label={strings.sharing.sound} onPress={share} />
+        }
+        onRename={() => askForRecordingTitle(recording)}
+      >
         <RecordingBadges recording={recording}>
           <Badge label={formatSize(recording.sizeBytes)} />
         </RecordingBadges>
