@@ -1,4 +1,3 @@
-import { zlibSync } from 'fflate';
 import { SHRINK } from '../../config/shrink';
 import { blackAndWhite } from '../../lib/bilevel/blackAndWhite';
 import { predictFromAbove } from '../../lib/pdf/predictor';
@@ -7,11 +6,13 @@ import { joinComponents } from '../../lib/shrink/bytes/jpegSegments';
 import { withPalette } from '../../lib/shrink/pixels/palette';
 import { grayOfPlates } from '../../lib/shrink/pixels/plates';
 import { spreadColours } from '../../lib/shrink/pixels/spreadColours';
+import { deflate } from '../deflate';
 import { decodePlates } from '../pictures/decodePdfImage';
 import { encodeJpeg } from '../pictures/encodeJpeg';
+import { ENCODERS } from '../pictures/encoders';
 import { asJbig2 } from './recodeBilevel';
 
-const PAPER_SHADE = 150;
+const PAPER = { shade: 150, share: 0.7 };
 // JPEG's noise in a mask lets hidden colours through, so it has to save most of the bytes.
 const MASK_JPEG = { quality: 0.85, fromBytes: 8000, share: 0.4 };
 
@@ -23,8 +24,12 @@ const entriesOf = ({ width, height }, Filter) => ({
 });
 
 async function asJpeg(plates, quality) {
+  const hasMozjpeg = typeof WebAssembly === 'object';
+  // The canvas can stand in, but always writes three channels.
+  if (!hasMozjpeg && plates[0].channels === 1) return null;
+  const encode = hasMozjpeg ? encodeJpeg : ENCODERS.quickJpeg.encode;
   const jpegs = [];
-  for (const plate of plates) jpegs.push(await encodeJpeg(plate, { quality }));
+  for (const plate of plates) jpegs.push(await encode(plate, { quality }));
   return {
     bytes: jpegs.length > 1 ? joinComponents(jpegs) : jpegs[0],
     entries: entriesOf(plates[0], 'DCTDecode'),
@@ -37,13 +42,13 @@ function asIndexed(picture) {
   if (!indexed) return null;
   const { rows, depth, palette, colours } = indexed;
   const entries = { ...entriesOf(picture, 'FlateDecode'), BitsPerComponent: depth };
-  return { bytes: zlibSync(rows), entries, palette, colours };
+  return { bytes: deflate(rows), entries, palette, colours };
 }
 
 async function asMask(picture) {
   const { rows, parameters } = predictFromAbove(picture.data, picture.width);
   const exact = {
-    bytes: zlibSync(rows),
+    bytes: deflate(rows),
     entries: { ...entriesOf(picture, 'FlateDecode'), DecodeParms: parameters },
   };
   const jpeg = exact.bytes.length >= MASK_JPEG.fromBytes && (await asJpeg([picture], MASK_JPEG.quality));
@@ -51,7 +56,7 @@ async function asMask(picture) {
 }
 
 const isMostlyPaper = ({ data }) =>
-  data.reduce((count, shade) => count + (shade >= PAPER_SHADE), 0) > data.length / 2;
+  data.reduce((count, shade) => count + (shade >= PAPER.shade), 0) > data.length * PAPER.share;
 
 async function withLoss(plates, { alpha, isMixed, size, quality, presentMaskBytes }, read) {
   let mask;
@@ -76,14 +81,14 @@ export async function recodePicture(plan, { read }) {
   const plates = asGray ? [grayOfPlates(decoded)] : decoded;
   // Made white, a dark picture would hide light text that lies over it.
   if (scanSize && (!isNearText || isMostlyPaper(plates[0]))) {
-    const scan = asJbig2(blackAndWhite(resize(decoded.length === 1 ? decoded[0] : plates[0], scanSize)));
+    const scan = asJbig2(blackAndWhite(resize(plates[0], scanSize)));
     if (scan.bytes.length < presentBytes) return { ...scan, isGray: true };
   }
 
   const indexed = !format.codec && !isMixed && plates.length === 1 ? asIndexed(plates[0]) : null;
   const exactBytes = Math.min(presentBytes, (indexed?.bytes.length ?? Infinity) + presentMaskBytes);
   const lossy = await withLoss(plates, plan, read);
-  const lossyBytes = lossy.bytes.length + (lossy.alphaBytes?.length ?? presentMaskBytes);
+  const lossyBytes = (lossy.bytes?.length ?? Infinity) + (lossy.alphaBytes?.length ?? presentMaskBytes);
   if (lossyBytes <= exactBytes * SHRINK.lossyShare) return { ...lossy, isGray: asGray };
   return { ...indexed, isGray: asGray, isLossless: !asGray };
 }

@@ -1,9 +1,9 @@
 // Tasks on batches of a PDF's streams; lib/shrink/inBatches sends them.
-import { zlibSync } from 'fflate';
 import { contentUses } from '../../lib/shrink/bytes/contentUses';
 import { cutter, joinBytes } from '../../lib/shrink/bytes/pieces';
 import { trimTrueType } from '../../lib/shrink/bytes/trimTrueType';
 import { unpack } from '../../lib/shrink/bytes/unpack';
+import { deflate } from '../deflate';
 
 const LINE_BREAK = [10];
 
@@ -32,5 +32,5 @@ export const readContents = forEachItem((parts) =>
 
 export const deflateStreams = forEachItem(([plain], { isFont }) => {
   const kept = isFont ? trimTrueType(plain) : plain;
-  return { bytes: zlibSync(kept, { level: 9 }), plainLength: kept.length };
+  return { bytes: deflate(kept), plainLength: kept.length };
 });

@@ -21,7 +21,7 @@ function alphaOf(image) {
 /** A Map from each image and mask to `{ points, pages, pageShare, isNearText, isMask }`. */
 function placementsIn(pages) {
   const placements = new Map();
-  pages.forEach(({ drawn, size, hasText }, index) => {
+  pages.forEach(({ drawn, masking, size, hasText }, index) => {
     for (const [image, points] of drawn) {
       if (!isImage(image)) continue;
       for (const stream of [image, ...masksOf(image).filter((mask) => mask !== alphaOf(image))]) {
@@ -31,7 +31,7 @@ function placementsIn(pages) {
           pages: (known?.pages ?? new Set()).add(index),
           pageShare: Math.max((points[0] * points[1]) / (size.width * size.height), known?.pageShare ?? 0),
           isNearText: known?.isNearText || hasText,
-          isMask: known?.isMask || stream !== image,
+          isMask: known?.isMask || stream !== image || masking.has(image),
         });
       }
     }

@@ -51,7 +51,6 @@ export async function mergeDuplicates({ context }, pages, options) {
   }
 
   for (const { node } of pages) {
-    // Each page keeps its own lists, since marking a page adds to them.
     merged(context.lookup(node.getInheritableAttribute(PDFName.Resources)));
     const contents = valueAt(node, 'Contents');
     if (contents instanceof PDFStream) node.set(PDFName.Contents, merged(node.get(PDFName.Contents)));

@@ -4,7 +4,7 @@ import { inBatches } from './inBatches';
 import { streamForEngine } from './streamForEngine';
 
 // Deflating a deflated stream again seldom saves more than a few hundredths.
-const WORTH_DEFLATING_AGAIN = { from: 1000, to: 2e6 };
+const WORTH_DEFLATING_AGAIN = { from: 300, to: 2e6 };
 
 /** Font programs, but for those of form fields, in which a reader lays out what is typed. */
 function trimmableFonts({ context, catalog }) {

@@ -3,6 +3,7 @@ import { allObjects, isImage } from '../pdf/objects';
 import { dropExtras, dropUndrawn } from './dropUnused';
 import { listPictures } from './listPictures';
 import { mergeDuplicates } from './mergeDuplicates';
+import { packDictionaries } from './packDictionaries';
 import { deflateInEngine, repackStreams } from './repackStreams';
 import { surveyPages } from './surveyPages';
 
@@ -18,6 +19,7 @@ import { surveyPages } from './surveyPages';
 export async function startShrinking(pdf, indexes, { run, signal }) {
   const options = { run, signal, pause: pauses(signal) };
   dropExtras(pdf);
+  packDictionaries(pdf);
   await mergeDuplicates(
     pdf,
     indexes.map((index) => pdf.getPage(index)),

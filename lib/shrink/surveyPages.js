@@ -66,6 +66,8 @@ function surveyPage(page, contents) {
   const { node } = page;
   const { width, height, userUnit } = pageGeometry(page);
   const drawn = new Map();
+  const lastScopes = new Map();
+  const masking = new Set();
   const found = { hasText: false, hasLayers: false };
 
   function giveUp(scopes) {
@@ -85,15 +87,11 @@ function surveyPage(page, contents) {
     found.hasLayers ||= content.hasLayers;
     for (const { kind, name, matrix } of content.uses) {
       const resource = scopes.map((scope) => valueAt(scope, kind, name)).find(Boolean);
-      draw(
-        kind === 'ExtGState' ? valueAt(resource, 'SMask', 'G') : resource,
-        scopes,
-        stretchUnder(matrix, stretch),
-      );
+      const stream = kind === 'ExtGState' ? valueAt(resource, 'SMask', 'G') : resource;
+      if (kind === 'ExtGState' || masking.has(owner)) masking.add(stream);
+      draw(stream, scopes, stretchUnder(matrix, stretch));
     }
   }
-
-  const lastScopes = new Map();
 
   function draw(stream, scopes, stretch) {
     if (!(stream instanceof PDFStream)) return;
@@ -126,13 +124,15 @@ function surveyPage(page, contents) {
     size: { width: width * userUnit, height: height * userUnit },
     resources: scopes[0],
     drawn,
+    masking,
   };
 }
 
 /**
  * Finds what each page draws, through forms, patterns, soft masks and annotations. Gives `contents`, as
- * `readContents` has them, and `pages`, each `{ size, resources, hasText, hasLayers, drawn }`. `drawn` maps a stream to
- * its largest stretch, which for an image is its size in points, and is infinite where it cannot be told.
+ * `readContents` has them, and `pages`, each `{ size, resources, hasText, hasLayers, drawn, masking }`.
+ * `drawn` maps a stream to its largest stretch, which for an image is its size in points, and is infinite
+ * where it cannot be told. `masking` holds the streams that make up soft masks.
  */
 export async function surveyPages(pdf, options) {
   const contents = await readContents(pdf, options);

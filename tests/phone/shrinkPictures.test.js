@@ -23,6 +23,7 @@ import { drawPage } from '../support/pageImages';
 import { readPdf, renderPdf } from '../support/readPdf';
 import { restart } from '../support/restart';
 import { photo, samplePdf } from '../support/samplePdfs';
+import { viewFaults } from '../support/views/threads';
 
 const GRAY = { ColorSpace: 'DeviceGray' };
 const JPEG = { Filter: 'DCTDecode' };
@@ -41,6 +42,14 @@ async function pngRows() {
       chunks.push(png.subarray(at + 8, at + 8 + png.readUInt32BE(at)));
   }
   return Buffer.concat(chunks);
+}
+
+function inSoftMask(Photo, form) {
+  const G = form(FILL_PAGE, { ...showing(Photo), Group: { S: 'Transparency', CS: 'DeviceRGB' } });
+  return {
+    Resources: { ExtGState: { Fade: { SMask: { S: 'Luminosity', G } } } },
+    Contents: '/Fade gs 0 0 72 72 re f',
+  };
 }
 
 beforeEach(restart);
@@ -149,17 +158,7 @@ test.each([
       };
     },
   ],
-  [
-    'in a soft mask',
-    '150x150',
-    (Photo, form) => {
-      const G = form(FILL_PAGE, { ...showing(Photo), Group: { S: 'Transparency', CS: 'DeviceRGB' } });
-      return {
-        Resources: { ExtGState: { Fade: { SMask: { S: 'Luminosity', G } } } },
-        Contents: '/Fade gs 0 0 72 72 re f',
-      };
-    },
-  ],
+  ['in a soft mask', '150x150', inSoftMask],
   [
     'in a stamp',
     '100x50',
@@ -301,6 +300,32 @@ test('black and white makes a scan one bit, and a small photo grey', async () =>
       { width: 133, bitsPerComponent: 8, colorSpace: 'DeviceGray' },
     ],
   });
+});
+
+test.each([
+  [
+    'lies dark under text',
+    (Photo) => ({
+      ...showing(Photo, { Font: HELVETICA }),
+      Contents: `${FILL_PAGE} 1 g BT /F 9 Tf 9 9 Td (Title) Tj ET`,
+    }),
+  ],
+  ['is a soft mask', inSoftMask],
+])('black and white keeps the shades of a page-sized picture that %s', async (_, pageOf) => {
+  const original = await drawnPdf(({ image, form }) => [
+    pageOf(image(waves(1, 800), { ...GRAY, Width: 800, Height: 800 }), form),
+  ]);
+  const bytes = await shrunk(original, { bilevel: true });
+  expect(await pixelSizesIn(bytes)).toEqual(['133x133']);
+  expect(differenceOf(original, bytes)).toBeLessThan(2.5);
+});
+
+test('without WebAssembly colour pictures still shrink, and the rest stay', async () => {
+  viewFaults.start = 'noWebAssembly';
+  const original = await drawnPdf(({ image }) => [showing(image()), showing(image(waves(1), GRAY))]);
+  const bytes = await shrunk(original);
+  expect(await pixelSizesIn(bytes)).toEqual(['150x150', '300x300']);
+  expect(differenceOf(original, bytes)).toBeLessThan(2.5);
 });
 
 test('one loaded PDF is written with one set of replacements after another', async () => {

@@ -11,8 +11,10 @@ function workerScript() {
     format: 'iife',
     target: 'es2020',
     logLevel: 'error',
+    // Emscripten's loaders ask for these only in Node.
+    external: ['fs', 'path'],
     loader: { '.wasm': 'binary' },
-    define: { 'import.meta.url': '""' },
+    define: { 'import.meta.url': '"file:///"' },
   });
   return outputFiles[0].text;
 }
