@@ -1,4 +1,4 @@
-/** From gentlest to strongest. `bilevelDpi` applies when the black-and-white switch is on. */
+/** From gentlest to strongest. `bilevelDpi` applies to pages in black and white. */
 export const LEVELS = {
   low: { quality: 0.8, dpi: 200, bilevelDpi: 300 },
   medium: { quality: 0.6, dpi: 150, bilevelDpi: 200 },
@@ -13,8 +13,8 @@ export const MIN_SAVING_PERCENT = 5;
 /** The largest PDF that Compress and Watermark load whole. */
 export const MAX_EDITABLE_BYTES = 100e6;
 
-/** The pages that are compressed, or encoded for an estimate, at one time. */
-export const COMPRESSED_AT_ONCE = 3;
+/** The pages that are compressed, or encoded for an estimate, at one time: one for each of the engine's workers. */
+export const COMPRESSED_AT_ONCE = 4;
 
 /** How an estimate samples; see lib/compression/estimateSizes. One-bit sizes follow the dpi closely. */
 export const ESTIMATE_SAMPLES = {

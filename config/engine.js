@@ -1,5 +1,5 @@
 export const ENGINE = {
-  /** Two, so that one is always free of background work. Each may hold 100 MB of pixels. */
+  /** Two, so that one is always free of background work. Each may hold 150 MB of pixels. */
   minWorkers: 2,
   maxWorkers: 4,
   /** A phone scales a larger picture natively before the engine gets it. */

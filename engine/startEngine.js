@@ -15,6 +15,12 @@ function runOn(worker, request, read) {
 const whenAborted = (signal) =>
   new Promise((resolve) => signal.addEventListener('abort', () => resolve({ failure: 'Cancelled' })));
 
+/** One for each core and each gigabyte. WebKit does not tell the memory. */
+function workerCount() {
+  const { hardwareConcurrency, deviceMemory = Infinity } = navigator;
+  return Math.max(ENGINE.minWorkers, Math.min(hardwareConcurrency, deviceMemory, ENGINE.maxWorkers));
+}
+
 /** A server for bridge/serve that runs each request in a worker of `script`, until `stopSignal` aborts. */
 export async function startEngine(script, stopSignal) {
   const hands = new Set();
@@ -49,6 +55,5 @@ export async function startEngine(script, stopSignal) {
   }
 
   await hire().worker;
-  const { minWorkers, maxWorkers } = ENGINE;
-  return { atOnce: Math.max(minWorkers, Math.min(navigator.hardwareConcurrency, maxWorkers)), answer };
+  return { atOnce: workerCount(), answer };
 }

@@ -4,7 +4,7 @@ import { withLongSide } from '../lib/pixels/resize';
 import { readBlob } from './files.web';
 import { loadSkia } from './skia';
 
-async function draw(location, { longSide, rotation = 0 }) {
+async function withDrawn(location, { longSide, rotation = 0 }, work) {
   const bitmap = await createImageBitmap(await readBlob(location)).catch(throwUndecodable);
   const { width, height } = withLongSide(bitmap, longSide);
   const canvas = rotation % 180 ? new OffscreenCanvas(height, width) : new OffscreenCanvas(width, height);
@@ -16,7 +16,12 @@ async function draw(location, { longSide, rotation = 0 }) {
   context.imageSmoothingQuality = 'high';
   context.drawImage(bitmap, -width / 2, -height / 2, width, height);
   bitmap.close();
-  return canvas;
+  try {
+    return await work(canvas);
+  } finally {
+    // The collector does not know its weight, and would let dozens pile up.
+    canvas.width = canvas.height = 1;
+  }
 }
 
 function pixelsOfCanvas(canvas) {
@@ -27,16 +32,16 @@ function pixelsOfCanvas(canvas) {
 
 export async function decodeImage(location, geometry) {
   const { Skia, AlphaType, ColorType } = await loadSkia();
-  const { pixels, width, height } = pixelsOfCanvas(await draw(location, geometry));
+  const { pixels, width, height } = await withDrawn(location, geometry, pixelsOfCanvas);
   const format = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
   return Skia.Image.MakeImage(format, Skia.Data.fromBytes(pixels), width * 4);
 }
 
-export async function encodeJpeg(location, { quality, ...geometry }) {
-  const canvas = await draw(location, geometry);
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
-  return { bytes: new Uint8Array(await blob.arrayBuffer()), width: canvas.width, height: canvas.height };
-}
+export const encodeJpeg = (location, { quality, ...geometry }) =>
+  withDrawn(location, geometry, async (canvas) => {
+    const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+    return { bytes: new Uint8Array(await blob.arrayBuffer()), width: canvas.width, height: canvas.height };
+  });
 
 /** The engine has this browser's own decoders. */
 export const imageForEngine = async (location) => location;

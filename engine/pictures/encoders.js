@@ -18,17 +18,29 @@ async function encodeOnCanvas(picture, { quality }) {
   return withoutMetadata(new Uint8Array(await blob.arrayBuffer()));
 }
 
-// The canvas is five times as fast as mozjpeg, but writes three channels whatever it is given.
+// The canvas is far faster than mozjpeg, but writes three channels whatever it is given.
 const quickest = (picture) =>
   picture.channels === 1 && typeof WebAssembly === 'object' ? encodeJpeg : encodeOnCanvas;
 
-/** `encode(picture, { quality })` gives the bytes of a PDF image of that `kind`. */
+/**
+ * `dpiScale` would bring the picture to the level's dpi. Above 1, its letters have fewer pixels than the
+ * level counts on, and would not survive the same loss.
+ */
+function encodeSmallJpeg(picture, { quality, dpiScale = 1 }) {
+  const loss = (1 - quality) * Math.min(Math.max(2 - dpiScale, 0.3), 1);
+  return encodeJpeg(hasColor(picture) ? picture : toGray(picture), { quality: 1 - loss });
+}
+
+/**
+ * `encode(picture, settings)` gives the bytes of a PDF image of that `kind`, and `spread` is how to scale for
+ * it. A little more than 1 removes jagged edges, which cost bytes and help no reader.
+ */
 export const ENCODERS = {
-  quickJpeg: { kind: 'jpeg', encode: (picture, { quality }) => quickest(picture)(picture, { quality }) },
-  smallJpeg: {
+  quickJpeg: {
     kind: 'jpeg',
-    encode: (picture, settings) => encodeJpeg(hasColor(picture) ? picture : toGray(picture), settings),
+    encode: (picture, { quality }) => quickest(picture)(picture, { quality, quick: true }),
   },
+  smallJpeg: { kind: 'jpeg', encode: encodeSmallJpeg, spread: 1.4 },
   group4: { kind: 'bilevel', encode: (picture) => encodeGroup4(rowsOfPicture(picture)) },
   jbig2: { kind: 'jbig2', encode: encodeJbig2 },
 };

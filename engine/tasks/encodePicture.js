@@ -5,12 +5,14 @@ import { decodePicture } from '../pictures/decodePicture';
 import { ENCODERS } from '../pictures/encoders';
 import { FILTERS } from '../pictures/filters';
 
-const scale = (picture, longSide) => resize(picture, withLongSide(picture, longSide));
+const scale = (picture, longSide, spread) => resize(picture, withLongSide(picture, longSide), spread);
 
 /** At least `longSide`, and up to `maxLongSide` if the picture's strokes need it to stay `minStroke` wide. */
 function legibleLongSide(picture, longSide, { minStroke, maxLongSide }) {
   const needed = Math.round((longSideOf(picture) * minStroke) / strokeWidthOf(picture));
-  return Math.max(longSide, Math.min(needed, maxLongSide));
+  if (needed <= longSide) return longSide;
+  // Scaling by a little would blur more than it saves.
+  return needed > 0.8 * maxLongSide ? maxLongSide : needed;
 }
 
 /**
@@ -22,11 +24,12 @@ export async function encodeDecoded(
   picture,
   { longSide, smallPrint, filters = [], shownLongSide, rotation, encoder, ...settings },
 ) {
-  picture = scale(picture, smallPrint ? legibleLongSide(picture, longSide, smallPrint) : longSide);
+  const { kind, encode, spread } = ENCODERS[encoder];
+  const legible = smallPrint ? legibleLongSide(picture, longSide, smallPrint) : longSide;
+  picture = scale(picture, legible, legible > longSide ? 1 : spread);
   for (const name of filters) picture = FILTERS[name](picture);
   if (shownLongSide < longSideOf(picture)) picture = scale(picture, shownLongSide);
   picture = turn(picture, rotation);
-  const { kind, encode } = ENCODERS[encoder];
   return { kind, bytes: await encode(picture, settings), width: picture.width, height: picture.height };
 }
 

@@ -15,7 +15,7 @@ export function resolutionFor(image, { dpi, size, maxScale = 1, bound = Infinity
     Math.min(Math.round(longSideOf(image) * Math.min(scaleForDpi(image, density, page), maxScale)), bound);
   const [longSide, most] = [sideAt(dpi), sideAt(dpi * narrownessOf(page))];
   const smallPrint = { minStroke: dpi * FINEST_STROKE_INCHES, maxLongSide: most };
-  return { longSide, most, ...(most > longSide && { smallPrint }) };
+  return { longSide, most, dpiScale: scaleForDpi(image, dpi, page), ...(most > longSide && { smallPrint }) };
 }
 
 /** The long side that a whole image needs, whichever way up it is, for its crop to get what is `wanted`. */

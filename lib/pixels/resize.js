@@ -9,9 +9,9 @@ export function withLongSide({ width, height }, longSide) {
 }
 
 /** For each of `to` pixels, the `first` of `from` pixels that it is made of and the `weights` of `taps` of them. */
-function weigh(from, to) {
+function weigh(from, to, spread) {
   const step = from / to;
-  const span = Math.max(step, 1);
+  const span = step > 1 ? Math.min(step * spread, from) : 1;
   const taps = Math.min(Math.ceil(span) + 1, from);
   const first = new Int32Array(to);
   const weights = new Int32Array(to * taps);
@@ -41,11 +41,14 @@ function blend(pixels, from, step, weights, firstWeight, taps) {
   return ((even >> 8) & ALTERNATE_BYTES) | (odd & ~ALTERNATE_BYTES);
 }
 
-/** The picture at another size: each pixel is the mean of the area that it covers, or interpolated when enlarging. */
-export function resize(picture, { width, height }) {
+/**
+ * The picture at another size. Enlarging interpolates; otherwise each pixel is the mean of the area that it
+ * covers, or of one `spread` times as wide.
+ */
+export function resize(picture, { width, height }, spread = 1) {
   if (width === picture.width && height === picture.height) return picture;
-  const across = weigh(picture.width, width);
-  const down = weigh(picture.height, height);
+  const across = weigh(picture.width, width, spread);
+  const down = weigh(picture.height, height, spread);
   const resized = blankPicture({ width, height }, picture.channels);
   const [source, target] = [picture, resized].map(pixelsOf);
   const row = pixelsOf(blankPicture({ width: picture.width, height: 1 }, picture.channels));

@@ -21,7 +21,7 @@ test('a plain colour stays exactly that at any size', () => {
   const color = fc.uint8Array({ minLength: 3, maxLength: 3 });
   const property = fc.property(side, side, side, side, channels, color, (a, b, width, height, count, rgb) => {
     const plain = (...size) => pictureOf(...size, count, (x, y, channel) => rgb[channel]);
-    expect(resize(plain(a, b), { width, height })).toEqual(plain(width, height));
+    expect(resize(plain(a, b), { width, height }, 1 + (a % 2) / 2)).toEqual(plain(width, height));
   });
   fc.assert(property, { seed: 1 });
 });

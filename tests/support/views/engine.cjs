@@ -12,6 +12,12 @@ const script = workerScript();
 let hasWebAssembly;
 let compiled;
 
+// A sweep starts hundreds of workers, each of which would compile and warm up the same modules.
+const modules = {};
+const compilingOnce = Object.create(WebAssembly, {
+  compile: { value: (bytes) => (modules[bytes.length] ??= WebAssembly.compile(bytes)) },
+});
+
 /** Has a scope and messages of its own, but shares this thread, so that its code is compiled only once. */
 function Worker(url) {
   const { port1: outside, port2: inside } = new MessageChannel();
@@ -19,7 +25,7 @@ function Worker(url) {
     .text()
     .then((source) => {
       compiled ??= vm.compileFunction(source, SCOPE);
-      const wasm = hasWebAssembly ? WebAssembly : undefined;
+      const wasm = hasWebAssembly ? compilingOnce : undefined;
       compiled(inside.postMessage.bind(inside), inside.addEventListener.bind(inside), wasm);
     });
   return Object.assign(outside, { terminate: () => outside.close() });
