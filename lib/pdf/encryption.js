@@ -1,4 +1,14 @@
-import { PDFArray, PDFContext, PDFDict, PDFHexString, PDFSecurity, PDFString } from 'pdf-lib';
+import { cbc } from '@noble/ciphers/aes';
+import {
+  PDFArray,
+  PDFContext,
+  PDFDict,
+  PDFHexString,
+  PDFSecurity,
+  PDFString,
+  mergeUint8Arrays,
+} from 'pdf-lib';
+import { isNamed, plainValues, refsIn, valueAt } from './objects';
 
 const EVERYTHING = {
   printing: 'highResolution',
@@ -21,6 +31,28 @@ export function setPassword(pdf, password) {
 }
 
 export const passwordOf = (pdf) => locks.get(pdf)?.password;
+
+const coversAllWithAes256 = (dictionary) =>
+  plainValues(dictionary).R === 6 &&
+  plainValues(dictionary).EncryptMetadata !== false &&
+  ['StmF', 'StrF'].every((key) => isNamed(valueAt(dictionary, key), 'StdCF')) &&
+  isNamed(valueAt(dictionary, 'CF', 'StdCF', 'CFM'), 'AESV3') &&
+  !valueAt(dictionary, 'EFF');
+
+/** `setPassword` for a document that `password` has just opened. Its own key, if as strong, spares a phone seconds. */
+export function keepPassword(pdf, password) {
+  const { decryption, trailerInfo } = pdf.context;
+  if (!decryption || !password) return;
+  const { dictionary, key } = decryption;
+
+  function encrypt(bytes) {
+    const start = globalThis.crypto.getRandomValues(new Uint8Array(AES_BLOCK));
+    return mergeUint8Arrays([start, cbc(key, start).encrypt(bytes)]);
+  }
+
+  const isReusable = coversAllWithAes256(dictionary) && refsIn(dictionary).length === 0;
+  locks.set(pdf, { password, cipher: isReusable ? { dictionary, ID: trailerInfo.ID, encrypt } : undefined });
+}
 
 function newCipher(userPassword) {
   // pdf-lib's own writer would leave strings readable, and the document's streams encrypted in memory.

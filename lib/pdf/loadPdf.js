@@ -1,8 +1,8 @@
-import { PDFArray, PDFDict, PDFDocument, PDFName, PDFNull, PDFRawStream, PDFRef } from 'pdf-lib';
+import { PDFArray, PDFDict, PDFDocument, PDFName, PDFNull, PDFPageTree, PDFRawStream, PDFRef } from 'pdf-lib';
 import { strings } from '../../locales';
 import { UserError } from '../errors';
-import { setPassword } from './encryption';
-import { allObjects, numberOf, unparsedText, valueAt } from './objects';
+import { keepPassword } from './encryption';
+import { allObjects, listOf, numberOf, unparsedText, valueAt } from './objects';
 import { PasswordError } from './PasswordError';
 
 // pdf-lib yields through timers, so rarely: about every tenth of a second on a phone.
@@ -32,6 +32,16 @@ function dropDangling(object, context) {
   }
 }
 
+/** Readers find pages from the top down, but pdf-lib looks upwards for what they inherit. */
+function repairParents({ catalog }) {
+  function adoptKids(node, ref) {
+    if (!(node instanceof PDFPageTree && ref instanceof PDFRef)) return;
+    for (const kid of listOf(valueAt(node, 'Kids'))) if (kid instanceof PDFDict) kid.set(PDFName.Parent, ref);
+  }
+  adoptKids(catalog.Pages(), catalog.get(PDFName.of('Pages')));
+  catalog.Pages().traverse(adoptKids);
+}
+
 // pdf-lib gives these no class of their own.
 const isPasswordRefusal = (error) => ['NEEDS PASSWORD', 'Password incorrect'].includes(error?.message);
 
@@ -39,7 +49,7 @@ async function parse(bytes, password) {
   try {
     const options = { password, parseSpeed: OBJECTS_PER_TICK, updateMetadata: false, preserveXFA: true };
     const pdf = await PDFDocument.load(bytes, options);
-    if (pdf.context.isDecrypted) setPassword(pdf, password);
+    keepPassword(pdf, password);
     return pdf;
   } catch (error) {
     // The file may need no password at all.
@@ -63,6 +73,7 @@ export async function loadPdf(bytes, { password } = {}) {
       // Saving would silently lose every object packed inside it.
       else if (unparsedText(object).includes('/ObjStm')) throw new Error('Unreadable object stream');
     }
+    repairParents(pdf);
     if (pdf.getPageCount() === 0) throw new Error('No pages');
     return pdf;
   } catch (cause) {

@@ -56,6 +56,11 @@ test.each([
   await expect(loading).rejects.toThrow(message);
 });
 
+test("an AES-256 file keeps its owner's password too", async () => {
+  const pdf = await loadPdf(encrypted(await lease(), 'sheaf', 'aes-256'), { password: 'sheaf' });
+  expect(readPdf(await savePdf(pdf), { password: 'owner' })).toMatchObject({ ...WHOLE, needsPassword: true });
+});
+
 test('a password can be put on any document, and leaves no string readable however often it is saved', async () => {
   const password = 'hasło';
   const pdf = await PDFDocument.load(await lease(), { updateMetadata: false });

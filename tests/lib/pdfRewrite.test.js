@@ -41,6 +41,11 @@ test('a stream with an indirect length keeps every byte', async () => {
   );
 });
 
+test('a page that names the wrong parent can still be measured', async () => {
+  const file = Buffer.from(latin1(fileWith(['null'])).replace('/Parent 2', '/Parent 1'), 'latin1');
+  expect(pageGeometry((await loadPdf(file)).getPage(0))).toMatchObject({ width: 100, height: 100 });
+});
+
 test('a name with a lower-case escape keeps its meaning', async () => {
   expect((await dataAfterSaving(fileWith(['/Caf#e9']))).decodeText()).toBe('Café');
 });
