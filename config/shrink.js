@@ -10,7 +10,7 @@ export const SHRINK = {
   maxPixels: { shades: 50e6, bilevel: 150e6 },
   maxInflatedBytes: 200e6,
   /** The black-and-white switch takes a picture for a scanned page from this size, and makes others grey. */
-  scan: { minPageShare: 0.25, minLongSide: 700 },
+  scan: { minPageShare: 0.25, minLongSide: 1300 },
   /** Streams go to the engine in batches of about this size. */
   batchBytes: 400_000,
 };

@@ -58,7 +58,7 @@ async function readRows(format, read) {
   return { bits: bits.map((byte) => ~byte), width, height, stride: Math.ceil(width / 8) };
 }
 
-async function readPlates(format, read) {
+async function readPlates(format, read, neededLongSide) {
   const bytes = unpack(await read('data'), format.packing);
   const palette = format.files.includes('palette') ? await read('palette') : undefined;
   if (format.codec?.name === 'DCTDecode') {
@@ -66,7 +66,7 @@ async function readPlates(format, read) {
     checkShape(format, jpeg, jpeg.components);
     // The platform's decoder is several times faster, but turns CMYK into RGB and knows no DecodeParms.
     if (!palette && format.samples < 4 && format.codec.parameters.ColorTransform !== 0) {
-      return [applyDecode(await decodePicture(jpeg.bytes), format)];
+      return [applyDecode(await decodePicture(jpeg.bytes, neededLongSide), format)];
     }
   }
   return platesOf(await samplesOf(bytes, format, read), format, palette);
@@ -75,5 +75,6 @@ async function readPlates(format, read) {
 /** A one-bit image that lib/shrink/describeImage has described, as rows in which a sample of 0 is black. */
 export const decodeRows = (format, read) => readRows(format, read).catch(failAs('UndecodableImage'));
 
-/** Any other such image, as lib/shrink/pixels/plates has it. */
-export const decodePlates = (format, read) => readPlates(format, read).catch(failAs('UndecodableImage'));
+/** Any other such image, as lib/shrink/pixels/plates has it. `neededLongSide` is as for `decodePicture`. */
+export const decodePlates = (format, read, neededLongSide) =>
+  readPlates(format, read, neededLongSide).catch(failAs('UndecodableImage'));

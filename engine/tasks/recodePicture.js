@@ -77,7 +77,14 @@ async function withLoss(plates, { alpha, isMixed, size, quality, presentMaskByte
 /** A PDF's image as lib/shrink/picture plans it: new `bytes` and dictionary `entries`, unless none are smaller. */
 export async function recodePicture(plan, { read }) {
   const { format, asGray, scanSize, isNearText, isMixed, presentBytes, presentMaskBytes } = plan;
-  const decoded = await decodePlates(format, read);
+  const { width, height } = scanSize ?? plan.size;
+  const decoded = await decodePlates(
+    format,
+    read,
+    plan.alpha
+      ? Infinity
+      : Math.max(format.width, format.height) * Math.max(width / format.width, height / format.height),
+  );
   const plates = asGray ? [grayOfPlates(decoded)] : decoded;
   // Made white, a dark picture would hide light text that lies over it.
   if (scanSize && (!isNearText || isMostlyPaper(plates[0]))) {

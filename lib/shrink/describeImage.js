@@ -16,12 +16,14 @@ function plainBytes(object) {
   return unpack(new Uint8Array(bytes), packing);
 }
 
-/** For a colour space whose components run from 0 to 1, how many it has and whether they are named `inks`. */
+/** For a colour space whose components run from 0 to 1, how many it has and whether it `isInk`, a spot colour. */
 function describeSpace(space) {
   const family = familyOf(space);
   const [, detail] = listOf(space);
-  if (family === 'Separation' || family === 'DeviceN')
-    return { components: listOf(detail).length, inks: true };
+  // Of several inks, JPEG would blur two as if they were hues.
+  if (['Separation', 'DeviceN'].includes(family) && listOf(detail).length === 1) {
+    return { components: 1, isInk: true };
+  }
   if (family !== 'ICCBased') return { components: COMPONENTS[family] };
   const isUsual = listOf(valueAt(detail, 'Range')).every((end, at) => numberOf(end) === at % 2);
   return { components: isUsual && numberOf(valueAt(detail, 'N')) };
@@ -33,7 +35,7 @@ function describe(image) {
   const isStencil = valueAt(image, 'ImageMask') === PDFBool.True;
   const written = isStencil ? PDFName.of('DeviceGray') : valueAt(image, 'ColorSpace');
   const [, space, highest, table] = familyOf(written) === 'Indexed' ? listOf(written) : [null, written];
-  const { components, inks } = describeSpace(space);
+  const { components, isInk } = describeSpace(space);
   const codecDepth = CODEC_DEPTHS[codec?.name];
   const depth = isStencil ? 1 : (numberOf(valueAt(image, 'BitsPerComponent')) ?? codecDepth);
   const samples = table ? 1 : components;
@@ -65,7 +67,7 @@ function describe(image) {
     depth,
     samples,
     components,
-    inks,
+    isInk,
     decode,
     packing,
     codec,

@@ -27,7 +27,7 @@ export function pictureOf(found, run) {
   const { format } = source;
   const presentMaskBytes = bytes - image.contents.length;
   const maskRef = mask && image.dict.context.nextRef();
-  const mayLoseColour = !isMask && !format.inks && !valueAt(mask, 'Matte');
+  const mayLoseColour = !isMask && !format.isInk && !valueAt(mask, 'Matte');
   const mayBeScan =
     mayLoseColour &&
     !valueAt(image, 'SMask') &&

@@ -313,7 +313,7 @@ test.each([
   ['is a soft mask', inSoftMask],
 ])('black and white keeps the shades of a page-sized picture that %s', async (_, pageOf) => {
   const original = await drawnPdf(({ image, form }) => [
-    pageOf(image(waves(1, 800), { ...GRAY, Width: 800, Height: 800 }), form),
+    pageOf(image(waves(1, 1300), { ...GRAY, Width: 1300, Height: 1300 }), form),
   ]);
   const bytes = await shrunk(original, { bilevel: true });
   expect(await pixelSizesIn(bytes)).toEqual(['133x133']);
