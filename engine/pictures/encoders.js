@@ -26,10 +26,11 @@ const quickest = (picture) =>
  * `dpiScale` would bring the picture to the level's dpi. Above 1, its letters have fewer pixels than the
  * level counts on, and would not survive the same loss.
  */
-function encodeSmallJpeg(picture, { quality, dpiScale = 1 }) {
-  const loss = (1 - quality) * Math.min(Math.max(2 - dpiScale, 0.3), 1);
-  return encodeJpeg(hasColor(picture) ? picture : toGray(picture), { quality: 1 - loss });
-}
+export const gentlerQuality = ({ quality, dpiScale = 1 }) =>
+  1 - (1 - quality) * Math.min(Math.max(2 - dpiScale, 0.3), 1);
+
+const encodeSmallJpeg = (picture, settings) =>
+  encodeJpeg(hasColor(picture) ? picture : toGray(picture), { quality: gentlerQuality(settings) });
 
 /**
  * `encode(picture, settings)` gives the bytes of a PDF image of that `kind`, and `spread` is how to scale for

@@ -9,7 +9,7 @@ import { spreadColours } from '../../lib/shrink/pixels/spreadColours';
 import { deflate } from '../deflate';
 import { decodePlates } from '../pictures/decodePdfImage';
 import { encodeJpeg } from '../pictures/encodeJpeg';
-import { ENCODERS } from '../pictures/encoders';
+import { ENCODERS, gentlerQuality } from '../pictures/encoders';
 import { asJbig2 } from './recodeBilevel';
 
 const PAPER = { shade: 150, share: 0.7 };
@@ -58,19 +58,20 @@ async function asMask(picture) {
 const isMostlyPaper = ({ data }) =>
   data.reduce((count, shade) => count + (shade >= PAPER.shade), 0) > data.length * PAPER.share;
 
-async function withLoss(plates, { alpha, isMixed, size, quality, presentMaskBytes }, read) {
+async function withLoss(plates, plan, read) {
+  const { format, alpha, isMixed, size, presentMaskBytes } = plan;
   let mask;
   if (alpha) {
     const [opacity] = await decodePlates(alpha, (name) => read(`alpha.${name}`));
     if (!isMixed) for (const plate of plates) spreadColours(plate, opacity.data);
-    const scaled = resize(opacity, size);
-    mask = await asMask(scaled);
-    if (scaled === opacity && mask.bytes.length >= presentMaskBytes) mask = undefined;
+    const smaller = resize(opacity, size);
+    mask = await asMask(smaller);
+    if (smaller === opacity && mask.bytes.length >= presentMaskBytes) mask = undefined;
   }
-  const jpeg = await asJpeg(
-    plates.map((plate) => resize(plate, size)),
-    quality,
-  );
+  // What was stored without loss is often a screenshot, whose thin letters cannot spare any sharpness.
+  const spread = format.codec && !isMixed ? ENCODERS.smallJpeg.spread : 1;
+  const scaled = plates.map((plate) => resize(plate, size, spread));
+  const jpeg = await asJpeg(scaled, gentlerQuality(plan));
   return { ...jpeg, alphaBytes: mask?.bytes, alphaEntries: mask?.entries };
 }
 

@@ -4,6 +4,8 @@ import { UndecodableImage } from '../images/UndecodableImage';
 import { valueAt, withEntries } from '../pdf/objects';
 
 const POINTS_PER_INCH = 72;
+const A4_HEIGHT = 842;
+const WHOLE_PAGE_SHARE = 0.7;
 // Scaling by less than this would blur a picture for next to nothing.
 const LEAST_SCALING = 0.97;
 // Greys need fewer dots than one bit does, as in the levels.
@@ -34,6 +36,9 @@ export function pictureOf(found, run) {
     !valueAt(image, 'Mask') &&
     pageShare >= SHRINK.scan.minPageShare &&
     Math.max(format.width, format.height) >= SHRINK.scan.minLongSide;
+  // A page far larger than paper is mostly a scan saved at one pixel a point.
+  const dpiOnPaper =
+    (POINTS_PER_INCH * Math.max(format.width, format.height)) / Math.min(Math.max(...points), A4_HEIGHT);
 
   function sizeAt(dpi) {
     const [width, height] = [format.width, format.height].map((side, axis) => {
@@ -49,9 +54,11 @@ export function pictureOf(found, run) {
         size: sizeAt(format.width * format.height < SHRINK.minDownsampledBits ? Infinity : bilevelDpi),
       };
     }
+    const shadesDpi = bilevel ? bilevelDpi * GRAY_DPI_SHARE : dpi;
     return {
-      size: sizeAt(bilevel ? bilevelDpi * GRAY_DPI_SHARE : dpi),
+      size: sizeAt(shadesDpi),
       quality,
+      dpiScale: pageShare >= WHOLE_PAGE_SHARE ? shadesDpi / dpiOnPaper : 1,
       asGray: bilevel && mayLoseColour,
       scanSize: bilevel && mayBeScan ? sizeAt(bilevelDpi) : undefined,
     };
