@@ -6,15 +6,15 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** With `selected` set either way it is one of several choices; without, a button. */
-export function Chip({ label, icon, count, selected, onPress }) {
+export function Chip({ label, icon, count, selected, ...props }) {
   const styles = useStyles();
   const tone = selected ? 'onAccent' : 'text';
   return (
     <Touchable
       label={count ? `${label}, ${count}` : label}
       checked={selected}
-      onPress={onPress}
       style={styles.target}
+      {...props}
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}

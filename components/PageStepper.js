@@ -5,17 +5,19 @@ import { Text } from './Text';
 
 const { page, previousPage, nextPage } = strings.library.document;
 
-/** Its children stand beside the page's number. */
-export function PageStepper({ index, count, onChange, children }) {
+/** Goes a page at a time, or only to the indexes in `stops`. Its children stand beside the page's number. */
+export function PageStepper({ index, count, stops, onChange, children }) {
   if (count < 2) return null;
+  const previous = stops ? (stops.findLast((stop) => stop < index) ?? -1) : index - 1;
+  const next = stops ? (stops.find((stop) => stop > index) ?? count) : index + 1;
   return (
     <View style={styles.stepper}>
       <IconButton
         repeats
         icon="chevron-back"
         label={previousPage}
-        disabled={index === 0}
-        onPress={() => onChange(index - 1)}
+        disabled={previous < 0}
+        onPress={() => onChange(previous)}
       />
       <View style={styles.stepper}>
         <Text variant="label" tone="secondary" aria-live="polite">
@@ -27,8 +29,8 @@ export function PageStepper({ index, count, onChange, children }) {
         repeats
         icon="chevron-forward"
         label={nextPage}
-        disabled={index === count - 1}
-        onPress={() => onChange(index + 1)}
+        disabled={next >= count}
+        onPress={() => onChange(next)}
       />
     </View>
   );

@@ -6,15 +6,22 @@ import { Icon, IconDisc } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** One of several large choices. Children go under the title and detail. */
-export function RadioCard({ title, detail, icon, selected, children, ...props }) {
+/** One of several large choices. `aside` goes beside the title, and children under the detail. */
+export function RadioCard({ title, aside, detail, icon, selected, children, ...props }) {
   const styles = useStyles();
   const isSmallPhone = useIsSmallPhone();
   return (
-    <Touchable checked={selected} style={[styles.card, selected && styles.selected]} {...props}>
+    <Touchable
+      checked={selected}
+      style={[styles.card, isSmallPhone && styles.tight, selected && styles.selected]}
+      {...props}
+    >
       {icon && !isSmallPhone && <IconDisc name={icon} size={56} tone={selected ? 'primary' : 'secondary'} />}
       <View style={styles.texts}>
-        <Text variant="row">{title}</Text>
+        <View style={styles.heading}>
+          <Text variant="row">{title}</Text>
+          {aside}
+        </View>
         {detail && (
           <Text variant="detail" tone="secondary">
             {detail}
@@ -43,5 +50,13 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.selected },
+  tight: { paddingVertical: 6 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   texts: { flex: 1, gap: 2 },
 }));

@@ -7,6 +7,12 @@ export const LEVELS = {
 
 export const LEVEL_NAMES = Object.keys(LEVELS);
 
+/** Fit under goes no further than this. Below it, letters of ordinary small print run together. */
+export const READABLE_FLOOR = { quality: 0.3, dpi: 100, bilevelDpi: 130 };
+
+/** The sizes that Fit under offers, in bytes. */
+export const FIT_SIZES = [500e3, 1e6, 2e6, 5e6, 10e6, 25e6];
+
 /** A result that saves less than this share of the file is "Already optimized". */
 export const MIN_SAVING_PERCENT = 5;
 
@@ -18,6 +24,6 @@ export const COMPRESSED_AT_ONCE = 4;
 
 /** How an estimate samples; see lib/compression/estimateSizes. One-bit sizes follow the dpi closely. */
 export const ESTIMATE_SAMPLES = {
-  colour: { maxProbed: 30, maxExact: 6, carryOver: { low: 0.45, medium: 0.87 } },
-  bilevel: { maxProbed: 30, maxExact: 3 },
+  colour: { maxProbed: 24, maxExact: 5, carryOver: { low: 0.45, medium: 0.87 } },
+  bilevel: { maxProbed: 36, maxExact: 3 },
 };

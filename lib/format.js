@@ -12,6 +12,12 @@ export function formatSize(bytes) {
   }
 }
 
+/** A size that the user chose, to the byte and no longer than that takes: 2 MB, 1.25 MB, 800 kB. */
+export function formatLimit(bytes) {
+  const power = Math.min(Math.floor((String(bytes).length - 1) / 3), UNITS.length);
+  return `${bytes / 1000 ** power} ${UNITS[power - 1] ?? 'B'}`;
+}
+
 const MOST_RANGES = 12;
 
 /** Rising numbers as "2, 5–7". A long list ends in an ellipsis. */

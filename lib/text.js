@@ -14,6 +14,18 @@ export function singleLine(text) {
   return VISIBLE.test(line) ? line : '';
 }
 
+const DIGIT = /\p{Nd}/u;
+
+// Unicode gives each script's digits in a run from zero to nine.
+function valueOfDigit(digit) {
+  let zero = digit.codePointAt(0);
+  while (DIGIT.test(String.fromCodePoint(zero - 1))) zero--;
+  return (digit.codePointAt(0) - zero) % 10;
+}
+
+/** With the digits of any script, and full-width signs, as ASCII. */
+export const withPlainDigits = (text) => text.normalize('NFKC').replace(/\p{Nd}/gu, valueOfDigit);
+
 /** Alphabetical order. On a phone, `localeCompare` would set up a new collator for every comparison. */
 export const compareText = new Intl.Collator().compare;
 

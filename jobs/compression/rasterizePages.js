@@ -1,5 +1,6 @@
 import { PAGES_AT_ONCE } from '../../config/scan';
 import { choosePages, freedBytes } from '../../lib/compression/choosePages';
+import { onceForEach } from '../../lib/compression/onceForEach';
 import { dpiFor, guessBytes, leastSizes, pixelsOf } from '../../lib/compression/planPages';
 import { mapAtOnce } from '../../lib/mapAtOnce';
 import { pauses } from '../../lib/pause';
@@ -32,31 +33,55 @@ export async function rasterizePages({ baseUri, indexes, load }, signal) {
     signal,
     pause: pauses(signal),
   });
+  const withoutLoss = await savedByRewriting(untouched, baseUri);
+  const mostFreed = freedBytes(parts, pages.keys());
+  const hasText = (index) => surveyed[index].hasText;
   const notWhole = new Set();
   // A picture would drop a hidden layer, and merge a shown one with the page.
   const replaceable = new Set(indexes.filter((index) => !surveyed[index].hasLayers));
 
   /** The pages that might gain, each with the least that it could weigh. */
-  const hopefulAt = (encoding) =>
-    gainingOf(parts, new Map([...leastSizes(pages, encoding)].filter(([index]) => replaceable.has(index))));
+  const hopefulWith = (encodingOf) =>
+    gainingOf(parts, new Map([...leastSizes(pages, encodingOf)].filter(([index]) => replaceable.has(index))));
 
-  async function encode(index, encoding, options) {
+  const known = new Map();
+  function hopefulAt(encoding) {
+    const hopeful = known.get(encoding) ?? hopefulWith(() => encoding);
+    known.set(encoding, hopeful);
+    return hopeful;
+  }
+
+  async function encode(index, encoding, signal) {
     const dpi = dpiFor(pages[index], encoding);
     if (!dpi || notWhole.has(index)) return null;
     // The page keeps its annotations and its rotation, which would otherwise apply twice.
-    const view = { annotations: false, upright: false, signal: options.signal };
+    const view = { annotations: false, upright: false, signal };
     const image = await encodeRenderedPage(baseUri, index, { ...encoding, dpi }, view);
     if (!image) notWhole.add(index);
     return image;
   }
 
-  async function smaller(encoding, options) {
+  const items = pages.map((page, index) => {
+    const imageAt = onceForEach((encoding, stop) => encode(index, encoding, stop));
+    const guess = (encoding) => guessBytes(pixelsOf(page, dpiFor(page, encoding) ?? encoding.dpi), encoding);
+    return {
+      index,
+      bytes: Math.max(1, mostFreed.get(index)),
+      imageAt,
+      guess,
+      canShrink: (encoding) => hopefulAt(encoding).has(index) && !notWhole.has(index),
+      measure: async (encoding, stop) => (await imageAt(encoding, stop))?.bytes.length ?? guess(encoding),
+    };
+  });
+
+  async function smaller(encodingFor, options) {
+    const encodingOf = (index) => encodingFor(items[index]);
     const images = new Map();
-    let hopeful = hopefulAt(encoding);
+    let hopeful = hopefulWith(encodingOf);
 
     async function draw(index) {
       if (!hopeful.has(index)) return;
-      images.set(index, await encode(index, encoding, options));
+      images.set(index, await items[index].imageAt(encodingOf(index), options.signal));
       if (hopeful.has(index)) hopeful.set(index, images.get(index)?.bytes.length ?? Infinity);
       // A page that stays keeps the fonts that it shares, which often rules out pages not yet drawn.
       hopeful = gainingOf(parts, hopeful);
@@ -68,35 +93,13 @@ export async function rasterizePages({ baseUri, indexes, load }, signal) {
     untouched = null;
     await replacePages(pdf, images);
     const changed = [...images.keys()];
-    return { pdf, changed, losesText: changed.some((index) => surveyed[index].hasText) };
+    return { pdf, changed, losesText: changed.some(hasText) };
   }
 
-  async function weigh(options) {
-    untouched ??= await loadNarrowed(options);
-    const withoutLoss = await savedByRewriting(untouched, baseUri);
-    const known = new Map();
-    const hopefulFor = (encoding) =>
-      (known.has(encoding) ? known : known.set(encoding, hopefulAt(encoding))).get(encoding);
-    const mostFreed = freedBytes(parts, pages.keys());
-
-    const items = pages.map((page, index) => {
-      const guess = (encoding) =>
-        guessBytes(pixelsOf(page, dpiFor(page, encoding) ?? encoding.dpi), encoding);
-      return {
-        index,
-        bytes: mostFreed.get(index),
-        guess,
-        canShrink: (encoding) => hopefulFor(encoding).has(index) && !notWhole.has(index),
-        measure: async (encoding) =>
-          (await encode(index, encoding, options))?.bytes.length ?? guess(encoding),
-      };
-    });
-    const savedWith = (sizes) =>
-      withoutLoss + choosePages(parts, new Map(sizes.map(([{ index }, bytes]) => [index, bytes]))).savedBytes;
-    return { items, savedWith };
+  function outcomeOf(pairs) {
+    const chosen = choosePages(parts, new Map(pairs.map(([{ index }, bytes]) => [index, bytes])));
+    return { savedBytes: withoutLoss + chosen.savedBytes, losesText: chosen.indexes.some(hasText) };
   }
 
-  const mayLoseText = (encoding) => [...hopefulAt(encoding).keys()].some((index) => surveyed[index].hasText);
-
-  return { smaller, weigh, mayLoseText };
+  return { items, smaller, outcomeOf };
 }

@@ -1,31 +1,42 @@
+import { LEVELS } from '../../config/compression';
 import { STORED_PAGE } from '../../config/scan';
+import { savedBy } from '../../lib/compression/choosePages';
 import { savedPictureOf } from '../../lib/pages/savedPicture';
 import { scaleForDpi } from '../../lib/pdf/pageSize';
+import { unlessCancelled } from '../../lib/unlessCancelled';
 import { sizeOf } from '../../services/files';
 import { cachedPicture } from '../pages/cachedPicture';
 import { asItIs } from '../pages/compose';
 
 // Fitted to photographed and scanned paper. They are only where an estimate starts: measuring corrects them.
-const JPEG_SCALE_POWER = 1.4;
-const BILEVEL_SHARE = 0.12;
+const JPEG = { share: 0.25, scalePower: 1.9 };
+const BILEVEL_SHARE_AT_STRONG = 0.35;
 const JBIG2_SHARE_OF_GROUP_4 = 0.7;
 
 // A second pass at the same level would save a little, and only by blurring the page.
 const canShrink = (page, { dpi, bilevel }) =>
   bilevel || page.filter === 'bw' || dpi < (page.compressedDpi ?? Infinity);
 
-function guessedShare(page, { dpi, quality, bilevel, bilevelDpi }) {
-  const dots = bilevelDpi / STORED_PAGE.dpi;
-  if (page.filter === 'bw') return JBIG2_SHARE_OF_GROUP_4 * dots;
-  if (bilevel) return BILEVEL_SHARE * dots;
-  return quality * Math.min(1, scaleForDpi(page, dpi, page.size)) ** JPEG_SCALE_POWER;
+function jpegShare(page, { dpi, quality }) {
+  const picture = savedPictureOf(page) ?? page;
+  const scale = Math.min(1, scaleForDpi(picture, dpi, picture.size));
+  return (JPEG.share * scale ** JPEG.scalePower) / Math.sqrt(1 - quality);
 }
+
+function guessedShare(page, encoding) {
+  const { strong } = LEVELS;
+  if (page.filter === 'bw') return (JBIG2_SHARE_OF_GROUP_4 * encoding.bilevelDpi) / STORED_PAGE.dpi;
+  if (!encoding.bilevel) return jpegShare(page, encoding);
+  return (BILEVEL_SHARE_AT_STRONG * jpegShare(page, strong) * encoding.bilevelDpi) / strong.bilevelDpi;
+}
+
+const pictureOf = (page, encoding, signal) => unlessCancelled(cachedPicture(page, encoding), signal);
 
 const bytesOf = async (page) => sizeOf((savedPictureOf(page) ?? (await asItIs(page)).picture).uri);
 
 /** For `compose`: an image page in an encoding, or null unless that makes it smaller. */
-export async function smallerImage(page, encoding) {
-  const picture = canShrink(page, encoding) && (await cachedPicture(page, encoding));
+export async function smallerImage(page, encoding, signal) {
+  const picture = canShrink(page, encoding) && (await pictureOf(page, encoding, signal));
   if (!picture || (await sizeOf(picture.uri)) >= (await bytesOf(page))) return null;
   // No image file is as small as a one-bit page, so the PDF is then its only copy.
   if (picture.kind !== 'jpeg') return { picture };
@@ -35,18 +46,19 @@ export async function smallerImage(page, encoding) {
   return { picture, page: { id, rotation, marks, filter: 'original', ...source } };
 }
 
-/** What an estimate needs to know about image pages; see `estimateDocument`. */
+/** Image pages as items of `openContents`. */
 export async function weighImages(pages) {
   const items = [];
   for (const page of pages) {
     const bytes = await bytesOf(page);
     items.push({
+      page,
       bytes,
+      isBilevel: page.filter === 'bw',
       guess: (encoding) => bytes * guessedShare(page, encoding),
       canShrink: (encoding) => canShrink(page, encoding),
-      measure: async (encoding) => sizeOf((await cachedPicture(page, encoding)).uri),
+      measure: async (encoding, signal) => sizeOf((await pictureOf(page, encoding, signal)).uri),
     });
   }
-  const savingOf = ([item, bytes]) => Math.max(0, item.bytes - bytes);
-  return { items, savedWith: (sizes) => sizes.reduce((total, size) => total + savingOf(size), 0) };
+  return { items, outcomeOf: (pairs) => ({ savedBytes: savedBy(pairs) }) };
 }

@@ -6,12 +6,13 @@ import { rasterizePages } from './rasterizePages';
 import { recodePictures } from './recodePictures';
 
 /**
- * Loads a Document's base, once, to make its PDF pages smaller. These can be called any number of times:
+ * Loads a Document's base, once, to make its PDF pages smaller. Gives:
  *
- * - `smaller(encoding, { signal, onProgress })` gives the `pdf` and `saveOptions` for `compose`, the indexes
- *   of the pages `changed`, and whether that `losesText`.
- * - `weigh({ signal })` gives what an estimate needs to know; see `estimateDocument`.
- * - `mayLoseText(encoding)` tells beforehand whether a page with text may become a picture.
+ * - `items`, as `openContents` describes them.
+ * - `outcomeOf(pairs)`, which predicts `{ savedBytes, losesText }` from pairs of an item and its new bytes.
+ * - `smaller(encodingFor, { signal, onProgress })`, which can be repeated. With each item in
+ *   `encodingFor(item)`, it gives the `pdf` and `saveOptions` for `compose`, the indexes of the pages
+ *   `changed`, and whether that `losesText`.
  */
 export async function openPdfPages(document, { keepText = true }, { signal } = {}) {
   const { baseUri, pageCount } = document;

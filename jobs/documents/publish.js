@@ -59,20 +59,31 @@ function numbered(pages, documentId) {
   });
 }
 
-/**
- * Makes a base, `{ baseUri, pages, protection }`, with `marks` over it, the file of the Document `id`, or of a new one,
- * and gives its record. A base that `isSpare` is moved and not copied. `fields` are set as well, and the
- * changes `alongside` are made in the same step.
- */
-export function publish(base, marks, { id, fields, alongside = [], signal }) {
+/** Writes the files of `publish`, and gives what `finish` makes of the change that would show them. */
+function withVersion(base, marks, { id, fields, signal }, finish) {
   const documentId = id ?? newId();
   return documents.withFiles(documentId, async (newPath) => {
     const version = await writeVersion(base, marks, newPath);
     throwIfCancelled(signal);
     const record = { ...fields, ...version, id: documentId, pages: numbered(version.pages, documentId) };
-    const change = id
-      ? documentChange(id, record)
-      : documents.change(documentId, () => newDocumentRecord(record));
-    return commit(change, ...alongside);
+    // A Document keeps the limit that it was fitted under only while it is under it.
+    if (version.sizeBytes > (record.fitBytes ?? documents.get(id)?.fitBytes)) record.fitBytes = undefined;
+    return finish(
+      id ? documentChange(id, record) : documents.change(documentId, () => newDocumentRecord(record)),
+    );
   });
+}
+
+/**
+ * Makes a base, `{ baseUri, pages, protection }`, with `marks` over it, the file of the Document `id`, or of a new one,
+ * and gives its record. A base that `isSpare` is moved and not copied. `fields` are set as well, and the
+ * changes `alongside` are made in the same step.
+ */
+export const publish = (base, marks, { alongside = [], ...target }) =>
+  withVersion(base, marks, target, (change) => commit(change, ...alongside));
+
+/** Publishes each `{ base, marks, fields }` as a new Document, all or none. */
+export function publishTogether([{ base, marks, fields }, ...others], alongside) {
+  const finish = (changes) => (others.length > 0 ? publishTogether(others, changes) : commit(...changes));
+  return withVersion(base, marks, { fields }, (change) => finish([change, ...alongside]));
 }

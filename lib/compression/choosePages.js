@@ -1,6 +1,10 @@
 // The dictionaries and the content stream that a re-rendered page needs beside its image.
 const PAGE_FRAME_BYTES = 290;
 
+/** What pairs of an item and its new bytes save, given that none is let grow. */
+export const savedBy = (pairs) =>
+  pairs.reduce((total, [item, bytes]) => total + Math.max(0, item.bytes - bytes), 0);
+
 /** For each page of `chosen`, the bytes that replacing them all would free; a shared part is split evenly. */
 export function freedBytes(parts, chosen) {
   const freed = new Map([...chosen].map((index) => [index, 0]));

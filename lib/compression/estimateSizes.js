@@ -1,46 +1,62 @@
-import { LEVEL_NAMES } from '../../config/compression';
 import { throwIfCancelled } from '../errors';
 import { mapAtOnce } from '../mapAtOnce';
+import { groupAlike } from './groupAlike';
 import { byLevel } from './levels';
-import { createSizeModel, PROBE_LEVEL } from './sizeModel';
 
-const OTHER_LEVELS = LEVEL_NAMES.filter((level) => level !== PROBE_LEVEL);
+const sum = (values) => values.reduce((total, value) => total + value, 0);
 
 /**
- * Estimates a file's size at every level by really encoding pages, since encoders differ between phones:
- * up to `maxProbed` pages at the cheapest level, then `maxExact` of those at the other levels too.
+ * Estimates each item's size at every level by really encoding a few. Items that look alike form up to
+ * `maxProbed` groups, and one of each is encoded at Strong, which is quickest. Those groups form `maxExact`
+ * larger ones, and one item of each is encoded at the other levels. A group shares its item's error.
  *
- * `pages` and `carryOver` are as for createSizeModel. `measure(index, level)` gives a page's encoded size,
- * and `sizeWith(bytesOfEachPage, level)` the file's, were its pages to encode to those sizes.
- * `onEstimate(bytesByLevel, settled)` hears each refinement.
+ * An item is `{ bytes, guess: { low, medium, strong } }`, and `measure(index, level)` gives its real size.
+ * `carryOver` is the share of a guess's error at Strong that it has at another level too. Gives the sizes
+ * as `{ low: [...], medium, strong }`, and tells `onSizes` of the guesses and of each refinement.
  */
 export async function estimateSizes(
-  { pages, sizeWith, measure, carryOver = { low: 1, medium: 1 }, maxProbed = Infinity, maxExact, atOnce = 1 },
-  { signal, onEstimate },
+  { items, measure, carryOver = { low: 1, medium: 1 }, maxProbed, maxExact, atOnce = 1 },
+  { signal, onSizes } = {},
 ) {
-  const model = createSizeModel(pages, carryOver);
+  const entries = items.map((item, index) => ({ ...item, index, errors: {} }));
 
-  function report(settled) {
-    throwIfCancelled(signal);
-    const predictions = model.predictions();
-    const estimates = byLevel((level) => Math.round(sizeWith(predictions[level], level)));
-    onEstimate(estimates, settled);
-    return estimates;
+  function sizesAt(level, expectedOf) {
+    const known = entries.map(({ errors }) => errors[level]).filter(Boolean);
+    const usual = sum(known) / known.length || 1;
+    return entries.map((entry) => expectedOf(entry, level) * (entry.errors[level] ?? usual));
+  }
+  const guessed = (entry, level) => entry.guess[level];
+  const carriedFrom = (strong) => (entry, level) =>
+    entry.guess[level] * (strong[entry.index] / entry.guess.strong) ** carryOver[level];
+
+  function sizes() {
+    const strong = sizesAt('strong', guessed);
+    return byLevel((level) => (level === 'strong' ? strong : sizesAt(level, carriedFrom(strong))));
   }
 
-  async function note([index, level]) {
-    model.note(index, level, await measure(index, level));
-    report(false);
+  function learn(groups, levels, expectedOf) {
+    async function note([{ typical, members }, level]) {
+      const error = (await measure(typical.index, level)) / expectedOf(typical, level);
+      for (const { errors } of members) errors[level] = error;
+      throwIfCancelled(signal);
+      onSizes?.(sizes());
+    }
+    const pairs = levels.flatMap((level) => groups.map((group) => [group, level]));
+    return mapAtOnce(pairs, atOnce, note, { signal });
   }
-  const pairs = (indexes, levels) => indexes.flatMap((index) => levels.map((level) => [index, level]));
 
-  // Typical pages go first, so that the early figures are already close.
-  const probed =
-    pages.length > maxProbed
-      ? model.representatives(maxProbed)
-      : [...new Set([...model.representatives(maxExact), ...pages.keys()])];
-  await mapAtOnce(pairs(probed, [PROBE_LEVEL]), atOnce, note, { signal });
-  const exact = model.representatives(maxExact, probed);
-  await mapAtOnce(pairs(exact, OTHER_LEVELS), atOnce, note, { signal });
-  return report(true);
+  onSizes?.(sizes());
+  const guessOf = ({ guess }) => guess.strong;
+  const groups = groupAlike(entries, maxProbed, guessOf, (entry) => [entry.bytes, guessOf(entry)]);
+  await learn(groups, ['strong'], guessed);
+
+  const { strong } = sizes();
+  const weightOf = ({ members }) => sum(members.map(({ index }) => strong[index]));
+  const sharesOf = ({ typical: { index, bytes, guess } }) => [strong[index] / bytes, guess.low / bytes];
+  const larger = groupAlike(groups, maxExact, weightOf, sharesOf).map(({ typical, members }) => ({
+    ...typical,
+    members: members.flatMap((group) => group.members),
+  }));
+  await learn(larger, ['low', 'medium'], carriedFrom(strong));
+  return sizes();
 }

@@ -1,16 +1,19 @@
 import { LEVEL_NAMES, LEVELS, MIN_SAVING_PERCENT } from '../../config/compression';
 
 /** What the page encoder needs to make a page at this level. */
-export function encodingOf(level, bilevel) {
-  const { quality, dpi, bilevelDpi } = LEVELS[level];
+export const encodingOf = (level, bilevel) => encodingWith(LEVELS[level], bilevel);
+
+export function encodingWith({ quality, dpi, bilevelDpi }, bilevel) {
   return { quality, dpi: bilevel ? bilevelDpi : dpi, bilevelDpi, bilevel, smallest: true };
 }
 
 /** `{ low, medium, strong }`, each made by `valueOf(level)`. */
 export const byLevel = (valueOf) => Object.fromEntries(LEVEL_NAMES.map((level) => [level, valueOf(level)]));
 
-export const isWorthKeeping = (bytesBefore, bytesAfter) =>
-  bytesAfter * 100 <= bytesBefore * (100 - MIN_SAVING_PERCENT);
+export const largestWorthKeeping = (bytesBefore) =>
+  Math.floor((bytesBefore * (100 - MIN_SAVING_PERCENT)) / 100);
+
+export const isWorthKeeping = (bytesBefore, bytesAfter) => bytesAfter <= largestWorthKeeping(bytesBefore);
 
 /** Rounded down, so that a saving is never overstated. */
 export const percentSaved = (bytesBefore, bytesAfter) =>
@@ -19,5 +22,11 @@ export const percentSaved = (bytesBefore, bytesAfter) =>
 /** The gentlest level beyond `level` whose estimate would be worth keeping, if there is one. */
 export const strongerLevelWorthTrying = (level, bytesBefore, estimates) =>
   LEVEL_NAMES.slice(LEVEL_NAMES.indexOf(level) + 1).find((name) =>
-    isWorthKeeping(bytesBefore, estimates[name]),
+    isWorthKeeping(bytesBefore, estimates[name].sizeBytes),
+  );
+
+/** The gentlest level that is estimated to fit, if there is one. */
+export const levelThatFits = (fitBytes, bytesBefore, estimates) =>
+  LEVEL_NAMES.find(
+    (name) => estimates[name].sizeBytes <= Math.min(fitBytes, largestWorthKeeping(bytesBefore)),
   );

@@ -27,10 +27,11 @@ export function dpiFor(page, { dpi, bilevel }) {
 }
 
 /** A Map from each page that can be drawn to the least it could weigh. One that would not gain even then is skipped. */
-export function leastSizes(pages, encoding) {
-  const { blank, inked } = LEAST_BYTES_A_PIXEL[encoding.bilevel ? 'bilevel' : 'jpeg'];
+export function leastSizes(pages, encodingOf) {
   const sizes = new Map();
   pages.forEach((page, index) => {
+    const encoding = encodingOf(index);
+    const { blank, inked } = LEAST_BYTES_A_PIXEL[encoding.bilevel ? 'bilevel' : 'jpeg'];
     const dpi = dpiFor(page, encoding);
     const ink = Math.min(1, page.drawingBytes / INKED_DRAWING_BYTES);
     if (dpi) sizes.set(index, pixelsOf(page, dpi) * (blank + ink * (inked - blank)));

@@ -1,6 +1,7 @@
 import { MAX_PAGES } from '../../config/scan';
 import { strings } from '../../locales';
 import { UserError } from '../errors';
+import { withPlainDigits } from '../text';
 import { isImagePage } from './pageList';
 
 /** The pages in runs that each fit one Document. Pages of PDFs do not count. */
@@ -16,7 +17,7 @@ export function splitIntoParts(pages) {
 
 /** The index of the page whose number was typed. */
 export function typedPlace(text, count) {
-  const number = Number(/^\d+$/.exec(text.normalize('NFKC').trim()));
+  const number = Number(/^\d+$/.exec(withPlainDigits(text).trim()));
   if (number < 1 || number > count) throw new UserError(strings.scan.review.moveTo.outOfRange(count));
   return number - 1;
 }

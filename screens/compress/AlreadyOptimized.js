@@ -8,8 +8,8 @@ import { strings } from '../../locales';
 
 const text = strings.compression;
 
-export function AlreadyOptimized({ level, bytesBefore, sizes, onTry }) {
-  const stronger = sizes && strongerLevelWorthTrying(level, bytesBefore, sizes);
+export function AlreadyOptimized({ level, bytesBefore, estimates, onTry }) {
+  const stronger = estimates && strongerLevelWorthTrying(level, bytesBefore, estimates);
   return (
     <Notice message={text.alreadyOptimized}>
       <Text role="alert" variant="detail">
@@ -17,7 +17,7 @@ export function AlreadyOptimized({ level, bytesBefore, sizes, onTry }) {
       </Text>
       {stronger && (
         <Button
-          label={text.tryLevel(text.levels[stronger].name, formatSize(sizes[stronger]))}
+          label={text.tryLevel(text.levels[stronger].name, formatSize(estimates[stronger].sizeBytes))}
           onPress={() => onTry(stronger)}
         />
       )}

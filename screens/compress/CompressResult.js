@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, BadgeRow } from '../../components/Badge';
 import { ActionButton, ActionRow } from '../../components/Button';
 import { Modal } from '../../components/Modal';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { space } from '../../constants/theme';
@@ -33,7 +34,7 @@ const confirmReplacing = (result) =>
 /** Takes the whole screen, since judging a page needs the room. `onBack` returns to the levels. */
 export function CompressResult({ result, onBack, onDone }) {
   const job = useJob();
-  const { original, compressed, renderedPages } = result;
+  const { original, compressed, changedPages } = result;
   const [before, after] = [original, compressed].map(({ sizeBytes }) => formatSize(sizeBytes));
   const saved = strings.compression.saved(percentSaved(original.sizeBytes, compressed.sizeBytes));
   const back = () => !job.busy && onBack();
@@ -94,9 +95,10 @@ export function CompressResult({ result, onBack, onDone }) {
           </Text>
           <BadgeRow>
             <Badge tone="success" label={saved} />
-            <Badge label={text.rendered(renderedPages.length, common.pages(original.pageCount))} />
+            <Badge label={text.changed(changedPages.length, common.pages(original.pageCount))} />
           </BadgeRow>
         </View>
+        {result.losesText && <Notice tone="warning" message={text.lostText} />}
         <PageComparison result={result} />
       </Screen>
     </Modal>

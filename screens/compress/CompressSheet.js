@@ -1,26 +1,24 @@
-import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { ActionsLeft } from '../../components/ActionsLeft';
-import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { Progress } from '../../components/Progress';
+import { Segments } from '../../components/Segments';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { LEVEL_NAMES } from '../../config/compression';
 import { space } from '../../constants/theme';
-import { useJob } from '../../hooks/useJob';
+import { useIsSmallPhone } from '../../hooks/useIsSmallPhone';
 import { useColors } from '../../hooks/useTheme';
-import { compressDocument } from '../../jobs/compression/compressDocument';
+import { wouldLoseText } from '../../lib/compression/losses';
 import { describeError } from '../../lib/errors';
 import { formatSize } from '../../lib/format';
+import { isPdfPage } from '../../lib/pages/pageList';
 import { editRulesOf } from '../../lib/protection';
 import { strings } from '../../locales';
-import { settings } from '../../stores/settings';
-import { AlreadyOptimized } from './AlreadyOptimized';
-import { BilevelSwitch } from './BilevelSwitch';
+import { CompressFooter } from './CompressFooter';
 import { CompressResult } from './CompressResult';
+import { FitChoices } from './FitChoices';
 import { LevelCard } from './LevelCard';
-import { useEstimates } from './useEstimates';
+import { SwitchRow } from './SwitchRow';
+import { useCompression } from './useCompression';
 
 const text = strings.compression;
 
@@ -46,73 +44,68 @@ function Warnings({ document, estimateError }) {
   );
 }
 
-const describeProgress = (progress) =>
-  progress ? text.progress(Math.min(progress.done + 1, progress.total), progress.total) : text.preparing;
+function Switches({ document, choice, estimates, disabled, onChange }) {
+  const isSmallPhone = useIsSmallPhone();
+  const hasPdfPages = document.pages.some(isPdfPage);
+  const propsOf = (name) => ({
+    label: text.switches[name].label,
+    detail: !(isSmallPhone && hasPdfPages) && text.switches[name].detail,
+    value: choice[name],
+    disabled,
+    onChange: (isOn) => onChange({ [name]: isOn }),
+  });
+  const warning = wouldLoseText(choice, document.sizeBytes, estimates.levels) && text.rasterizeWarning;
+  return (
+    <View>
+      <SwitchRow {...propsOf('bilevel')} />
+      {hasPdfPages && <SwitchRow {...propsOf('keepText')} warning={warning} />}
+    </View>
+  );
+}
 
 export function CompressSheet({ document, onClose }) {
-  const [choice, setChoice] = useState({ level: settings.get().compressionLevel, bilevel: false });
-  const [fruitlessChoice, setFruitlessChoice] = useState(null);
-  const [result, setResult] = useState(null);
-  const job = useJob();
-  const { level, bilevel } = choice;
-  const estimates = useEstimates(document, bilevel, job.busy || result !== null);
+  const compression = useCompression(document);
+  const { choice, estimates, job, setback, result, choose } = compression;
+  if (result) return <CompressResult result={result} onBack={compression.back} onDone={onClose} />;
 
-  const start = (chosen) =>
-    job.run(async (options) => {
-      setChoice(chosen);
-      const made = await compressDocument(document, chosen, options);
-      if (made) setResult(made);
-      else setFruitlessChoice(chosen);
-    });
-
-  if (result) return <CompressResult result={result} onBack={() => setResult(null)} onDone={onClose} />;
-
-  function footer() {
-    if (job.busy) {
-      return (
-        <Progress label={describeProgress(job.progress)} progress={job.progress} onCancel={job.cancel} />
-      );
-    }
-    if (choice !== fruitlessChoice) {
-      return (
-        <>
-          <Button label={text.start(text.levels[level].name)} onPress={() => start(choice)} />
-          <ActionsLeft />
-        </>
-      );
-    }
-    return (
-      <AlreadyOptimized
-        level={level}
-        bytesBefore={document.sizeBytes}
-        sizes={estimates.sizes}
-        onTry={(stronger) => start({ bilevel, level: stronger })}
-      />
-    );
-  }
-
+  const shared = { bytesBefore: document.sizeBytes, estimates, disabled: job.busy };
+  const footer = <CompressFooter document={document} compression={compression} />;
   return (
-    <Sheet title={text.title} onClose={onClose} dismissible={!job.busy} footer={footer()}>
+    <Sheet title={text.title} onClose={onClose} dismissible={!job.busy} footer={footer}>
       <Summary document={document} isRefining={!job.busy && !estimates.settled && !estimates.error} />
       <Warnings document={document} estimateError={estimates.error} />
-      <View role="radiogroup" aria-label={text.level} style={styles.levels}>
-        {LEVEL_NAMES.map((name) => (
-          <LevelCard
-            key={name}
-            level={name}
-            bilevel={bilevel}
-            bytesBefore={document.sizeBytes}
-            estimates={estimates}
-            selected={name === level}
-            disabled={job.busy}
-            onPress={() => setChoice({ bilevel, level: name })}
-          />
-        ))}
-      </View>
-      <BilevelSwitch
-        value={bilevel}
+      <Segments
+        label={text.aim}
+        options={text.aims}
+        value={choice.aim}
+        onChange={(aim) => !job.busy && choose({ aim })}
+      />
+      {choice.aim === 'fit' ? (
+        <FitChoices
+          {...shared}
+          fitBytes={choice.fitBytes}
+          showsForecast={!setback && document.sizeBytes > choice.fitBytes}
+          onChange={(fitBytes) => choose({ fitBytes })}
+        />
+      ) : (
+        <View role="radiogroup" aria-label={text.level} style={styles.levels}>
+          {LEVEL_NAMES.map((level) => (
+            <LevelCard
+              key={level}
+              {...shared}
+              level={level}
+              selected={level === choice.level}
+              onPress={() => choose({ level })}
+            />
+          ))}
+        </View>
+      )}
+      <Switches
+        document={document}
+        choice={choice}
+        estimates={estimates}
         disabled={job.busy}
-        onChange={(isOn) => setChoice({ level, bilevel: isOn })}
+        onChange={choose}
       />
     </Sheet>
   );

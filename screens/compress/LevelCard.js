@@ -3,7 +3,8 @@ import { Badge } from '../../components/Badge';
 import { RadioCard } from '../../components/RadioCard';
 import { Text } from '../../components/Text';
 import { space } from '../../constants/theme';
-import { encodingOf, isWorthKeeping, percentSaved } from '../../lib/compression/levels';
+import { useIsSmallPhone } from '../../hooks/useIsSmallPhone';
+import { isWorthKeeping, percentSaved } from '../../lib/compression/levels';
 import { formatSize } from '../../lib/format';
 import { strings } from '../../locales';
 
@@ -11,12 +12,12 @@ const text = strings.compression;
 
 const ICONS = { low: 'print-outline', medium: 'mail-outline', strong: 'contract-outline' };
 
-function Figures({ bytesBefore, bytes, error }) {
+function Figures({ bytesBefore, bytes, error, showsSaving }) {
   if (bytes && isWorthKeeping(bytesBefore, bytes)) {
     return (
       <>
         <Text variant="chip">{text.estimate(formatSize(bytes))}</Text>
-        <Badge tone="success" label={text.saved(percentSaved(bytesBefore, bytes))} />
+        {showsSaving && <Badge tone="success" label={text.saved(percentSaved(bytesBefore, bytes))} />}
       </>
     );
   }
@@ -28,23 +29,26 @@ function Figures({ bytesBefore, bytes, error }) {
   );
 }
 
-export function LevelCard({ level, bilevel, bytesBefore, estimates, ...props }) {
-  const { sizes, settled, error } = estimates;
+export function LevelCard({ level, bytesBefore, estimates, ...props }) {
+  const isSmallPhone = useIsSmallPhone();
+  const { levels, settled, error } = estimates;
   const { name, use } = text.levels[level];
-  const isRefining = !settled && !error;
+  const bytes = levels?.[level].sizeBytes;
+  const figures = (
+    <Figures bytesBefore={bytesBefore} bytes={bytes} error={error} showsSaving={!isSmallPhone} />
+  );
   return (
     <RadioCard
       title={name}
-      detail={text.levelDetail(use, encodingOf(level, bilevel).dpi)}
+      aside={isSmallPhone && figures}
+      detail={use}
       icon={ICONS[level]}
-      aria-busy={isRefining}
+      aria-busy={!settled && !error}
       // The unrounded figure, for measuring the estimates in a browser.
-      dataSet={{ estimate: sizes?.[level] }}
+      dataSet={{ estimate: bytes }}
       {...props}
     >
-      <View style={styles.figures}>
-        <Figures bytesBefore={bytesBefore} bytes={sizes?.[level]} error={error} />
-      </View>
+      {!isSmallPhone && <View style={styles.figures}>{figures}</View>}
     </RadioCard>
   );
 }

@@ -16,7 +16,8 @@ const VERSIONS = { original: text.before, compressed: text.after };
 /** One page before and after. Both lie in the same zoomed view, so that switching compares the same spot. */
 export function PageComparison({ result }) {
   const styles = useStyles();
-  const [index, setIndex] = useState(result.renderedPages[0] ?? 0);
+  const stops = result.changedPages.length > 0 ? result.changedPages : undefined;
+  const [index, setIndex] = useState(stops?.[0] ?? 0);
   const [shown, setShown] = useState('compressed');
   return (
     <View style={styles.comparison}>
@@ -39,9 +40,9 @@ export function PageComparison({ result }) {
         ))}
       </ZoomView>
       <Text variant="caption" tone="secondary" centered>
-        {result.renderedPages.includes(index) ? text.zoomHint : text.unchangedPage}
+        {text.zoomHint}
       </Text>
-      <PageStepper index={index} count={result.original.pageCount} onChange={setIndex} />
+      <PageStepper index={index} count={result.original.pageCount} stops={stops} onChange={setIndex} />
     </View>
   );
 }

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 import { estimateDocument } from '../../jobs/compression/estimateDocument';
 
 /**
- * `{ sizes, settled, error }` for the Document, with the switch as it is. Finished estimates are kept, so
- * switching back costs nothing. While `paused`, the phone is left to the compression itself.
+ * `{ levels, settled, error }` for the Document, with the switches as they are. Finished estimates are kept,
+ * so switching back costs nothing. While `paused`, the phone is left to the compression itself.
  */
-export function useEstimates(document, bilevel, paused) {
+export function useEstimates(document, { bilevel, keepText }, { open, paused }) {
   const [known, setKnown] = useState({});
-  const key = `${document.fileUri} ${bilevel}`;
+  const key = `${document.fileUri} ${bilevel} ${keepText}`;
   const estimates = known[key] ?? {};
   const isWanted = !paused && !estimates.settled && !estimates.error;
 
@@ -16,10 +16,13 @@ export function useEstimates(document, bilevel, paused) {
     const controller = new AbortController();
     const { signal } = controller;
     const note = (value) => !signal.aborted && setKnown((before) => ({ ...before, [key]: value }));
-    const onEstimate = (sizes, settled) => note({ sizes, settled });
-    estimateDocument(document, { bilevel }, { signal, onEstimate }).catch((error) => note({ error }));
+    const onEstimate = (levels) => note({ levels });
+    estimateDocument(document, { bilevel, keepText }, { open, signal, onEstimate }).then(
+      (levels) => note({ levels, settled: true }),
+      (error) => note({ error }),
+    );
     return () => controller.abort();
-  }, [document, bilevel, key, isWanted]);
+  }, [document, bilevel, keepText, open, key, isWanted]);
 
   return estimates;
 }

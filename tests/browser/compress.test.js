@@ -2,6 +2,7 @@ import { pageJpeg } from '../support/pageImages';
 import { cornerMarks } from '../support/pdfPages';
 import { readPdf } from '../support/readPdf';
 import { compressPage } from './pages/compress';
+import { button } from './pages/controls';
 import { documentDetailPage } from './pages/documentDetail';
 import { scanPage } from './pages/scan';
 import { expectAccessible } from './support/accessibility';
@@ -24,6 +25,8 @@ test('a scan is compressed to its estimate, compared close up and shared', async
   const compress = await scanAndOpenSheet(page, ['red', 'blue']);
   const estimate = await compress.estimate('medium');
   await expect(compress.startButton('medium')).toBeInViewport({ ratio: 1 });
+  await compress.bilevelSwitch.click({ trial: true });
+  await expect(page.getByRole('heading', { name: 'Compress' })).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
   await compress.startButton('medium').click();
 
@@ -36,7 +39,7 @@ test('a scan is compressed to its estimate, compared close up and shared', async
 
   await compress.keepCopy();
   const { name, bytes } = await documentDetailPage(page).share();
-  expect(name).toMatch(/\(compressed\)\.pdf$/);
+  expect(name).toMatch(/\(compressed, Medium\)\.pdf$/);
   expect(Math.abs(bytes.length - estimate)).toBeLessThan(20);
   expect(cornerMarks(bytes)).toEqual(['red top left', 'blue top left']);
 });
@@ -52,4 +55,16 @@ test('black and white replaces a scan with one-bit pages, which still preview', 
   const [{ height, images }] = readPdf((await detail.share()).bytes).pages;
   expect(images).toMatchObject([{ bitsPerComponent: 1 }]);
   expect(Math.round((images[0].height / height) * 72)).toBe(200);
+});
+
+test('a limit that colour cannot meet is met in black and white', async ({ page }) => {
+  const compress = await scanAndOpenSheet(page, ['red']);
+  const kilobytes = Math.round((await compress.estimate('strong')) / 2000);
+  await compress.typeLimit(`${kilobytes} kb`);
+  await compress.fitButton(kilobytes * 1000).click();
+  await expect(compress.tooSmall).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+  await button(page, 'Try black and white').click();
+  await compress.keepCopy();
+  expect((await documentDetailPage(page).share()).bytes.length).toBeLessThanOrEqual(kilobytes * 1000);
 });

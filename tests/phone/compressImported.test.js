@@ -2,8 +2,6 @@ import fs from 'node:fs';
 import { PDFName, PDFString, degrees } from 'pdf-lib';
 import { compressDocument } from '../../jobs/compression/compressDocument';
 import { estimateDocument } from '../../jobs/compression/estimateDocument';
-import { openPdfPages } from '../../jobs/compression/shrinkPdfPages';
-import { encodingOf } from '../../lib/compression/levels';
 import { Cancelled } from '../../lib/errors';
 import * as renderer from '../../services/pdfRenderer';
 import { diskPath, filesOnDisk } from '../support/device';
@@ -18,8 +16,8 @@ let red, green;
 async function compress(bytes, settings, options) {
   const document = await addImportedDocument(bytes);
   const choice = { level: 'medium', bilevel: false, ...settings };
-  const { renderedPages, losesText, compressed } = await compressDocument(document, choice, options);
-  return { document, renderedPages, losesText, bytes: fs.readFileSync(diskPath(compressed.fileUri)) };
+  const { changedPages, losesText, compressed } = await compressDocument(document, choice, options);
+  return { document, changedPages, losesText, bytes: fs.readFileSync(diskPath(compressed.fileUri)) };
 }
 
 const RASTERIZE = { keepText: false };
@@ -62,10 +60,10 @@ test.each([
   'rasterizing changes only the scanned page, and only its content (black and white: %s)',
   async (bilevel, image) => {
     const original = await samplePdf([{ image: red }, { text: 'Terms' }], addExtras);
-    const { bytes, renderedPages } = await compress(original, { ...RASTERIZE, bilevel });
+    const { bytes, changedPages } = await compress(original, { ...RASTERIZE, bilevel });
     const [before, after] = [readPdf(original), readPdf(bytes)];
 
-    expect(renderedPages).toEqual([0]);
+    expect(changedPages).toEqual([0]);
     expect(bytes.length).toBeLessThan(original.length / 3);
     expect(after.pages[0].images).toMatchObject([image]);
     expect(after).toMatchObject({ attachments: ['figures.csv'], outline: [{ title: 'Scan' }], warnings: [] });
@@ -90,14 +88,14 @@ test('pages of text are not even drawn', async () => {
   const pages = Array.from({ length: 40 }, (_, index) =>
     index === 7 ? { image: red } : { text: `Page ${index}` },
   );
-  expect((await compress(await samplePdf(pages), RASTERIZE)).renderedPages).toEqual([7]);
+  expect((await compress(await samplePdf(pages), RASTERIZE)).changedPages).toEqual([7]);
   expect(draw).toHaveBeenCalledTimes(1);
 });
 
 test('a page that cannot be drawn whole stays as it is', async () => {
   const original = await samplePdf([{ image: red }, { image: green }], (pdf) => addBrokenImage(pdf, 0));
-  const { bytes, renderedPages } = await compress(original, RASTERIZE);
-  expect(renderedPages).toEqual([1]);
+  const { bytes, changedPages } = await compress(original, RASTERIZE);
+  expect(changedPages).toEqual([1]);
   expect(readPdf(bytes).pages[0].images[0].sizeBytes).toBe(red.length);
 });
 
@@ -115,9 +113,9 @@ test.each([true, false])(
 
 test('by default only pictures change, also in an encrypted PDF', async () => {
   const original = await samplePdf([{ image: red, text: 'Paid' }, { text: 'Terms' }], addExtras);
-  const { bytes, renderedPages, losesText } = await compress(encrypted(original));
+  const { bytes, changedPages, losesText } = await compress(encrypted(original));
   const [before, after] = [readPdf(original), readPdf(bytes)];
-  expect([renderedPages, losesText]).toEqual([[0], false]);
+  expect([changedPages, losesText]).toEqual([[0], false]);
   expect(after.pages[0].images).toMatchObject([{ width: 600, height: 750 }]);
   before.pages[0].images = after.pages[0].images;
   expect(after).toEqual(before);
@@ -131,8 +129,8 @@ test.each([
     await samplePdf(pages.map((page) => ({ ...page, image: page.image && red }))),
     RASTERIZE,
   );
-  const { mayLoseText } = await openPdfPages(result.document, RASTERIZE);
-  expect([mayLoseText(encodingOf('medium')), result.losesText]).toEqual([losesText, losesText]);
+  const { medium } = await estimateDocument(result.document, RASTERIZE);
+  expect([medium.losesText, result.losesText]).toEqual([losesText, losesText]);
   expect(readPdf(result.bytes).pages.every(({ text }) => !text)).toBe(losesText);
 });
 
@@ -145,7 +143,7 @@ test('a page with a layer is never rasterized', async () => {
     node.Resources().set(PDFName.of('Properties'), context.obj({ Notes }));
     node.addContentStream(context.register(context.stream('/OC /Notes BDC 0 0 9 9 re f EMC')));
   });
-  expect((await compress(original, RASTERIZE)).renderedPages).toEqual([1]);
+  expect((await compress(original, RASTERIZE)).changedPages).toEqual([1]);
 });
 
 test.each([true, false])(
@@ -164,9 +162,8 @@ test.each([true, false])(
 test.each([true, false])('the estimate is within 2 %% of the result (text kept: %s)', async (keepText) => {
   const original = await samplePdf([{ image: red }, { text: 'Terms' }, { image: green }]);
   const { document, bytes } = await compress(original, { keepText });
-  const onEstimate = jest.fn();
-  await estimateDocument(document, { bilevel: false, keepText }, { onEstimate });
-  const [{ low, medium, strong }, settled] = onEstimate.mock.lastCall;
-  expect([settled, low > medium, medium > strong]).toEqual([true, true, true]);
+  const estimates = await estimateDocument(document, { keepText });
+  const [low, medium, strong] = Object.values(estimates).map(({ sizeBytes }) => sizeBytes);
+  expect([low > medium, medium > strong]).toEqual([true, true]);
   expect(Math.abs(medium / bytes.length - 1)).toBeLessThan(0.02);
 });

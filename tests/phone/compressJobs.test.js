@@ -34,7 +34,7 @@ beforeEach(restart);
 
 test('each level has its dpi and quality, keeps the page’s size, and was estimated to the byte or so', async () => {
   const scan = await addScannedDocument([await pageJpeg({ width: 2480, height: 3508 })]);
-  const estimates = await estimateDocument(scan, MEDIUM, { onEstimate() {} });
+  const estimates = await estimateDocument(scan, MEDIUM);
   // The first entry of the encoder's quantization table, 12, as each quality scales it.
   const expected = { low: [200, 5], medium: [150, 10], strong: [110, 15] };
   for (const [level, [dpi, firstStep]] of Object.entries(expected)) {
@@ -44,7 +44,7 @@ test('each level has its dpi and quality, keeps the page’s size, and was estim
     expect([page.width, page.height].map(Math.round)).toEqual([595, 842]);
     expect(Math.round((page.images[0].height / page.height) * 72)).toBe(dpi);
     expect(jpeg[jpeg.indexOf('ffdb', 'hex') + 5]).toBe(firstStep);
-    expect(Math.abs(estimates[level] - compressed.sizeBytes)).toBeLessThan(10);
+    expect(Math.abs(estimates[level].sizeBytes - compressed.sizeBytes)).toBeLessThan(10);
   }
 });
 
@@ -69,7 +69,7 @@ test('a one-bit page shrinks without the switch beside a turned page, in a copy 
   const copy = await keepCopy(result);
   await deleteDocument(scan);
 
-  expect(result.renderedPages).toEqual([0, 1]);
+  expect(result.changedPages).toEqual([0, 1]);
   expect(readPdf(pdfOf(copy)).pages[0].images).toMatchObject([{ bitsPerComponent: 1 }]);
   expect(readPdfImages(pdfOf(copy), 0)[0].length).toBeLessThan(oneBitPage.length * 0.7);
   expect(cornerMarks(pdfOf(copy))[1]).toBe('blue top right');

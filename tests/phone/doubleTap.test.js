@@ -62,7 +62,7 @@ test('a scan is made, compressed, marked, shared, filed and deleted, each once',
   await doubleTap('Compress Medium', heading('Compressed'));
   await doubleTap('Replace original', text('Replace the original?'));
   await doubleTap('Cancel', heading('Compressed'));
-  await doubleTap('Keep copy', heading(/\(compressed\)$/));
+  await doubleTap('Keep copy', heading(/\(compressed, Medium\)$/));
   await doubleTap('Watermark', heading('Watermark'));
   await doubleTap('Apply', text('Watermark added'));
   await doubleTap(

@@ -56,7 +56,7 @@ export async function addScan(page, images, title) {
 }
 
 /** Opens the sheet and waits for its estimates. Gives their timings, or why the Document is `refused`. */
-export async function openSheet(page, { bilevel }) {
+export async function openSheet(page, { bilevel, rasterize }) {
   const compress = compressPage(page);
   const refusal = '[role=dialog]:not(:has([role=radio]))';
   const either = (selector) => `${selector}, ${refusal}`;
@@ -68,34 +68,55 @@ export async function openSheet(page, { bilevel }) {
     await answerDialog(page, common.ok);
     return { refused };
   }
-  if (bilevel) {
-    const switchedOn = (selector) => `[role=dialog]:has([role=switch][aria-checked=true]) :is(${selector})`;
-    times = await timeFromTap(
-      page,
-      () => compress.bilevelSwitch.click(),
-      [FIRST_FIGURE, SETTLED].map(switchedOn),
-    );
+  function flip(control, flipped) {
+    const once = (selector) => `[role=dialog]:has([role=switch]${flipped}) :is(${selector})`;
+    return timeFromTap(page, () => control.click(), [FIRST_FIGURE, SETTLED].map(once));
   }
+  // A scan has no such switch.
+  if (rasterize && (await compress.keepTextSwitch.count())) {
+    times = await flip(compress.keepTextSwitch, ':last-child[aria-checked=false]');
+  }
+  if (bilevel) times = await flip(compress.bilevelSwitch, ':first-child[aria-checked=true]');
   return { firstFigureMs: times[0], estimateMs: times[1] };
 }
 
-/** Compresses at a level from the open sheet. `outcome` is compressed, already-optimized or refused. */
-export async function runLevel(page, level) {
+/** Taps a button that starts compressing. `outcome` is compressed, already-optimized, too-small or refused. */
+async function runWith(page, startButton) {
   const compress = compressPage(page);
-  await compress.card(level).click();
-  const estimate = await compress.estimate(level);
   // A failed estimate is an alert too, and is not the outcome.
   await page
     .getByRole('alert')
     .evaluateAll((alerts) => alerts.forEach((alert) => alert.removeAttribute('role')));
-  const [ms] = await timeFromTap(page, () => compress.startButton(level).click(), [OUTCOME]);
-  if (await compress.keepButton.isVisible()) return { outcome: 'compressed', estimate, ms };
+  const [ms] = await timeFromTap(page, () => startButton.click(), [OUTCOME]);
+  if (await compress.keepButton.isVisible()) return { outcome: 'compressed', ms };
   if (await compress.tooLittleSaved.isVisible()) {
-    return { outcome: 'already-optimized', message: compression.alreadyOptimized, estimate, ms };
+    return { outcome: 'already-optimized', message: compression.alreadyOptimized, ms };
   }
   const message = await page.getByRole('alert').innerText();
+  if (await compress.tooSmall.isVisible()) {
+    const smallest = Number(await compress.tooSmall.getAttribute('data-smallest'));
+    return { outcome: 'too-small', message, ms, smallest };
+  }
   await button(page, common.dismiss).click();
-  return { outcome: 'refused', message, estimate, ms };
+  return { outcome: 'refused', message, ms };
+}
+
+/** Compresses at a level from the open sheet. */
+export async function runLevel(page, level) {
+  const compress = compressPage(page);
+  await compress.card(level).click();
+  const estimate = await compress.estimate(level);
+  return { estimate, ...(await runWith(page, compress.startButton(level))) };
+}
+
+/** Fits under so many bytes from the open sheet. The outcome may also be already-fits. */
+async function runFit(page, bytes) {
+  const compress = compressPage(page);
+  await compress.typeLimit(`${bytes} B`);
+  const [fitButton, fitsAlready] = [compress.fitButton(bytes), compress.fitsAlready(bytes)];
+  await fitButton.or(fitsAlready).waitFor();
+  if (await fitButton.isVisible()) return runWith(page, fitButton);
+  return { outcome: 'already-fits', message: await fitsAlready.innerText() };
 }
 
 /** Saves what Share delivers, and gives its size. */
@@ -106,12 +127,12 @@ export async function shareTo(page, output) {
 }
 
 /** From Document detail to the kept copy's, or back to the same one when there is nothing to keep. */
-export async function compressAndShare(page, { level, bilevel, password }, output) {
+export async function compressAndShare(page, { level, fitBytes, password, ...switches }, output) {
   const locked = await documentDetailPage(page).unlock(password);
   if (locked) return { outcome: 'refused', message: locked };
-  const { refused, ...times } = await openSheet(page, { bilevel });
+  const { refused, ...times } = await openSheet(page, switches);
   if (refused) return { outcome: 'refused', message: refused };
-  const figures = { ...times, ...(await runLevel(page, level)) };
+  const figures = { ...times, ...(await (fitBytes ? runFit(page, fitBytes) : runLevel(page, level))) };
   if (figures.outcome !== 'compressed') {
     await answerDialog(page, common.close);
     return figures;

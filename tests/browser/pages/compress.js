@@ -1,5 +1,6 @@
+import { formatLimit } from '../../../lib/format';
 import { strings } from '../../../locales';
-import { answerDialog, button } from './controls';
+import { answerDialog, button, fillDialog } from './controls';
 import { LONG_JOB } from './scan';
 
 const text = strings.compression;
@@ -17,7 +18,17 @@ export function compressPage(page) {
     keepButton,
     tooLittleSaved,
     sheet: page.getByRole('radiogroup', { name: text.level }),
-    bilevelSwitch: page.getByRole('switch', { name: text.bilevel }),
+    bilevelSwitch: page.getByRole('switch', { name: text.switches.bilevel.label }),
+    keepTextSwitch: page.getByRole('switch', { name: text.switches.keepText.label }),
+    fitButton: (bytes) => button(page, text.fit.start(formatLimit(bytes))),
+    fitsAlready: (bytes) => page.getByText(text.fit.fitsAlready(formatLimit(bytes))),
+    tooSmall: page.locator('[data-smallest]'),
+    async typeLimit(typed) {
+      await page.getByRole('radio', { name: text.aims.fit }).click();
+      await page.getByRole('radiogroup', { name: text.fit.sizes }).getByRole('radio').last().click();
+      await page.getByLabel(text.fit.question.label).waitFor();
+      await fillDialog(page, typed, text.fit.question.confirmLabel);
+    },
     startButton: (level) => button(page, text.start(text.levels[level].name)),
     picture: (number, version) => page.getByRole('img', { name: text.result.picture(number, version) }),
     showVersion: (version) => page.getByRole('radio', { name: version, exact: true }).click(),

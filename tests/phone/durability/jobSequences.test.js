@@ -34,7 +34,7 @@ const JOBS = {
     compressThen(keepCopy),
     ([title, marks]) => [
       [title, marks],
-      [`${title} (compressed)`, marks],
+      [`${title} (compressed, Strong)`, marks],
     ],
   ],
   replace: [compressThen(replaceOriginal), (entry) => [entry]],

@@ -1,20 +1,27 @@
 import { Switch, View } from 'react-native';
 import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../hooks/useTheme';
-import { strings } from '../../locales';
-
-const text = strings.compression;
 
 /** The whole row is the control, since a bare switch is too small for a thumb. */
-export function BilevelSwitch({ value, onChange, disabled }) {
+export function SwitchRow({ value, detail, warning, onChange, ...props }) {
+  useAnnouncement(warning);
   const colors = useColors();
   return (
     <Row
       role="switch"
       checked={value}
-      label={text.bilevel}
-      detail={text.bilevelDetail}
-      disabled={disabled}
+      detail={
+        warning ? (
+          <Text variant="detail" tone="warning">
+            {warning}
+          </Text>
+        ) : (
+          detail
+        )
+      }
+      {...props}
       onPress={() => onChange(!value)}
     >
       <View aria-hidden inert pointerEvents="none">
