@@ -20,3 +20,9 @@ export const PREVIEW_QUALITY = 0.8;
 
 /** The long side, in pixels, of the pictures in Page review. */
 export const REVIEW_PREVIEW = { tile: 560, sheet: 1600 };
+
+/** Import looks for a page in no more than this many pictures of a Document. */
+export const IMPORTED_PICTURES_SEARCHED = 12;
+
+/** How far a crop's handle moves, in fractions of the picture: by an arrow key, with Shift, by screen reader. */
+export const CROP_STEP = { fine: 0.005, large: 0.05, spoken: 0.02 };

@@ -47,6 +47,8 @@ export const fixedColors = {
   paywall: { ground: ['#121212', '#000000'], button: ['#2ECC71', '#27AE60'] },
   upgradeBanner: { ground: ['#516CE7', '#764BA2'], ink: '#FFFFFF' },
   crosshair: '#FFD60A',
+  crop: { line: dark.primary, grip: '#FFFFFF', outside: '#00000080' },
+  pageInView: { sure: { color: dark.success, inside: `${dark.success}33` }, unsure: { color: '#FFD60A' } },
 };
 
 function blend(color, ground, share) {

@@ -7,8 +7,8 @@ import { listFolder, removeFile, uriOf } from './files';
 // A page number and a time, which follows the user's clock and digits.
 const IOS_SCAN_NAME = /^DOCUMENT_SCAN_(\d+)_(.+)\.jpg$/;
 const ANDROID_SCANS = 'mlkit_docscan_ui_client';
-// Where the scanner on Android, the pickers and the manipulator put their copies.
-const LIBRARY_CACHES = [ANDROID_SCANS, 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+// Where the scanner on Android, the camera, the pickers and the manipulator put their copies.
+const LIBRARY_CACHES = [ANDROID_SCANS, 'Camera', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 
 const asFiles = (uris) =>
   uris.map((uri, index) => ({ uri, name: strings.scan.review.page(index + 1), isScanned: true }));

@@ -1,10 +1,9 @@
 import { Camera } from 'expo-camera';
-import { pickPhotos } from './photoPicker';
 
-/** A file chooser stands for the document camera. It never asks for the camera, but respects a refusal. */
+/** A browser has no document camera. */
 export async function scanPages() {
   const { status } = await Camera.getCameraPermissionsAsync();
-  return status === 'denied' ? { obstacle: 'denied' } : { files: await pickPhotos() };
+  return { obstacle: status === 'denied' ? 'denied' : 'unavailable' };
 }
 
 // A browser makes no copies of chosen files.

@@ -1,6 +1,7 @@
 import { Cancelled, describeError, isDiskFull } from '../../lib/errors';
 import { nameOf } from '../../lib/locations';
 import { isImagePage, pdfRun } from '../../lib/pages/pageList';
+import { pauses } from '../../lib/pause';
 import { copyFile, sizeOf } from '../../services/files';
 import { newId } from '../../services/ids';
 import { drafts } from '../../stores/drafts';
@@ -12,10 +13,12 @@ import { inspectPdf } from '../pdfs/inspectPdf';
 import { unlockPdf } from '../pdfs/unlock';
 import { newDraft, throwIfNoRoom, withAdded } from './draftRecord';
 
-async function takeImage({ uri, type }, filter, newPath) {
+async function takeImage({ uri, type, isScanned }, filter, newPath) {
   const imageUri = newPath(type);
   await copyFile(uri, imageUri);
-  return { pages: [{ id: newId(), imageUri, rotation: 0, filter, scannedAs: nameOf(uri) }] };
+  const page = { id: newId(), imageUri, rotation: 0, filter, scannedAs: nameOf(uri) };
+  // The system's scanner has cropped its pages already.
+  return { pages: [isScanned ? page : { ...page, awaitsSearch: true }] };
 }
 
 async function takePdf({ uri, name }, draft, newPath, options) {
@@ -30,10 +33,9 @@ async function takePdf({ uri, name }, draft, newPath, options) {
 }
 
 // The originals go only once the draft names its copies, so that a kill loses no page.
-async function takeFiles(draft, files, { replacing, signal }) {
-  const { images, pdfs, refusals } = await sortFiles(files, { withPdfs: draft.pages.length > 0, signal });
-  const usable = files.flatMap(({ uri }) => [...images, ...pdfs].find((file) => file.uri === uri) ?? []);
+async function takeFiles(draft, files, { replacing, signal, onProgress }) {
   const filter = draft.pages.findLast(isImagePage)?.filter ?? settings.get().scanFilter;
+  const refusals = [];
   const damaged = [];
   const additions = [];
 
@@ -50,20 +52,28 @@ async function takeFiles(draft, files, { replacing, signal }) {
   }
 
   async function copyAndCommit(newPath) {
-    for (const file of usable) await take(file, newPath);
+    const pause = pauses(signal);
+    for (const [index, file] of files.entries()) {
+      onProgress?.(index, files.length);
+      const sorted = await sortFiles([file], { withPdfs: draft.pages.length > 0, signal });
+      refusals.push(...sorted.refusals);
+      for (const usable of [...sorted.images, ...sorted.pdfs]) await take(usable, newPath);
+      await pause();
+    }
     if (additions.length === 0) return null;
     const add = (current) => withAdded(current, additions, replacing);
     return draft.pages.length > 0 ? drafts.update(draft.id, add) : drafts.add(add(draft));
   }
 
-  const changed = usable.length > 0 ? await drafts.withFiles(draft.id, copyAndCommit) : null;
+  const changed = files.length > 0 ? await drafts.withFiles(draft.id, copyAndCommit) : null;
   await discardPicked(files);
   reportRefusals(refusals, damaged);
   return changed;
 }
 
 /** Puts scanned pages on disk as a new draft, and gives it. With no usable page there is none. */
-export const startDraft = (files, folderId = null) => takeFiles(newDraft(newId(), { folderId }), files, {});
+export const startDraft = (files, folderId = null, options = {}) =>
+  takeFiles(newDraft(newId(), { folderId }), files, options);
 
 /**
  * Appends picked or scanned files, or puts them in the place of the page whose id is `replacing`. Images

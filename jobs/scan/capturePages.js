@@ -1,17 +1,16 @@
 import { strings } from '../../locales';
-import { pickPhotos } from '../../services/photoPicker';
 import { scanPages } from '../../services/scanner';
 import { openSystemSettings } from '../../services/systemSettings';
 import { confirm } from '../../stores/overlays';
 
-const { denied, unavailable } = strings.scan;
+const { denied } = strings.scan;
 
-/** The pages from the document camera, or none. Says what stands in the way, and offers a way round it. */
-export async function capturePages() {
+/** The pages from the system's document camera, or none. Calls `onUnavailable` if it is missing or fails. */
+export async function capturePages(onUnavailable) {
   const { files, obstacle } = await scanPages();
   if (obstacle === 'denied' && (await confirm({ ...denied, confirmLabel: strings.common.openSettings }))) {
     await openSystemSettings();
   }
-  if (obstacle === 'unavailable' && (await confirm(unavailable))) return pickPhotos();
+  if (obstacle === 'unavailable') onUnavailable();
   return files ?? [];
 }

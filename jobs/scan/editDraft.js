@@ -7,8 +7,17 @@ import { withPages, withoutPage } from './draftRecord';
 
 const changePages = (id, change) => drafts.update(id, (draft) => withPages(draft, change));
 
-const changePage = (id, pageId, change) =>
-  changePages(id, (pages) => pages.map((page) => (page.id === pageId ? { ...page, ...change(page) } : page)));
+/** Sets on each page the fields that `change` gives for it, if any. */
+export const changeEachPage = (id, change) =>
+  changePages(id, (pages) =>
+    pages.map((page) => {
+      const fields = change(page);
+      return fields ? { ...page, ...fields } : page;
+    }),
+  );
+
+export const changePage = (id, pageId, change) =>
+  changeEachPage(id, (page) => page.id === pageId && change(page));
 
 export const setDraftTitle = (id, title) => drafts.update(id, { title });
 
@@ -21,8 +30,7 @@ export const rotatePage = (id, pageId) =>
 
 export const filterPage = (id, pageId, filter) => changePage(id, pageId, () => ({ filter }));
 
-export const filterAllPages = (id, filter) =>
-  changePages(id, (pages) => pages.map((page) => (isImagePage(page) ? { ...page, filter } : page)));
+export const filterAllPages = (id, filter) => changeEachPage(id, (page) => isImagePage(page) && { filter });
 
 /** The last page stays. */
 export const deletePage = (id, pageId) =>

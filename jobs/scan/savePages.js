@@ -30,11 +30,17 @@ function fieldsOf(draft, document, isCopy) {
   };
 }
 
-async function saveParts(draft, document, { asNew, signal, onProgress }) {
+/** A page without what only a draft needs. A photo that `shown` had yet to search stays whole. */
+function asSeen({ awaitsSearch, isAutoCropped, undoneCrop, crop, ...page }, shown) {
+  const isUnseen = isAutoCropped && shown.pages.some((seen) => seen.id === page.id && seen.awaitsSearch);
+  return crop && !isUnseen ? { ...page, crop } : page;
+}
+
+async function saveParts(draft, document, { shown = draft, asNew, signal, onProgress }) {
   const isCopy = Boolean(document) && (asNew || editRulesOf(document, 'edit').copyOnly);
   const { title, ...fields } = fieldsOf(draft, document, isCopy);
   const { marks = [] } = document ?? draft;
-  const pages = pagesOf(draft);
+  const pages = pagesOf(draft).map((page) => asSeen(page, shown));
   const parts = splitIntoParts(pages);
 
   async function savePart(index, folder) {
@@ -65,6 +71,7 @@ async function saveParts(draft, document, { asNew, signal, onProgress }) {
 /**
  * Saves a draft to the Document that it edits, or as a new one where there is none, it is protected, or
  * `asNew` is set. Scanned pages beyond the limit of one become further Documents. Gives them all.
+ * `shown` is the draft as it was on screen when Save was tapped.
  */
 export async function savePages(id, typed, options = {}) {
   const draft = { ...drafts.get(id), title: typedTitle(typed) };

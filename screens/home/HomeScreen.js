@@ -23,7 +23,7 @@ export function HomeScreen() {
   const query = useDeferredValue(typed);
   const folderId = folders.useOne(chosenFolderId)?.id ?? null;
   const found = useListedDocuments(query, folderId);
-  const { scan, importFiles, overlay } = useAddDocuments(folderId);
+  const { scan, scanPhotos, importFiles, overlay } = useAddDocuments(folderId);
 
   // Whatever is added has to be in view afterwards.
   const inList = (name, add) => () => {
@@ -39,6 +39,7 @@ export function HomeScreen() {
       onPress: inList('recordings', () => router.navigate('/recorder')),
     },
     { label: home.actions.import, icon: 'download-outline', onPress: inList('documents', importFiles) },
+    { label: home.actions.scanPhotos, icon: 'images-outline', onPress: inList('documents', scanPhotos) },
     { label: home.actions.qr, icon: 'qr-code-outline', onPress: () => router.navigate('/qr') },
     { label: home.actions.cleanup, icon: 'sparkles-outline', onPress: () => router.navigate('/cleanup') },
   ];

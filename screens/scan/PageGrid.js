@@ -6,6 +6,7 @@ import { TileList } from '../../components/TileList';
 import { MAX_DRAGGED_PAGES } from '../../config/scan';
 import { space } from '../../constants/theme';
 import { reportError } from '../../jobs/reportError';
+import { toggleCrop } from '../../jobs/scan/cropPages';
 import { movePage, rotatePage } from '../../jobs/scan/editDraft';
 import { haptics } from '../../services/haptics';
 import { PageTile } from './PageTile';
@@ -86,6 +87,7 @@ export function PageGrid({ draftId, pages, header, onOpen, onDelete }) {
       // In a browser, letting go of a dragged page also clicks it.
       open: (pageId) => isDragging.current || onOpen(pageId),
       rotate: (pageId) => rotatePage(draftId, pageId).catch(reportError),
+      toggleCrop: (pageId) => isDragging.current || toggleCrop(draftId, pageId).catch(reportError),
       remove: onDelete,
     };
   });

@@ -15,12 +15,14 @@ import { strings } from '../../locales';
 import { haptics } from '../../services/haptics';
 import { drafts } from '../../stores/drafts';
 import { inform, showToast } from '../../stores/overlays';
+import { CropEditor } from './crop/CropEditor';
 import { DraftFields } from './DraftFields';
 import { PageGrid } from './PageGrid';
 import { PageSheet } from './PageSheet';
 import { ReviewFooter } from './ReviewFooter';
 import { useAddPages } from './useAddPages';
 import { useLeaveQuestion } from './useLeaveQuestion';
+import { usePageSearch } from './usePageSearch';
 import { usePreparedPages } from './usePreparedPages';
 
 const { review, split } = strings.scan;
@@ -39,9 +41,11 @@ function Review({ draft }) {
   const pages = pagesOf(draft);
   const [title, setTitle] = useState(draft.title);
   const [openPageId, setOpenPageId] = useState(null);
+  const [isCropping, setCropping] = useState(false);
   const job = useJob({ outlivesScreen: true });
   const { run, busy } = job;
-  usePreparedPages(pages, busy);
+  const isSearching = usePageSearch(draft, busy);
+  usePreparedPages(pages, busy || isSearching);
   const leaveBy = useLeaveQuestion(draft, { onLeave: job.cancel });
   const adding = useAddPages(draft, run);
   const error = titleError(title);
@@ -67,7 +71,7 @@ function Review({ draft }) {
       Keyboard.dismiss();
       await unlockDraft(draft);
       options.onProgress(0, pages.length);
-      const saved = await savePages(id, title, { ...options, asNew });
+      const saved = await savePages(id, title, { ...options, asNew, shown: draft });
       haptics.success();
       if (saved.length > 1) showToast({ tone: 'primary', title: split(MAX_PAGES, saved.length) });
       else if (asNew) showToast({ title: review.savedAsNew });
@@ -81,9 +85,19 @@ function Review({ draft }) {
       pages={pages}
       index={openIndex}
       onOpen={setOpenPageId}
+      onCrop={() => setCropping(true)}
       onRetake={adding.retake}
       onDelete={remove}
       onClose={() => setOpenPageId(null)}
+    />
+  );
+
+  const cropEditor = isCropping && sheet && (
+    <CropEditor
+      draftId={id}
+      page={pages[openIndex]}
+      number={openIndex + 1}
+      onClose={() => setCropping(false)}
     />
   );
 
@@ -95,7 +109,7 @@ function Review({ draft }) {
         <IconButton icon="add" tone="primary" label={review.addPages} disabled={busy} onPress={adding.add} />
       }
       footer={<ReviewFooter draft={draft} job={job} canSave={!error} onSave={save} />}
-      overlay={adding.overlay || sheet}
+      overlay={adding.overlay || cropEditor || sheet}
     >
       <View
         collapsable={false}

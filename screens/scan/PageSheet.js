@@ -15,13 +15,13 @@ import { DraftPicture } from './DraftPicture';
 import { PageMoves } from './PageMoves';
 
 const { common } = strings;
-const { review, filters } = strings.scan;
+const { review, filters, crop } = strings.scan;
 
 // The picture takes the height that the controls leave.
 const [CONTROLS_HEIGHT, MIN_PICTURE_HEIGHT] = [420, 190];
 
 /** One page, large enough to check, with all that can be done to it. `onOpen(id)` turns to another. */
-export function PageSheet({ draftId, pages, index, onOpen, onRetake, onDelete, onClose }) {
+export function PageSheet({ draftId, pages, index, onOpen, onCrop, onRetake, onDelete, onClose }) {
   const styles = useStyles();
   const height = Math.max(MIN_PICTURE_HEIGHT, useWindowDimensions().height - CONTROLS_HEIGHT);
   const page = pages[index];
@@ -54,6 +54,7 @@ export function PageSheet({ draftId, pages, index, onOpen, onRetake, onDelete, o
         />
       )}
       <ActionRow>
+        {isImagePage(page) && <ActionButton icon="crop" label={crop.open} onPress={onCrop} />}
         <ActionButton
           repeats
           icon="refresh"

@@ -7,6 +7,7 @@ import { radius, shadows, space } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { movesFrom } from '../../lib/pages/pageOrder';
 import { strings } from '../../locales';
+import { CropToggle } from './CropToggle';
 import { DraftPicture } from './DraftPicture';
 
 const { review } = strings.scan;
@@ -34,6 +35,7 @@ export function PageTile({ page, index, count, actions, isInView }) {
           label={review.preview(number)}
         />
       </Touchable>
+      <CropToggle page={page} number={number} onPress={() => actions.current.toggleCrop(page.id)} />
       <View style={styles.bar}>
         <Text variant="cardTitle" aria-hidden style={styles.number}>
           {number}

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { useJob } from '../../hooks/useJob';
 import { importFiles } from '../../jobs/importing/importFiles';
-import { reportImport } from '../../jobs/importing/reportImport';
 import { startDraft } from '../../jobs/scan/addToDraft';
-import { capturePages } from '../../jobs/scan/capturePages';
 import { strings } from '../../locales';
 import { pickFiles } from '../../services/filePicker';
 import { pickPhotos } from '../../services/photoPicker';
 import { choose } from '../../stores/overlays';
+import { scanPaper } from './camera/scanPaper';
 import { ImportProgress } from './ImportProgress';
+import { useImportNotice } from './useImportNotice';
 
 const { importing } = strings.scan;
 
@@ -22,21 +22,24 @@ export const openDraft = ({ id }) => router.navigate(`/scan/${id}`);
 /** Home's Scan and Import, which add to the folder given. `overlay` shows an import's progress. */
 export function useAddDocuments(folderId) {
   const { run, progress, cancel } = useJob();
+  const notice = useImportNotice();
 
-  const scan = () =>
-    run(async () => {
-      const draft = await startDraft(await capturePages(), folderId);
-      if (draft) openDraft(draft);
-    });
+  async function review(files, options) {
+    const draft = await startDraft(files, folderId, options);
+    if (draft) openDraft(draft);
+  }
+  const scan = () => run(async () => review(await scanPaper(folderId ? { folderId } : {})));
+  const scanPhotos = () => run(async (options) => review(await pickPhotos(options), options));
 
   const pickAndImport = () =>
     run(async (options) => {
+      notice.stopLooking();
       const source = await choose({ title: importing.from, options: SOURCES });
       const files = await source?.pick(options);
-      if (files?.length) reportImport(await importFiles(files, { folderId, ...options }));
+      if (files?.length) notice.report(await importFiles(files, { folderId, ...options }));
     });
 
   const overlay = progress && <ImportProgress progress={progress} onCancel={cancel} />;
 
-  return { scan, importFiles: pickAndImport, overlay };
+  return { scan, scanPhotos, importFiles: pickAndImport, overlay };
 }

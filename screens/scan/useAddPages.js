@@ -3,18 +3,18 @@ import { UserError, describeError } from '../../lib/errors';
 import { reportRefusals } from '../../jobs/importing/reportRefusals';
 import { unlockDocument } from '../../jobs/pdfs/unlock';
 import { addToDraft } from '../../jobs/scan/addToDraft';
-import { capturePages } from '../../jobs/scan/capturePages';
 import { addDocument } from '../../jobs/scan/draftFromDocument';
 import { strings } from '../../locales';
 import { pickFiles } from '../../services/filePicker';
 import { pickPhotos } from '../../services/photoPicker';
 import { choose } from '../../stores/overlays';
+import { scanPaper } from './camera/scanPaper';
 import { DocumentPicker } from './DocumentPicker';
 
 const { addFrom, review } = strings.scan;
 
-const SOURCES = [
-  { ...addFrom.scanner, icon: 'scan-outline', pick: capturePages },
+const sourcesFor = (draftId) => [
+  { ...addFrom.scanner, icon: 'scan-outline', pick: () => scanPaper({ draftId }) },
   { ...addFrom.photos, icon: 'images-outline', pick: pickPhotos },
   { ...addFrom.files, icon: 'folder-open-outline', pick: pickFiles },
   { ...addFrom.documents, icon: 'documents-outline' },
@@ -26,12 +26,13 @@ export function useAddPages({ id, documentId }, run) {
 
   const add = () =>
     run(async ({ signal }) => {
-      const source = await choose({ title: review.addPages, options: SOURCES });
+      const source = await choose({ title: review.addPages, options: sourcesFor(id) });
       if (source?.pick) await addToDraft(id, await source.pick({ signal }), { signal });
       else setPicking(Boolean(source));
     });
 
-  const retake = (replacing) => run(async () => addToDraft(id, await capturePages(), { replacing }));
+  const retake = (replacing) =>
+    run(async () => addToDraft(id, await scanPaper({ draftId: id, replacing }), { replacing }));
 
   const merge = (picked) =>
     run(async () => {

@@ -18,7 +18,7 @@ const STAY = { label: leave.stay, icon: 'create-outline' };
 export function useLeaveQuestion(draft, { onLeave }) {
   const navigation = useNavigation();
   const isSettled = useRef(false);
-  const label = draft.documentId ? leave.discardChanges : leave.discard;
+  const label = draft?.documentId ? leave.discardChanges : leave.discard;
   const discard = { label, icon: 'trash-outline', tone: 'error' };
 
   function decide() {
@@ -26,7 +26,7 @@ export function useLeaveQuestion(draft, { onLeave }) {
     return isUnchanged(draft) ? discard : choose({ title: leave.title, options: [STAY, KEEP, discard] });
   }
 
-  usePreventRemove(true, async ({ data }) => {
+  usePreventRemove(Boolean(draft), async ({ data }) => {
     const answer = await decide();
     if (answer !== KEEP && answer !== discard) return;
     onLeave();

@@ -14,7 +14,11 @@ const pageSource = (name) => path.join(__dirname, 'page', name);
 /** Draws the samples unless their code is unchanged, and gives the list of them. */
 async function drawSamples() {
   const stamp = `${SAMPLES}/.stamp.json`;
-  const sources = fingerprint(['scripts/demo/samples.js', 'scripts/demo/drawings.js']);
+  const sources = fingerprint([
+    'scripts/demo/samples.js',
+    'scripts/demo/drawings.js',
+    'scripts/generate/samples',
+  ]);
   if (readStamp(stamp)?.sources !== sources) {
     writeStamp(stamp, { sources, samples: await writeSamples(path.join(ROOT, SAMPLES), '/demo/') });
   }

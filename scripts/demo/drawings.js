@@ -1,33 +1,4 @@
-const { GlobalFonts, createCanvas } = require('@napi-rs/canvas');
-
-GlobalFonts.registerFromPath(
-  require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
-  'Inter',
-);
-
-const CLAUSES = [
-  'The tenant pays the rent on the first day of each month.',
-  'The landlord keeps the roof, walls and heating in repair.',
-  'A deposit of two months’ rent is held for the whole term.',
-  'Either party may end this lease with ninety days’ notice.',
-  'All keys are returned on the last day of the tenancy.',
-];
-
-/** `paint` works in units of a thousandth of the width. */
-function drawing(width, height, background, paint) {
-  const canvas = createCanvas(width, height);
-  const pen = canvas.getContext('2d');
-  pen.fillStyle = background;
-  pen.fillRect(0, 0, width, height);
-  pen.scale(width / 1000, width / 1000);
-  paint(pen);
-  return canvas;
-}
-
-function write(pen, text, size, x, y, color = '#1b1b1f') {
-  Object.assign(pen, { font: `${size}px Inter`, fillStyle: color });
-  pen.fillText(text, x, y);
-}
+const { drawing, write } = require('../generate/samples/drawing');
 
 /** A camera's noise, which makes a JPEG as large as a real one. */
 function withGrain(canvas, strength) {
@@ -42,16 +13,6 @@ function withGrain(canvas, strength) {
   pen.putImageData(image, 0, 0);
   return canvas;
 }
-
-const drawPage = (number) =>
-  drawing(1654, 2339, '#efede8', (pen) => {
-    write(pen, 'Sample lease', 34, 90, 130);
-    write(pen, `Page ${number}`, 150, 84, 300, `hsl(${120 * number}, 70%, 32%)`);
-    for (let line = 0; line < 16; line++) {
-      write(pen, `${number}.${line + 1}`, 26, 90, 430 + 56 * line);
-      write(pen, CLAUSES[(number + line) % CLAUSES.length], 26, 170, 430 + 56 * line);
-    }
-  });
 
 /** Hills under a sun, which `scene` decides. `pan` moves the camera sideways, as between two shots. */
 const drawLandscape = (scene, { pan = 0, width = 1600 } = {}) =>
@@ -76,8 +37,8 @@ const drawScreenshot = (title, detail) =>
   drawing(780, 1688, '#ffffff', (pen) => {
     pen.fillStyle = '#24408e';
     pen.fillRect(0, 0, 1000, 900);
-    write(pen, title, 100, 80, 800, '#ffffff');
+    write(pen, title, 100, 80, 800, { color: '#ffffff' });
     write(pen, detail, 130, 80, 1180);
   });
 
-module.exports = { drawLandscape, drawPage, drawScreenshot, withGrain };
+module.exports = { drawLandscape, drawScreenshot, withGrain };

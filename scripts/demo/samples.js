@@ -2,11 +2,12 @@ const fs = require('node:fs');
 const path = require('node:path');
 const { PDFDocument, PageSizes } = require('pdf-lib');
 const QRCode = require('qrcode');
-const { drawLandscape, drawPage, drawScreenshot, withGrain } = require('./drawings');
+const { drawLeasePage } = require('../generate/samples/lease');
+const { drawLandscape, drawScreenshot, withGrain } = require('./drawings');
 
 const PAGE_NUMBERS = [1, 2, 3];
 const JPEG_QUALITY = 92;
-const GRAIN_FOR_5_MB = 18;
+const GRAIN_FOR_5_MB = 23;
 
 const takenOn = (day, second = 0) => ({ takenAt: Date.UTC(2026, 5, day, 12, 0, second) });
 
@@ -30,14 +31,14 @@ const drawPhotos = () => [
 async function scannedPdf() {
   const pdf = await PDFDocument.create();
   for (const number of PAGE_NUMBERS) {
-    const jpeg = withGrain(drawPage(number), GRAIN_FOR_5_MB).encodeSync('jpeg', JPEG_QUALITY);
+    const jpeg = withGrain(drawLeasePage(number), GRAIN_FOR_5_MB).encodeSync('jpeg', JPEG_QUALITY);
     const page = pdf.addPage(PageSizes.A4);
     page.drawImage(await pdf.embedJpg(new Uint8Array(jpeg)), page.getSize());
   }
   return pdf.save();
 }
 
-/** Writes the samples into a folder that is served at `address`, and gives `{ pages, code, photos }`. */
+/** Writes the samples into a folder that is served at `address`, and gives `{ code, photos }`. */
 async function writeSamples(folder, address) {
   fs.rmSync(folder, { recursive: true, force: true });
   fs.mkdirSync(folder, { recursive: true });
@@ -51,7 +52,6 @@ async function writeSamples(folder, address) {
 
   save('Lease.pdf', await scannedPdf());
   return {
-    pages: PAGE_NUMBERS.map((number) => saveDrawing(`Page ${number}.jpg`, drawPage(number))),
     code: save('Code.png', await QRCode.toBuffer('https://example.com/menu', { scale: 8 })),
     photos: drawPhotos().map(([name, canvas, fields]) => ({
       ...saveDrawing(name.replace('.mov', '.jpg'), canvas),

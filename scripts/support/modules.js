@@ -3,14 +3,18 @@ const path = require('node:path');
 const { ROOT } = require('./commands');
 const { installWhatIsMissing } = require('./install');
 
-/** Installs what is missing, then lets `require` load files written as the app's are (`import`, no extensions). */
-function enableAppModules() {
-  installWhatIsMissing();
+/** Lets `require` load files written as the app's are (`import`, no extensions). */
+function compileAppModules() {
   const { transformSync } = require('esbuild');
   process.setSourceMapsEnabled(true);
   require('pirates').addHook(
     (code, sourcefile) => transformSync(code, { format: 'cjs', sourcemap: 'inline', sourcefile }).code,
   );
+}
+
+function enableAppModules() {
+  installWhatIsMissing();
+  compileAppModules();
 }
 
 /** The names of the scripts that lie directly in a folder of the project. */
@@ -21,4 +25,4 @@ function scriptNames(folder) {
     .map((name) => path.basename(name, '.js'));
 }
 
-module.exports = { enableAppModules, scriptNames };
+module.exports = { compileAppModules, enableAppModules, scriptNames };

@@ -6,7 +6,7 @@ import { createFolder } from '../../jobs/folders';
 import { applyWatermark } from '../../jobs/watermark/applyWatermark';
 import { drafts } from '../../stores/drafts';
 import { documents } from '../../stores/library';
-import { goTo, openApp, restartApp, see, tap, type } from '../support/app';
+import { goTo, openApp, restartApp, saveAndShare, see, tap, type } from '../support/app';
 import { device, filesOnDisk } from '../support/device';
 import { addImportedDocument } from '../support/importedDocument';
 import { coloredPages } from '../support/pageImages';
@@ -29,13 +29,6 @@ async function edit(document) {
   await goTo(`/document/${document.id}`);
   await tap('Edit pages');
   await seePages(document.pageCount);
-}
-
-async function saveAndShare(button = 'Save') {
-  await tap(button);
-  await tap('Share / Export');
-  await waitFor(() => expect(device.shared).toHaveLength(1));
-  return device.shared.pop();
 }
 
 beforeEach(restart);

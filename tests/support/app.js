@@ -51,3 +51,11 @@ export async function tap(name, role = 'button', touchOptions) {
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 export const see = (text) => screen.findByText(text);
+
+/** From Page review. Gives the `{ name, bytes }` that Share delivers. */
+export async function saveAndShare(button = 'Save') {
+  await tap(button);
+  await tap('Share / Export');
+  await waitFor(() => expect(device.shared).toHaveLength(1));
+  return device.shared.pop();
+}

@@ -1,4 +1,4 @@
 /* global SAMPLES -- filled in by buildDemo.js */
-export const { pages, code, photos } = SAMPLES;
+export const { code, photos } = SAMPLES;
 
 export const addressOf = ({ path }) => location.origin + path;

@@ -1,5 +1,5 @@
 // Drives tests/standIns from the demo's controls, through the globals that browser tests set.
-import { addressOf, pages, photos } from './samples';
+import { addressOf, photos } from './samples';
 import { change, state } from './state';
 
 export const remainingPhotos = () => photos.filter(({ name }) => !state.deletedPhotos.includes(name));
@@ -17,12 +17,10 @@ const photoLibrary = {
   },
 };
 
-const samplePages = () => pages.map((page) => ({ name: page.name, uri: addressOf(page) }));
-
 export const connectStandIns = () =>
   Object.defineProperties(globalThis, {
     photoLibraryStandIn: { value: photoLibrary },
-    scannerStandIn: { get: () => (state.camera === 'sample' ? { files: samplePages() } : undefined) },
+    scannerStandIn: { get: () => ({ seesSamples: state.camera === 'sample' }) },
     speechStandIn: { get: () => ({ problem: state.speech || null }) },
     billingStandIn: {
       get: () => ({ result: state.store, plan: state.plan }),

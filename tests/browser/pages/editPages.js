@@ -9,7 +9,7 @@ const { review, addFrom, merge } = strings.scan;
 
 /** Page review on a saved Document. A step gives the app's message if it refused, and otherwise null. */
 export function editPagesPage(page) {
-  const { tile, leave } = scanPage(page);
+  const { tile, leave, keepWhole } = scanPage(page);
   const saveAsNew = button(page, review.saveAsNew);
   const problem = page.getByRole('alert');
   const isIdle = () =>
@@ -79,7 +79,9 @@ export function editPagesPage(page) {
     async addFiles(files) {
       await chooseFiles(page, () => chooseSource('files'), files);
       await isIdle();
-      return takeRefusals(page);
+      const message = await takeRefusals(page);
+      await keepWhole();
+      return message;
     },
     /** Of Documents with one title, the oldest comes first. */
     async addDocuments(titles) {

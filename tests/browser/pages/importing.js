@@ -9,8 +9,8 @@ export function importPage(page) {
   return {
     /** From Home; `from` is files or photos. Gives the message about refused files, or null. */
     async importFiles(files, from = 'files') {
-      if (await toast.isVisible()) await toast.waitFor({ state: 'hidden', timeout: 10_000 });
       await homePage(page).add('import');
+      if (await toast.isVisible()) await toast.waitFor({ state: 'hidden', timeout: 10_000 });
       const source = dialog(page).getByText(strings.scan.importing[from], { exact: true });
       await chooseFiles(page, () => source.click(), files);
       await toast

@@ -1,5 +1,5 @@
 import { strings } from '../../../locales';
-import { answerDialog, button, dialog } from './controls';
+import { answerDialog, button, centreOf, dialog } from './controls';
 import { documentDetailPage } from './documentDetail';
 import { homePage } from './home';
 import { chooseFiles } from './system';
@@ -22,22 +22,32 @@ export async function takeRefusals(page) {
 export function scanPage(page) {
   const saveButton = button(page, common.save);
   const tile = (number) => page.getByRole('button', { name: new RegExp(`^Page ${number} of`) });
-  const centreOf = async (locator) => {
-    const { x, y, width, height } = await locator.boundingBox();
-    return [x + width / 2, y + height / 2];
-  };
 
   const actions = {
     saveButton,
     tile,
     /** From Home. Waits for Page review, or for the dialog that says why files were refused. */
-    async scan(files) {
-      await chooseFiles(page, () => homePage(page).add('scan'), files);
+    async pickPhotos(files) {
+      await chooseFiles(page, () => homePage(page).add('scanPhotos'), files);
       await saveButton
         .or(page.getByRole('dialog', { name: /left out/ }))
         .first()
         .waitFor(LONG_JOB);
     },
+    async keepWhole() {
+      const control = button(page, scan.crop.keepWhole);
+      // It goes by itself when the search ends without a crop, and a locator would then wait for ever.
+      const [shown] = await control.elementHandles();
+      await shown?.click().catch(() => {});
+      await control.waitFor({ state: 'hidden' });
+    },
+    searchDone: () =>
+      page
+        .getByText(scan.crop.searching)
+        .or(page.getByText(scan.crop.cropping))
+        .waitFor({ state: 'hidden', ...LONG_JOB }),
+    /** Opens pictures in Page review, whole. */
+    scan: (files) => actions.pickPhotos(files).then(actions.keepWhole),
     setTitle: (title) => page.getByRole('textbox', { name: common.title }).fill(title),
     async setFilter(filter) {
       const name = scan.filters[filter];
