@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBackButton } from '../hooks/useBackButton';
+import { useHoldsReading } from '../hooks/useHoldsReading';
 import { useColors } from '../hooks/useTheme';
 import { onSingleTap } from './Touchable';
 
@@ -12,6 +13,7 @@ import { onSingleTap } from './Touchable';
 export function Modal({ label, onClose, onTapOutside, opensKeyboard, children }) {
   useBackButton(onClose);
   useAnnouncement(label);
+  useHoldsReading();
   useEffect(() => {
     if (!opensKeyboard) Keyboard.dismiss();
   }, [opensKeyboard]);

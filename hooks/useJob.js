@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { reportError } from '../jobs/reportError';
+import { holdReading } from '../stores/reading';
 
 const IDLE = { busy: false, progress: null };
 
@@ -21,12 +22,14 @@ export function useJob({ outlivesScreen } = {}) {
       if (running.current === controller) setState({ busy: true, progress: { done, total } });
     };
     setState({ busy: true, progress: null });
+    const release = holdReading();
     try {
       return await job({ signal: controller.signal, onProgress });
     } catch (error) {
       onError(error);
       return undefined;
     } finally {
+      release();
       running.current = null;
       setState(IDLE);
     }

@@ -1,7 +1,8 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { createTypeface } from '../lib/pdfText/typeface';
-import { readBundledFile } from '../services/bundledFiles';
+import { locateBundledFile } from '../services/bundledFiles';
+import { readBytes } from '../services/files';
 import { loadPlatformFont } from '../services/platformFont';
 
 const FONT_FILES = { regular: Inter_400Regular, bold: Inter_700Bold };
@@ -13,7 +14,7 @@ export async function loadTypeface(weight) {
   if (!typefaces.has(weight)) {
     const [{ default: fontkit }, bytes] = await Promise.all([
       import('@pdf-lib/fontkit'),
-      readBundledFile(FONT_FILES[weight]),
+      locateBundledFile(FONT_FILES[weight]).then(readBytes),
     ]);
     typefaces.set(
       weight,

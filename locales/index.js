@@ -12,6 +12,7 @@ import { recording } from './en/recording';
 import { scan } from './en/scan';
 import { settings } from './en/settings';
 import { sharing } from './en/sharing';
+import { text } from './en/text';
 import { watermark } from './en/watermark';
 
 export const strings = {
@@ -29,5 +30,6 @@ export const strings = {
   scan,
   settings,
   sharing,
+  text,
   watermark,
 };

@@ -1,4 +1,3 @@
 import { Asset } from 'expo-asset';
-import { readBytes } from './files';
 
-export const readBundledFile = (asset) => readBytes(new URL(Asset.fromModule(asset).uri, location.href).href);
+export const locateBundledFile = async (asset) => new URL(Asset.fromModule(asset).uri, location.href).href;

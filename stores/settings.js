@@ -1,4 +1,5 @@
 import { defaultLanguageFor } from '../config/languages';
+import { readingLanguageFor } from '../config/reading';
 import { deviceLanguageTag } from '../services/deviceLanguage';
 import { createSingleRecord } from './createSingleRecord';
 
@@ -7,4 +8,5 @@ export const settings = createSingleRecord('settings', {
   scanFilter: 'original',
   compressionLevel: 'medium',
   language: defaultLanguageFor(deviceLanguageTag()),
+  readingLanguage: readingLanguageFor(deviceLanguageTag()),
 });

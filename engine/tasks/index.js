@@ -6,6 +6,7 @@ import { findCorners } from './findCorners';
 import { recodeBilevel } from './recodeBilevel';
 import { recodePicture } from './recodePicture';
 import { deflateStreams, readContents } from './streams';
+import { readText } from './readText';
 
 /**
  * What `runInEngine` can run. A task is `(params, { read }) => result`, where `read(name)` resolves with
@@ -22,4 +23,5 @@ export const TASKS = {
   readContents,
   recodeBilevel,
   recodePicture,
+  readText,
 };

@@ -27,6 +27,13 @@ async function storePages({ baseUri, pages }, pdfPath, newPath) {
   return stored;
 }
 
+async function storeText({ text }, pdfPath, newPath) {
+  if (!text?.uri || liesBeside(text.uri, pdfPath)) return text;
+  const uri = newPath('json');
+  await copyFile(text.uri, uri);
+  return { ...text, uri };
+}
+
 /** Writes the files of `publish` to `newPath(extension)`, and gives the Document's fields that describe them. */
 export async function writeVersion(base, marks, newPath) {
   const marksByPage = pagesOf(base).map((page) => marksOn(page, marks));
@@ -38,6 +45,7 @@ export async function writeVersion(base, marks, newPath) {
   if (!appends && liesBeside(base.baseUri, baseUri)) baseUri = base.baseUri;
   else await (base.isSpare ? moveFile : copyFile)(base.baseUri, baseUri);
   const pages = await storePages(base, baseUri, newPath);
+  const text = await storeText(base, baseUri, newPath);
 
   const fileUri = copies ? newPath('pdf') : baseUri;
   if (copies) await writeMarkedCopy(baseUri, fileUri, marksByPage);
@@ -47,7 +55,17 @@ export async function writeVersion(base, marks, newPath) {
   }
   const sizeBytes = await sizeOf(fileUri);
   const { protection = null } = base;
-  return { fileUri, baseUri, sizeBytes, pages, pageCount: marksByPage.length, marks, watermark, protection };
+  return {
+    fileUri,
+    baseUri,
+    sizeBytes,
+    pages,
+    pageCount: marksByPage.length,
+    marks,
+    watermark,
+    protection,
+    text,
+  };
 }
 
 function numbered(pages, documentId) {
@@ -60,24 +78,25 @@ function numbered(pages, documentId) {
 }
 
 /** Writes the files of `publish`, and gives what `finish` makes of the change that would show them. */
-function withVersion(base, marks, { id, fields, signal }, finish) {
+function withVersion(base, marks, { id, fields, signal, keepsDate, maxBytes }, finish) {
   const documentId = id ?? newId();
   return documents.withFiles(documentId, async (newPath) => {
     const version = await writeVersion(base, marks, newPath);
     throwIfCancelled(signal);
+    if (version.sizeBytes > (maxBytes ?? Infinity)) return null;
     const record = { ...fields, ...version, id: documentId, pages: numbered(version.pages, documentId) };
     // A Document keeps the limit that it was fitted under only while it is under it.
     if (version.sizeBytes > (record.fitBytes ?? documents.get(id)?.fitBytes)) record.fitBytes = undefined;
-    return finish(
-      id ? documentChange(id, record) : documents.change(documentId, () => newDocumentRecord(record)),
-    );
+    const change = keepsDate ? documents.changeFields : documentChange;
+    return finish(id ? change(id, record) : documents.change(documentId, () => newDocumentRecord(record)));
   });
 }
 
 /**
- * Makes a base, `{ baseUri, pages, protection }`, with `marks` over it, the file of the Document `id`, or of a new one,
- * and gives its record. A base that `isSpare` is moved and not copied. `fields` are set as well, and the
- * changes `alongside` are made in the same step.
+ * Makes a base, `{ baseUri, pages, protection, text }`, with `marks` over it, the file of the Document `id`,
+ * or of a new one, and gives its record. A base that `isSpare` is moved and not copied. `fields` are set as
+ * well, and the changes `alongside` are made in the same step. A file of over `maxBytes` changes nothing,
+ * and gives null.
  */
 export const publish = (base, marks, { alongside = [], ...target }) =>
   withVersion(base, marks, target, (change) => commit(change, ...alongside));

@@ -2,24 +2,28 @@
 // for each picture, the part of the new file that it has become.
 import { UserError } from '../../lib/errors';
 import { partOf } from '../../lib/locations';
+import { turnedBy } from '../../lib/words/pageWords';
 import { strings } from '../../locales';
 import { readBytes, writeInPieces } from '../../services/files';
 import { openStoredPdf, storePdf } from '../pdfs/storedPdf';
+import { appendLayer } from '../text/drawLayer';
 
 /** Holds one picture in memory at a time. */
-async function writePictures(entries, path, { pause }) {
+async function writePictures(entries, path, { pause, words }) {
   const { startPdf } = await import('../../lib/pdf/pdfWriter');
-  return writeInPieces(path, async (write) => {
+  const places = [];
+  await writeInPieces(path, async (write) => {
     const pdf = await startPdf(write);
-    const places = [];
     for (const { picture, source } of entries) {
       await pause();
       const bytes = await readBytes(picture.uri);
       places.push(partOf(path, await pdf.addPage({ ...picture, bytes }, source.rotation), bytes.length));
     }
     await pdf.finish();
-    return { places };
   });
+  const layerOf = ({ source }) => words.get(source)?.isLaid && turnedBy(words.get(source), source.rotation);
+  await appendLayer(path, entries.map(layerOf), pause);
+  return { places };
 }
 
 const isOneWholePdf = (pages) =>
@@ -34,7 +38,7 @@ async function assemble(pages, pause) {
 }
 
 /** Carries the pages of PDFs over as they are, which takes those files in memory. */
-async function writeWithPdfPages(entries, path, { pause, openPdf, saveOptions }) {
+async function writeWithPdfPages(entries, path, { pause, words, openPdf, saveOptions }) {
   const { pictureStreamOf } = await import('../../lib/pdf/pdfWriter');
   const { passwordOf } = await import('../../lib/pdf/encryption');
   const sources = new Map();
@@ -43,7 +47,7 @@ async function writeWithPdfPages(entries, path, { pause, openPdf, saveOptions })
   }
   const images = entries.filter(({ picture }) => picture);
   const scanPath = `${path}.pictures`;
-  if (images.length > 0) await writePictures(images, scanPath, { pause });
+  if (images.length > 0) await writePictures(images, scanPath, { pause, words });
   const scan = images.length > 0 && (await openStoredPdf(scanPath));
   const streams = new Map(images.map((entry, index) => [entry, pictureStreamOf(scan.getPage(index).node)]));
 

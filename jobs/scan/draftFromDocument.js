@@ -5,6 +5,7 @@ import { copyFile, sizeOf } from '../../services/files';
 import { newId } from '../../services/ids';
 import { draftEditing, drafts } from '../../stores/drafts';
 import { workOn } from '../documents/documentQueue';
+import { copyWords } from '../text/carryWords';
 import { throwIfMissing } from '../throwIfMissing';
 import { newDraft, throwIfNoRoom, withAdded } from './draftRecord';
 
@@ -20,7 +21,11 @@ async function copyPages(document, draft, newPath) {
     if (fileOf(location) === fileOf(baseUri)) return inCopy(location, baseCopy);
     return copies.set(location, newPath('jpg')).get(location);
   }
-  const pages = document.pages.map(({ documentId, index, ...page }) => relocated(page, copyOf));
+  const wordsAt = await copyWords(document, newPath);
+  const pages = document.pages.map(({ documentId, index, ...page }) => ({
+    ...relocated(page, copyOf),
+    wordsAt: wordsAt?.({ ...page, index }),
+  }));
   for (const [from, toPath] of copies) await copyFile(from, toPath);
   return { pages, protection, isSigned, pdfBytes };
 }

@@ -23,12 +23,12 @@ function visibleBox(node) {
 /**
  * A pdf-lib page as a reader shows it: cropped and turned. `width` and `height` are in the page's own
  * units, each `userUnit` points long. `matrix` takes a point measured from the bottom left of what is
- * shown to the page's coordinates, so that what is drawn under it appears upright.
+ * shown to the page's coordinates, so that what is drawn under it appears upright. `turn` turns it further.
  */
-export function pageGeometry({ node }) {
+export function pageGeometry({ node }, turn = 0) {
   const [left, bottom, right, top] = visibleBox(node);
   const turns = (numberOf(inheritedValue(node, 'Rotate')) ?? 0) / 90;
-  const quarter = Number.isInteger(turns) ? ((turns % 4) + 4) % 4 : 0;
+  const quarter = ((Number.isInteger(turns) ? turns % 4 : 0) + 4 + turn / 90) % 4;
   const sides = [right - left, top - bottom];
   const [width, height] = quarter % 2 ? sides.reverse() : sides;
   const userUnit = numberOf(valueAt(node, 'UserUnit'));

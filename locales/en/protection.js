@@ -10,6 +10,8 @@ export const protection = {
   },
   tooLarge: {
     edit: (megabytes) => `The pages of PDFs over ${megabytes} MB can’t be edited.`,
+    text: (megabytes) =>
+      `PDFs over ${megabytes} MB can’t be made searchable. Sheaf still finds this one by its words.`,
     merge: (megabytes) => `PDFs can be merged up to ${megabytes} MB in all.`,
     compress: (megabytes) => `PDFs over ${megabytes} MB can’t be compressed. You can still share this one.`,
     watermark: (megabytes) => `PDFs over ${megabytes} MB can’t be watermarked. You can still share this one.`,

@@ -9,6 +9,7 @@ export const settings = {
   defaults: 'Defaults',
   scanFilter: 'Scan filter',
   compressionLevel: 'Compression level',
+  readingLanguage: 'Text recognition',
   language: 'Transcription language',
   history: 'History',
   clearHistory: 'Clear history',

@@ -15,13 +15,16 @@ import { useBackup } from './useBackup';
 
 const text = strings.settings;
 
+const optionsOf = (labels) => Object.entries(labels).map(([value, label]) => ({ value, label }));
+
 const CHOICES = {
-  scanFilter: Object.entries(strings.scan.filters).map(([value, label]) => ({ value, label })),
+  scanFilter: optionsOf(strings.scan.filters),
   compressionLevel: Object.entries(strings.compression.levels).map(([value, { name, use }]) => ({
     value,
     label: name,
     detail: use,
   })),
+  readingLanguage: optionsOf(strings.text.languages),
   language: LANGUAGES.map(({ tag, name }) => ({ value: tag, label: name })),
 };
 

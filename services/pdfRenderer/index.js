@@ -1,4 +1,4 @@
-// Every function's `options` are `{ signal, password }`.
+// Every function's `options` are `{ signal, password, background }`.
 import { RENDERER } from '../../config/pdfs';
 import { toBase64 } from '../../lib/base64';
 import { UserError } from '../../lib/errors';
@@ -11,10 +11,10 @@ const askRenderer = connectToView('pdfRenderer', RENDERER, strings.pdfs.renderer
 
 const read = async (location, start, length) => toBase64(await readRange(location, start, length));
 
-async function ask(location, request, { signal, password } = {}) {
+async function ask(location, request, { password, ...options } = {}) {
   const size = await sizeOf(location);
   if (size === null) throw new UserError(strings.common.errors.fileMissing);
-  const answer = await askRenderer({ ...request, file: { location, size, password } }, { read, signal });
+  const answer = await askRenderer({ ...request, file: { location, size, password } }, { ...options, read });
   if (answer.failure === 'read') throw new Error(answer.message);
   return answer;
 }

@@ -89,6 +89,7 @@ test('the photos fill every group, stay deleted over a reload, and come back wit
 
 test('the demo does not start on a library that it did not make', async ({ launch }) => {
   const { page } = await launch({
+    readsText: true,
     before: (blank) => blank.addInitScript(() => localStorage.setItem('document:mine', '{}')),
   });
   await expect(page.getByText('holds data that is not the demo’s')).toBeVisible();

@@ -4,14 +4,24 @@ import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { device, powerOn } from './device';
 import { touch, whyOutOfReach } from './finger';
+import { READING_OFF_ENTRY } from './readingOff';
 
 // The router's own renderRouter forces fake timers, under which real files and images never finish.
 
 configure({ asyncUtilTimeout: 40_000 });
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
+/** A test that wants text recognition stores a `readingLanguage` before it opens the app. */
+function turnReadingOffUnlessChosen() {
+  const [key, off] = READING_OFF_ENTRY;
+  const stored = JSON.parse(device.records.get(key) ?? off);
+  const text = JSON.stringify({ ...stored, record: { ...JSON.parse(off).record, ...stored.record } });
+  for (const records of [device.records, device.savedRecords]) records.set(key, text);
+}
+
 /** Launches the app, and waits for Home or for another text. */
 export async function openApp(firstText = 'Library') {
+  turnReadingOffUnlessChosen();
   device.isLaunching = true;
   await render(<ExpoRoot context={getMockContext(path.join(__dirname, '../../app'))} location="/" />);
   device.isLaunching = false;

@@ -12,7 +12,7 @@ function workerScript() {
     target: 'es2020',
     logLevel: 'error',
     // Emscripten's loaders ask for these only in Node.
-    external: ['fs', 'path'],
+    external: ['crypto', 'fs', 'path'],
     loader: { '.wasm': 'binary' },
     define: { 'import.meta.url': '"file:///"' },
   });

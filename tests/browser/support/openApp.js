@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { findChromium } from '../../../scripts/support/chromium';
 import { buildWeb } from '../../../scripts/support/webBuild';
 import { serveWeb } from '../../../scripts/support/webServer';
+import { READING_OFF_ENTRY } from '../../support/readingOff';
 
 const ALL_PERMISSIONS = ['camera', 'microphone', 'clipboard-read', 'clipboard-write'];
 const SETTLE_MS = 500;
@@ -58,10 +59,14 @@ async function watchForProblems(context, origin) {
   return problems;
 }
 
+function storeUnlessSet([key, text]) {
+  if (location.protocol === 'http:') localStorage[key] ??= text;
+}
+
 /**
  * Opens the release web build at phone size with empty storage, in `browser` or a Chromium of its own.
  * `camera` is an image and `microphone` a WAV file (bytes or a path); `before(page)` runs ahead of loading.
- * `build` is another folder to serve.
+ * `build` is another folder to serve. Text recognition is turned off, unless it `readsText`.
  */
 export async function openApp({
   path: route = '/',
@@ -75,6 +80,7 @@ export async function openApp({
   camera,
   microphone,
   before,
+  readsText = false,
   ...contextOptions
 } = {}) {
   const server = await serveWeb(build);
@@ -113,6 +119,7 @@ export async function openApp({
     },
   };
   try {
+    if (!readsText) await context.addInitScript(storeUnlessSet, READING_OFF_ENTRY);
     await before?.(page);
     await page.goto(route);
   } catch (error) {
