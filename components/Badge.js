@@ -4,6 +4,7 @@ import { space, tint } from '../constants/theme';
 import { useColors } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export function Badge({ label, icon, tone = 'secondary' }) {
   return (
@@ -15,6 +16,13 @@ export function Badge({ label, icon, tone = 'secondary' }) {
     </View>
   );
 }
+
+/** A badge that can be tapped. It takes little more room than one that cannot. */
+export const BadgeButton = ({ label, busyLabel, icon, tone = 'primary', onPress }) => (
+  <Touchable label={label} onPress={onPress} style={styles.target}>
+    <Badge tone={tone} icon={icon} label={busyLabel || label} />
+  </Touchable>
+);
 
 /** What every item has, such as its size, is plain text. That leaves badges for what sets one apart. */
 export const Facts = ({ facts }) =>
@@ -43,6 +51,7 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: 6,
   },
+  target: { maxWidth: '100%', alignSelf: 'flex-start', justifyContent: 'center', marginVertical: -space.xs },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: space.xs },
 });

@@ -11,8 +11,16 @@ import { Text } from './Text';
  * Shows the file that `locate` finds or makes, again whenever `imageKey` changes. Without a `label` it is
  * a decoration; with one it also shows that it is loading, and why it failed.
  */
-export function StoredImage({ imageKey, locate, label, errorIcon = 'document-outline', style, ...props }) {
-  const { uri, error } = useFileUri(imageKey, locate);
+export function StoredImage({
+  imageKey,
+  look,
+  locate,
+  label,
+  errorIcon = 'document-outline',
+  style,
+  ...props
+}) {
+  const { uri, error } = useFileUri(imageKey, locate, look);
   const colors = useColors();
   return (
     <View style={[styles.frame, style]}>

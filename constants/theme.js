@@ -14,6 +14,7 @@ const light = {
   warning: '#A25F00',
   onAccent: '#FFFFFF',
   selected: '#F0F8FF',
+  found: '#FFE97F',
   scrim: '#00000066',
   paper: '#FFFFFF',
 };
@@ -34,6 +35,7 @@ const dark = {
   warning: '#FF9500',
   onAccent: '#000000',
   selected: '#0A1929',
+  found: '#5C4A00',
   scrim: '#000000A6',
   paper: '#FFFFFF',
 };
@@ -46,6 +48,7 @@ export const palettes = { light, dark, paywall };
 export const fixedColors = {
   paywall: { ground: ['#121212', '#000000'], button: ['#2ECC71', '#27AE60'] },
   upgradeBanner: { ground: ['#516CE7', '#764BA2'], ink: '#FFFFFF' },
+  foundOnPaper: { backgroundColor: '#FFD60A55', borderColor: '#C77700' },
   crosshair: '#FFD60A',
   crop: { line: dark.primary, grip: '#FFFFFF', outside: '#00000080' },
   pageInView: { sure: { color: dark.success, inside: `${dark.success}33` }, unsure: { color: '#FFD60A' } },

@@ -6,6 +6,10 @@ import { countCharacters, firstCharacters, foldForSearch, singleLine } from './t
 
 export const defaultTitle = (date = new Date()) => strings.library.defaultTitle(formatStamp(date));
 
+const withoutDigits = (text) => text.replace(/\d/g, '');
+
+export const isDefaultTitle = (title) => withoutDigits(title) === withoutDigits(defaultTitle());
+
 /** A title that the user typed: too long is an error, since cutting it would lose their words. */
 export function typedTitle(text, fallback = defaultTitle()) {
   const title = singleLine(text);
@@ -23,7 +27,7 @@ export function fittedTitle(text, suffix = '') {
 
 const foldedTitles = new WeakMap();
 
-function foldedTitle(record) {
+export function foldedTitle(record) {
   if (!foldedTitles.has(record)) foldedTitles.set(record, foldForSearch(record.title));
   return foldedTitles.get(record);
 }

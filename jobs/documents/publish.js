@@ -27,8 +27,9 @@ async function storePages({ baseUri, pages }, pdfPath, newPath) {
   return stored;
 }
 
-async function storeText({ text }, pdfPath, newPath) {
+async function storeText({ text = null }, pdfPath, newPath) {
   if (!text?.uri || liesBeside(text.uri, pdfPath)) return text;
+  if (!(await sizeOf(text.uri))) return null;
   const uri = newPath('json');
   await copyFile(text.uri, uri);
   return { ...text, uri };

@@ -40,6 +40,6 @@ export async function compose(pages, folder, { encode = asItIs, openPdf = openSt
     pause: pauses(options.signal),
   });
   const placed = entries.map((entry, index) => pageIn(baseUri, index, places[index], entry));
-  const text = protection ? undefined : await textOfBase(folder, pages, placed, words);
+  const text = protection ? null : await textOfBase(folder, pages, placed, words);
   return { baseUri, pages: packPages(placed), protection, text, isSpare: true };
 }

@@ -1,4 +1,4 @@
-import { UserError } from '../../lib/errors';
+import { UserError, throwIfCancelled } from '../../lib/errors';
 import { fileOf, inCopy } from '../../lib/locations';
 import { isImagePage, isPdfPage, pagesOf, relocated } from '../../lib/pages/pageList';
 import { pauses } from '../../lib/pause';
@@ -50,37 +50,42 @@ async function baseWithLayer(document, folder, signal) {
   };
 }
 
-const publishWithLayer = (document, target) =>
-  withScratchFolder(async (folder) =>
-    publish(await baseWithLayer(document, folder, target.signal), document.marks, target),
-  );
+const withLayeredBase = (document, signal, work) =>
+  withScratchFolder(async (folder) => work(await baseWithLayer(document, folder, signal)));
 
 /** Gives the Document, which keeps its date; or null, where it would grow beyond what it was fitted under. */
-function addInPlace(document, signal) {
-  const { id, fitBytes } = document;
-  return publishWithLayer(document, { id, signal, keepsDate: true, maxBytes: fitBytes });
-}
+const publishInPlace = (base, { id, marks, fitBytes }, signal) =>
+  publish(base, marks, { id, signal, keepsDate: true, maxBytes: fitBytes });
 
-/** For a scan, unasked. One that cannot take the layer is not tried again. */
-export const addWantedLayer = (wanted, { signal }) =>
-  workOn(wanted, async (document) => {
-    if (!editRulesOf(document, 'text').refusal && (await addInPlace(document, signal))) return;
-    await documents.update(document.id, { text: { ...document.text, wantsLayer: false } });
-  });
+const leaveUnlaid = ({ id }) =>
+  documents.update(id, ({ text }) => ({ text: { ...text, wantsLayer: false } }));
+
+/** Adds a scan's layer unasked. The Document's queue is held only for the switch, so that Share need not wait. */
+export function addWantedLayer(document, { signal }) {
+  if (editRulesOf(document, 'text').refusal) return leaveUnlaid(document);
+  return withLayeredBase(document, signal, (base) =>
+    workOn(document, async (current) => {
+      throwIfCancelled(signal);
+      if (current.fileUri !== document.fileUri) return;
+      if (!(await publishInPlace(base, current, signal))) await leaveUnlaid(current);
+    }),
+  );
+}
 
 /** Gives the searchable Document: the same one, or a copy where that must stay as it is and the user agrees. */
 export const makeSearchable = (wanted, { signal } = {}) =>
-  workOn(wanted, async (document) => {
+  workOn(wanted, (document) => {
     throwIfRefused(document, 'text');
     const { copyOnly, warning } = editRulesOf(document, 'text');
-    const changed = !copyOnly && (await addInPlace(document, signal));
-    if (changed) return changed;
-
     const { question, overLimit, suffix } = strings.text.copy;
-    if (!(await confirm({ ...question, message: copyOnly ? warning : overLimit }))) return null;
-    const { source, folderId, title } = document;
-    return publishWithLayer(document, {
-      signal,
-      fields: { source, folderId, title: fittedTitle(title, suffix) },
+    const { source, folderId, title, marks } = document;
+    return withLayeredBase(document, signal, async (base) => {
+      const changed = !copyOnly && (await publishInPlace(base, document, signal));
+      if (changed) return changed;
+      if (!(await confirm({ ...question, message: copyOnly ? warning : overLimit }))) return null;
+      return publish(base, marks, {
+        signal,
+        fields: { source, folderId, title: fittedTitle(title, suffix) },
+      });
     });
   });

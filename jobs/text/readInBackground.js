@@ -17,17 +17,8 @@ function nextDocument() {
 }
 
 /** Reads a few of a Document's pages, or adds its layer once all are read. */
-export function advanceText(document, options) {
-  if (needsReading(document)) return readPages(document, options);
-  return documents.withFiles(document.id, async () => {
-    await addWantedLayer(document, options);
-    // What the user began in the very moment of the switch still has the old file, which stays until then.
-    while (useReading.getState().busyWith > 0 && isSwitched(document)) await pause(READING.restMs);
-  });
-}
-
-const isSwitched = ({ id, fileUri, updatedAt }) =>
-  documents.get(id)?.updatedAt === updatedAt && documents.get(id).fileUri !== fileUri;
+export const advanceText = (document, options) =>
+  (needsReading(document) ? readPages : addWantedLayer)(document, options);
 
 /**
  * Reads every Document whenever the user is busy with nothing else, until the function that this gives is

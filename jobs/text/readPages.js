@@ -5,7 +5,7 @@ import { pageReader } from './readPage';
 import { readWords, writeWords } from './wordsFile';
 
 // Storing rewrites all the words so far, so a long Document is read for longer in between.
-const stintMs = (pagesRead) => Math.min(500 + 200 * pagesRead, 20_000);
+const stintMs = (pagesRead) => Math.min(200 * pagesRead, 20_000);
 
 const store = (document, wordsByPage) =>
   workOn(document, async ({ id, fileUri, text }) => {

@@ -1,17 +1,10 @@
 // A Document's words are one file: a list with each page's (see lib/words/pageWords), or null until it is read.
 import { isUnlaid } from '../../lib/words/pageWords';
-import { readText, sizeOf, writeFile } from '../../services/files';
+import { writeFile } from '../../services/files';
+import { readJson } from '../readJson';
 
 /** A file that is lost or damaged has no words, and so never stands in the way of the pages. */
-export async function readWords(uri) {
-  if (!uri || !(await sizeOf(uri))) return [];
-  const json = await readText(uri);
-  try {
-    return JSON.parse(json);
-  } catch {
-    return [];
-  }
-}
+export const readWords = async (uri) => (uri && (await readJson(uri))) || [];
 
 /** Gives what a record's `text` tells of them. */
 export async function writeWords(uri, wordsByPage) {

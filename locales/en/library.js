@@ -9,7 +9,7 @@ export const library = {
     title: 'Library',
     lists: { documents: 'Documents', recordings: 'Recordings' },
     show: 'Show',
-    search: 'Search titles',
+    search: 'Search',
     add: 'Add',
     actions: {
       scan: 'Scan',

@@ -20,6 +20,9 @@ import { inform } from '../../stores/overlays';
 import { CompressSheet } from '../compress/CompressSheet';
 import { folderNameOf } from '../folders/askForPlace';
 import { openDraft } from '../scan/useAddDocuments';
+import { useMatch } from '../text/Excerpt';
+import { TextBadge, TextOffers } from '../text/TextState';
+import { useCopyText } from '../text/useCopyText';
 import { RemoveMarks } from '../watermark/RemoveMarks';
 import { WatermarkSheet } from '../watermark/WatermarkSheet';
 import { AllPages } from './AllPages';
@@ -34,12 +37,14 @@ const SHEETS = { compress: CompressSheet, watermark: WatermarkSheet, allPages: A
 
 function DocumentDetail({ document }) {
   const [openSheet, setOpenSheet] = useState(null);
-  const [wantedPage, showPage] = useState(0);
+  const match = useMatch(document, useLocalSearchParams().find);
+  const [wantedPage = match?.index ?? 0, showPage] = useState();
   const pageIndex = Math.max(0, Math.min(wantedPage, document.pageCount - 1));
   const folders = useSortedFolders();
   const withinFreeLimit = useFreeLimit();
   const job = useJob();
   const pictures = useSharePictures(document);
+  const copyOptions = useCopyText(document, pageIndex);
   const OpenSheet = SHEETS[openSheet];
 
   const unlocked = (work) => job.run(() => unlockDocument(document).then(work));
@@ -60,7 +65,7 @@ function DocumentDetail({ document }) {
         <ActionButton icon="contract-outline" label={text.compress} onPress={() => edit('compress')} />
         <ActionButton icon="water-outline" label={text.watermark} onPress={() => edit('watermark')} />
       </ActionRow>
-      <ShareButtons onShare={share} more={[pictures.option]} />
+      <ShareButtons onShare={share} more={[...copyOptions, pictures.option]} />
     </>
   );
   return (
@@ -86,7 +91,9 @@ function DocumentDetail({ document }) {
       >
         <DocumentBadges document={document}>
           <Badge icon="folder-outline" label={folderNameOf(document.folderId, folders)} />
+          <TextBadge document={document} />
         </DocumentBadges>
+        <TextOffers document={document} />
         <RemoveMarks document={document} />
       </ItemHeading>
       <PagePager

@@ -1,13 +1,13 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { IconButton } from '../../components/Button';
-import { PagePicture } from '../../components/PagePicture';
 import { PageStepper } from '../../components/PageStepper';
 import { Touchable } from '../../components/Touchable';
 import { radius, shadows, space } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { strings } from '../../locales';
+import { SearchedPage } from '../text/SearchedPage';
 import { LockedPages } from './LockedPages';
 
 const { page, enlargePage, allPages } = strings.library.document;
@@ -23,6 +23,7 @@ export function PagePager(props) {
 
 function Pages({ document, pageIndex, onShowPage, onShowAll }) {
   const styles = useStyles();
+  const { find } = useLocalSearchParams();
   const list = useRef(null);
   const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
   const scrolledTo = useRef(0);
@@ -30,9 +31,10 @@ function Pages({ document, pageIndex, onShowPage, onShowAll }) {
   const indexes = useMemo(() => Array.from({ length: count }, (_, index) => index), [count]);
 
   useEffect(() => {
+    if (!width) return;
     if (scrolledTo.current !== pageIndex) list.current.scrollToIndex({ index: pageIndex, animated: false });
     scrolledTo.current = pageIndex;
-  }, [pageIndex]);
+  }, [pageIndex, width]);
 
   function follow({ nativeEvent }) {
     if (!width) return;
@@ -59,10 +61,15 @@ function Pages({ document, pageIndex, onShowPage, onShowAll }) {
           renderItem={({ index }) => (
             <Touchable
               label={enlargePage(index + 1)}
-              onPress={() => router.navigate({ pathname: '/page', params: { id: document.id, index } })}
+              onPress={() =>
+                router.navigate({
+                  pathname: '/page',
+                  params: { id: document.id, index, ...(find && { find }) },
+                })
+              }
               style={[styles.page, { width, height }]}
             >
-              <PagePicture document={document} index={index} label={page(index + 1, count)} />
+              <SearchedPage document={document} index={index} label={page(index + 1, count)} />
             </Touchable>
           )}
         />

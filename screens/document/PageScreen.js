@@ -1,11 +1,11 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { PagePicture } from '../../components/PagePicture';
 import { PageStepper } from '../../components/PageStepper';
 import { Screen } from '../../components/Screen';
 import { ZoomView } from '../../components/ZoomView';
 import { strings } from '../../locales';
 import { documents } from '../../stores/library';
+import { SearchedPage } from '../text/SearchedPage';
 
 /** One page at full size, to be read. */
 export function PageScreen() {
@@ -21,7 +21,7 @@ export function PageScreen() {
       footer={count > 1 && <PageStepper index={index} count={count} onChange={setIndex} />}
     >
       <ZoomView key={index} onSwipe={(step) => setIndex(Math.min(Math.max(index + step, 0), count - 1))}>
-        <PagePicture
+        <SearchedPage
           document={document}
           index={index}
           size="zoom"

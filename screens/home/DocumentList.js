@@ -5,18 +5,26 @@ import { CardList } from '../../components/CardList';
 import { DocumentCard } from '../../components/DocumentCard';
 import { EmptyState } from '../../components/EmptyState';
 import { Row } from '../../components/Row';
+import { termsOf } from '../../lib/words/matching';
 import { strings } from '../../locales';
 import { DraftBanner } from '../scan/DraftBanner';
+import { Excerpt } from '../text/Excerpt';
+import { NoMatches } from '../text/NoMatches';
+import { RecordingMatches } from '../text/RecordingMatches';
 
 const { home } = strings.library;
 
-const ListedDocument = memo(function ListedDocument({ document }) {
-  return <DocumentCard document={document} onPress={() => router.navigate(`/document/${document.id}`)} />;
+const ListedDocument = memo(function ListedDocument({ document, query }) {
+  const params = { id: document.id, ...(query.trim() && { find: termsOf(query).join(' ') }) };
+  return (
+    <DocumentCard document={document} onPress={() => router.navigate({ pathname: '/document/[id]', params })}>
+      <Excerpt record={document} query={query} />
+    </DocumentCard>
+  );
 });
 
-function NothingListed({ query, folderId, firstActions: [first, ...others] }) {
-  if (query.trim())
-    return <EmptyState icon="search-outline" title={home.noMatches} message={home.noMatchesHint} />;
+function NothingListed({ query, isSearching, folderId, firstActions: [first, ...others] }) {
+  if (query.trim()) return <NoMatches isSearching={isSearching} />;
   if (folderId)
     return <EmptyState icon="folder-open-outline" title={home.emptyFolder} message={home.emptyFolderHint} />;
   return (
@@ -43,18 +51,19 @@ function MatchesElsewhere({ count, isAlone, onShow }) {
   return <Row label={home.searchEverywhere} detail={message} tone="primary" opens onPress={onShow} />;
 }
 
-export function DocumentList({ listed, elsewhere, onLeaveFolder, ...props }) {
+export function DocumentList({ listed, elsewhere, onLeaveFolder, onShowRecordings, ...props }) {
   const others = elsewhere > 0 && (
     <MatchesElsewhere count={elsewhere} isAlone={listed.length === 0} onShow={onLeaveFolder} />
   );
   return (
     <CardList
       items={listed}
-      renderCard={(document) => <ListedDocument document={document} />}
+      renderCard={(document) => <ListedDocument document={document} query={props.query} />}
       header={
         <>
           <DraftBanner />
           {listed.length > 0 && others}
+          <RecordingMatches query={props.query} onShow={onShowRecordings} />
         </>
       }
       empty={others || <NothingListed {...props} />}

@@ -61,6 +61,7 @@ export function HomeScreen() {
             folderId={folderId}
             firstActions={[scanAction, importAction, recordAction]}
             onLeaveFolder={() => setFolderId(null)}
+            onShowRecordings={() => setList('recordings')}
           />
         </>
       ) : (

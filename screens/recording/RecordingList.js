@@ -5,18 +5,20 @@ import { ListCard } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
+import { useSearch } from '../../hooks/useSearch';
 import { formatDate } from '../../lib/format';
 import { newestFirst } from '../../lib/ordering';
-import { searchByTitle } from '../../lib/titles';
 import { strings } from '../../locales';
 import { recordings } from '../../stores/recordings';
+import { Excerpt } from '../text/Excerpt';
+import { NoMatches } from '../text/NoMatches';
 import { askForRecordingTitle } from './askForRecordingTitle';
 import { RecordingBadges } from './RecordingBadges';
 
 const { home } = strings.library;
 const text = strings.recording.list;
 
-const RecordingCard = memo(function RecordingCard({ recording }) {
+const RecordingCard = memo(function RecordingCard({ recording, query }) {
   return (
     <ListCard
       title={recording.title}
@@ -33,13 +35,14 @@ const RecordingCard = memo(function RecordingCard({ recording }) {
         />
       }
       onPress={() => router.navigate(`/recording/${recording.id}`)}
-    />
+    >
+      <Excerpt record={recording} query={query} />
+    </ListCard>
   );
 });
 
-function NothingListed({ query }) {
-  if (query.trim())
-    return <EmptyState icon="search-outline" title={home.noMatches} message={home.noMatchesHint} />;
+function NothingListed({ query, isSearching }) {
+  if (query.trim()) return <NoMatches isSearching={isSearching} />;
   return (
     <EmptyState icon="mic-outline" title={text.empty} message={text.emptyHint}>
       <Button icon="mic-outline" label={home.actions.record} onPress={() => router.navigate('/recorder')} />
@@ -50,12 +53,12 @@ function NothingListed({ query }) {
 export function RecordingList({ query }) {
   const all = recordings.useAll();
   const sorted = useMemo(() => newestFirst(all, 'createdAt'), [all]);
-  const found = useMemo(() => searchByTitle(sorted, query), [sorted, query]);
+  const { found, isSearching } = useSearch(sorted, query);
   return (
     <CardList
       items={found}
-      renderCard={(recording) => <RecordingCard recording={recording} />}
-      empty={<NothingListed query={query} />}
+      renderCard={(recording) => <RecordingCard recording={recording} query={query} />}
+      empty={<NothingListed query={query} isSearching={isSearching} />}
     />
   );
 }

@@ -13,6 +13,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { fonts, palettes } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
 import { launch, recoverAfterLaunch } from '../../jobs/launch';
+import { keepSearchIndex } from '../../jobs/search/keepIndex';
 import { readInBackground } from '../../jobs/text/readInBackground';
 import { describeError } from '../../lib/errors';
 import { strings } from '../../locales';
@@ -61,6 +62,7 @@ const LaunchFailure = ({ error, onRetry }) => (
 
 function Screens() {
   useEffect(readInBackground, []);
+  useEffect(keepSearchIndex, []);
   const colors = useColors();
   const base = colors === palettes.dark ? DarkTheme : DefaultTheme;
   return (

@@ -1,7 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { Badge } from '../../components/Badge';
-import { Touchable } from '../../components/Touchable';
-import { space } from '../../constants/theme';
+import { BadgeButton } from '../../components/Badge';
 import { useJob } from '../../hooks/useJob';
 import { unlockDocument } from '../../jobs/pdfs/unlock';
 import { removeMarks } from '../../jobs/watermark/applyWatermark';
@@ -40,12 +37,11 @@ export function RemoveMarks({ document }) {
       showToast({ title: removal.done(marks.length) });
     });
   return (
-    <Touchable label={removal.title} onPress={remove} style={styles.target}>
-      <Badge tone="primary" icon="close-circle" label={job.progress ? removal.busy : removal.title} />
-    </Touchable>
+    <BadgeButton
+      icon="close-circle"
+      label={removal.title}
+      busyLabel={job.progress && removal.busy}
+      onPress={remove}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  target: { alignSelf: 'flex-start', justifyContent: 'center', marginVertical: -space.sm },
-});

@@ -62,7 +62,7 @@ test('a rename writes one record, moves the Document to the top, and names the s
   expect(device.shared[0].bytes.equals(fs.readFileSync(diskPath(fileUri)))).toBe(true);
   await tap('Back');
   expect(listedTitles()).toEqual(['Deed [2/3]: 100% żółć #1', 'Café receipt']);
-  await type('Search titles', 'CAFE');
+  await type('Search', 'CAFE');
   await waitFor(() => expect(listedTitles()).toEqual(['Café receipt']));
 });
 

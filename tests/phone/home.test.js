@@ -71,9 +71,9 @@ test('a search in a folder counts the matches outside it', async () => {
   await addDocument('Garage receipt');
   await openApp();
   await tap(/^Flat/, 'radio');
-  await type('Search titles', 'garage');
+  await type('Search', 'garage');
   await see('2 matches outside this folder');
-  await type('Search titles', 'lease');
+  await type('Search', 'lease');
   await see('1 match outside this folder');
   await see('Lease, flat');
   await tap(/^Search all folders/);

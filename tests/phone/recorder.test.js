@@ -69,9 +69,9 @@ describe('on screen', () => {
     await tap(`Rename ${recording.title}`);
     await type('Title', ' Café viewing ');
     await tap('Save');
-    await type('Search titles', 'nothing');
+    await type('Search', 'nothing');
     await waitFor(() => expect(screen.queryByText('Café viewing')).toBeNull());
-    await type('Search titles', 'cafe');
+    await type('Search', 'cafe');
     await tap(/Café viewing.*Not transcribed/);
     await screen.findByDisplayValue('Ask about the deposit');
     await tap('Delete');

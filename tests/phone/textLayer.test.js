@@ -6,6 +6,7 @@ import { addDocument, startEditing } from '../../jobs/scan/draftFromDocument';
 import { deletePage, filterPage, movePage, rotatePage } from '../../jobs/scan/editDraft';
 import { savePages } from '../../jobs/scan/savePages';
 import { makeSearchable } from '../../jobs/text/addLayer';
+import * as reader from '../../jobs/text/readPage';
 import { readWords } from '../../jobs/text/wordsFile';
 import { applyWatermark, removeMarks } from '../../jobs/watermark/applyWatermark';
 import { pagesOf } from '../../lib/pages/pageList';
@@ -23,6 +24,7 @@ import { readPdf, renderPdf } from '../support/readPdf';
 import { restart } from '../support/restart';
 import { encrypted, samplePdf, sign } from '../support/samplePdfs';
 import { addScannedDocument } from '../support/scannedDocument';
+import { installLibrary } from '../support/storedLibrary';
 import { viewFaults } from '../support/views/threads';
 
 const [RENT, KEYS, DAMP] = [
@@ -233,4 +235,28 @@ test('nothing is read of a PDF that needs a password', async () => {
   await documents.update(locked.id, { pageCount: 1 });
   await readAllText();
   expect(filesOnDisk()).toEqual([locked.fileUri]);
+});
+
+test('a scan of an earlier release keeps its bytes until it is made searchable, in any script', async () => {
+  installLibrary(1);
+  await restart();
+  const old = documents.all().find(({ title }) => title === 'Lease – Łódź');
+  const [bytes, pixels] = [pdfOf(old), pixelsOf(old)];
+  const words = {
+    lines: [
+      [
+        ['Łódź', 2000, 900, 900, 200],
+        ['(契約𝒜)', 3100, 900, 1100, 200],
+      ],
+    ],
+    turn: 0,
+    slant: 0,
+  };
+  const spy = jest.spyOn(reader, 'pageReader').mockReturnValue(async () => words);
+  await readAllText().finally(() => spy.mockRestore());
+  expect(pdfOf(old).equals(bytes)).toBe(true);
+
+  await makeSearchable(old);
+  for (const text of textsOf(old)) expect(text).toContain('Łódź (契約𝒜)');
+  expect(pixelsOf(old).equals(pixels)).toBe(true);
 });

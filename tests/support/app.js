@@ -15,6 +15,7 @@ process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 function turnReadingOffUnlessChosen() {
   const [key, off] = READING_OFF_ENTRY;
   const stored = JSON.parse(device.records.get(key) ?? off);
+  if (!stored.record) return;
   const text = JSON.stringify({ ...stored, record: { ...JSON.parse(off).record, ...stored.record } });
   for (const records of [device.records, device.savedRecords]) records.set(key, text);
 }

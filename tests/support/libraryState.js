@@ -79,7 +79,7 @@ export function findStrays() {
   return [
     ...filesOnDisk().filter((path) => !isNamed(path)),
     ...filesOnDisk('cache')
-      .filter((path) => !isDerived(path))
+      .filter((path) => !isDerived(path) && !path.startsWith('search/'))
       .map((path) => `cache/${path}`),
     ...Array.from(device.records.keys()).filter((key) => /^(pending:|journal)/.test(key)),
   ];
