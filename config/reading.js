@@ -15,3 +15,6 @@ export const READING = {
   /** How long the app has to be left alone before reading goes on. */
   restMs: 400,
 };
+
+/** How many files the search index is kept in. */
+export const SEARCH_SHARDS = 64;

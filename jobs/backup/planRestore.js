@@ -28,7 +28,9 @@ const hasItsFiles = async (record) => !(await Promise.all(filesOf(record).map(si
 /** The record under another id, for a library that has a different one with its own. */
 function asSecond(record, { folder }) {
   const id = newId();
-  const moved = JSON.stringify(record).replaceAll(`"${folder}/${record.id}/`, `"${folder}/${id}/`);
+  const moved = JSON.stringify(record)
+    .replaceAll(`"${folder}/${record.id}/`, `"${folder}/${id}/`)
+    .replaceAll(`"documentId":"${record.id}"`, `"documentId":"${id}"`);
   return { ...JSON.parse(moved), id, restoredFrom: record.restoredFrom ?? record.id };
 }
 

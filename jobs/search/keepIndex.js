@@ -1,7 +1,7 @@
 // The search index is a cache of the records' text, in a few files, so that a search need not open thousands.
 // Each is named after the texts in it, and so one that is out of date is known without being read.
 import pLimit from 'p-limit';
-import { READING_OFF } from '../../config/reading';
+import { READING_OFF, SEARCH_SHARDS } from '../../config/reading';
 import { pauses } from '../../lib/pause';
 import { indexOf } from '../../lib/words/matching';
 import { textUriOf } from '../../lib/words/searchRecords';
@@ -14,10 +14,9 @@ import { readJson } from '../readJson';
 import { pageTextsOf } from './storedText';
 
 const FOLDER = 'cache/search';
-const SHARDS = 64;
 
 // Ids are random, and so are the eight digits before a stored file's extension.
-const shardOf = ({ id }) => parseInt(id.slice(0, 2), 16) % SHARDS || 0;
+const shardOf = ({ id }) => parseInt(id.slice(0, 2), 16) % SEARCH_SHARDS || 0;
 const stampOf = (uri) => parseInt(uri.slice(uri.lastIndexOf('-') + 1), 16) || 1;
 
 function wantedShards() {

@@ -80,7 +80,7 @@ export const makeSearchable = (wanted, { signal } = {}) =>
     const { question, overLimit, suffix } = strings.text.copy;
     const { source, folderId, title, marks } = document;
     return withLayeredBase(document, signal, async (base) => {
-      const changed = !copyOnly && (await publishInPlace(base, document, signal));
+      const changed = !copyOnly && (await publishInPlace({ ...base, isSpare: false }, document, signal));
       if (changed) return changed;
       if (!(await confirm({ ...question, message: copyOnly ? warning : overLimit }))) return null;
       return publish(base, marks, {

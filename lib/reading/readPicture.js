@@ -77,5 +77,5 @@ export function readPicture(picture, rotation, recognize) {
   }
 
   const lines = inReadingOrder(trustedWords(pieces)).map((line) => line.map(stored));
-  return lines.length > 0 ? { lines, turn, slant: Number(slant.toFixed(4)) } : {};
+  return lines.length > 0 ? { lines, turn } : {};
 }

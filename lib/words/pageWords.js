@@ -1,8 +1,8 @@
-// What is known of a page's words is `{ own, lines, turn, slant, isLaid }`, each of which may be missing.
+// What is known of a page's words is `{ own, lines, turn, isLaid }`, each of which may be missing.
 // - `own` is the text that a page of a PDF has by itself.
 // - `lines` are those recognised, in reading order. Each is a list of `[text, x, y, width, height]`: a word
 //   with its middle and its size, in UNITS of the page's sides when it is turned to be read.
-// - `turn` is that turn, clockwise from the page's source, and `slant` how the lines then fall, in radians.
+// - `turn` is that turn, clockwise from the page's source.
 // - `isLaid` says that `lines` are in the PDF, as its invisible layer.
 
 export const UNITS = 10_000;

@@ -13,6 +13,8 @@ const STRETCH_STEP = 4;
 // In ems: the baseline's distance below a word's middle, and the widest gap that a stretched space can fill.
 const BASELINE = 0.3;
 const WIDEST_SPACE = 0.7;
+// How far a word may move towards its line's level, in ems, so that readers keep the line together.
+const LEVELLING = 0.15;
 
 /** A font with the typeface's widths but a single glyph. It is never drawn, yet some readers select by its box. */
 function oneGlyphFont(context, { font, glyphOf }) {
@@ -24,22 +26,22 @@ function oneGlyphFont(context, { font, glyphOf }) {
   return createSubsetFont(context, { font, glyphOf: widened });
 }
 
-/** Each line's `size` and `words`, in steps, on a page that is turned until its lines are level. */
-function levelled({ lines, slant }, page, step) {
-  const [sin, cos] = [Math.sin(slant), Math.cos(slant)];
+/** Each line's `size` and `words`, in steps. Words stand level even on a slanting line, or readers break them up. */
+function inSteps(lines, page, step) {
   const [across, up] = [page.width / step / UNITS, page.height / step / UNITS];
   return lines.map((line) => {
-    const size = up * line.map((word) => word[4]).sort((a, b) => a - b)[line.length >> 1];
-    const words = line.map((word) => {
-      const [x, y, width] = [word[1] * across, (UNITS - word[2]) * up, word[3] * across];
+    const median = (at) => line.map((word) => word[at]).sort((a, b) => a - b)[line.length >> 1];
+    const [level, height] = [median(2), median(4)];
+    const words = line.map(([text, x, y, width]) => {
+      const middle = Math.min(Math.max(level, y - LEVELLING * height), y + LEVELLING * height);
       return {
-        text: word[0],
-        x: x * cos - y * sin - width / 2,
-        y: x * sin + y * cos - BASELINE * size,
-        width,
+        text,
+        x: (x - width / 2) * across,
+        y: (UNITS - middle - BASELINE * height) * up,
+        width: width * across,
       };
     });
-    return { size, words };
+    return { size: height * up, words };
   });
 }
 
@@ -53,7 +55,7 @@ function showLines(lines, font, fontName) {
     }
     const slack = TOLERANCE.place * size;
     words.forEach(({ text, x, y, width }, index) => {
-      if (index === 0 || Math.abs(x - pen) > slack || Math.abs(y - start.y) > slack) {
+      if (index === 0 || Math.abs(x - pen) > slack || Math.abs(y - start.y) > slack / 2) {
         content += ` ${Math.round(x) - start.x} ${Math.round(y) - start.y} Td`;
         [pen, start.x, start.y] = [Math.round(x), Math.round(x), Math.round(y)];
       }
@@ -86,9 +88,8 @@ export async function layText(context, pages, wordsByPage, { typeface, pause }) 
     const node = pages[index];
     const page = pageGeometry({ node }, words.turn);
     const step = Math.min(page.width, page.height) / STEPS;
-    const [sin, cos] = [step * Math.sin(words.slant), step * Math.cos(words.slant)];
-    const text = showLines(levelled(words, page, step), font, nameIn(node, 'Font', 'Words', font.ref));
-    drawOver(node, page, `${operands(cos, -sin, sin, cos, 0, 0)} cm BT 3 Tr ${text} ET`);
+    const text = showLines(inSteps(words.lines, page, step), font, nameIn(node, 'Font', 'Words', font.ref));
+    drawOver(node, page, `${operands(step, 0, 0, step, 0, 0)} cm BT 3 Tr ${text} ET`);
   }
   await font.embed();
 }

@@ -81,13 +81,14 @@ test('a result opens at its page with the word marked, where text can be copied 
   expect(left + width / 2).toBeCloseTo(230 * (word.x + word.width / 2), -0.5);
   expect(top + height / 2).toBeCloseTo(20 + 60 * (word.y + word.height / 2), -0.5);
 
+  await tap('Back');
   for (const [choice, start] of [
     ['Page 2', ''],
     ['Whole document', `${cover[0].text}\n${cover[1].text}\n\n`],
   ]) {
     await tap(/^More/);
-    await tap('Copy text');
-    await tap(choice);
+    await tap(/Copy text/);
+    await tap(new RegExp(`${choice}$`));
     await waitFor(() => expect(clipboard.text).toBe(`${start}Return all keys on Friday`));
   }
 
