@@ -1,10 +1,12 @@
 import { COMPRESSED_AT_ONCE } from '../../config/compression';
 import { throwIfCancelled } from '../../lib/errors';
 import { isPdfPage, pagesOf } from '../../lib/pages/pageList';
+import { onceRasterized } from '../../lib/words/pageWords';
 import { newId } from '../../services/ids';
 import { newPathIn } from '../../stores/recordFiles';
 import { writeVersion } from '../documents/publish';
 import { asItIs, compose } from '../pages/compose';
+import { wordsOfPages } from '../text/carryWords';
 import { smallerImage } from './shrinkImages';
 
 /** A Document as it would be with these `pages`, its files in a new folder under `parent`. */
@@ -39,9 +41,12 @@ export async function writeResult(folder, original, contents, encodingFor, { sig
     return smaller ?? asItIs(page);
   }
 
+  const lostText = new Set(ofPdf?.losesText ? ofPdf.changed : []);
+  const words = await wordsOfPages(pages);
   const compressed = await writeTrial(folder, original, pages, {
     ...between(pdfPageCount, pages.length),
     encode,
+    words: words.map((read, index) => (lostText.has(index) ? onceRasterized(read) : read)),
     openPdf: () => ofPdf.pdf,
     saveOptions: ofPdf?.saveOptions,
     atOnce: COMPRESSED_AT_ONCE,

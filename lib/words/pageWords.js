@@ -14,6 +14,9 @@ export const textOf = (words) =>
 
 export const isUnlaid = (words) => Boolean(words?.lines) && !words.isLaid;
 
+/** The words of a page that has become a picture. Text of its own now has to be recognised. */
+export const onceRasterized = (words) => (words && !words.own ? { ...words, isLaid: false } : null);
+
 /** The words of a page whose source has been turned clockwise by `rotation`. */
 export const turnedBy = (words, rotation) =>
   words?.lines ? { ...words, turn: (words.turn - rotation + 360) % 360 } : words;

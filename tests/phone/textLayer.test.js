@@ -272,3 +272,13 @@ test('a backup carries the words, also into a copy beside a Document that has ch
   await readAllText();
   expect([textsOf(restored), pagesRead]).toEqual([[RENT, KEYS], 2]);
 });
+
+test('a page that Compress makes a picture is still found, and can be made searchable again', async () => {
+  const image = await photographed(printPage([{ text: RENT }], { width: 288, height: 360 }).image);
+  const imported = await addImportedDocument(await samplePdf([{ image: new Uint8Array(image) }]));
+  await readAllText();
+  await makeSearchable(imported);
+  await replaceOriginal(await compressDocument(imported, { level: 'strong', keepText: false }));
+  expect([textsOf(imported), await storedTextsOf(imported)]).toEqual([[''], [RENT]]);
+  expect(textsOf(await makeSearchable(imported))).toEqual([RENT]);
+});
