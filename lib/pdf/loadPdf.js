@@ -1,12 +1,24 @@
-import { PDFArray, PDFDict, PDFDocument, PDFName, PDFNull, PDFPageTree, PDFRawStream, PDFRef } from 'pdf-lib';
+import {
+  PDFArray,
+  PDFDict,
+  PDFDocument,
+  PDFName,
+  PDFNull,
+  PDFPageLeaf,
+  PDFPageTree,
+  PDFRawStream,
+  PDFRef,
+} from 'pdf-lib';
 import { strings } from '../../locales';
 import { UserError } from '../errors';
 import { keepPassword } from './encryption';
-import { allObjects, listOf, numberOf, unparsedText, valueAt } from './objects';
+import { allObjects, numberOf, unparsedText, valueAt } from './objects';
 import { PasswordError } from './PasswordError';
 
 // pdf-lib yields through timers, so rarely: about every tenth of a second on a phone.
 const OBJECTS_PER_TICK = 500;
+
+const PAGES = PDFName.of('Pages');
 
 /** Where /Length is a reference, pdf-lib guesses the end and takes a last byte of CR or LF for a line break. */
 function restoreLastBytes(stream) {
@@ -32,14 +44,23 @@ function dropDangling(object, context) {
   }
 }
 
-/** Readers find pages from the top down, but pdf-lib looks upwards for what they inherit. */
-function repairParents({ catalog }) {
-  function adoptKids(node, ref) {
-    if (!(node instanceof PDFPageTree && ref instanceof PDFRef)) return;
-    for (const kid of listOf(valueAt(node, 'Kids'))) if (kid instanceof PDFDict) kid.set(PDFName.Parent, ref);
-  }
-  adoptKids(catalog.Pages(), catalog.get(PDFName.of('Pages')));
-  catalog.Pages().traverse(adoptKids);
+/**
+ * Readers find pages from the top down, and know one by its having no kids. pdf-lib passes over whatever
+ * lacks its /Type, and looks upwards for what a page inherits. Gives a reference to the mended node.
+ */
+function repairPageTree(context, entry, parent) {
+  const found = context.lookup(entry);
+  if (!(found instanceof PDFDict)) return entry;
+  const kids = valueAt(found, 'Kids');
+  const isPage = found instanceof PDFPageLeaf || !kids;
+  const Node = isPage ? PDFPageLeaf : PDFPageTree;
+  const node = found instanceof Node ? found : Node.fromMapWithContext(found.dict, context);
+  const ref = entry instanceof PDFRef ? entry : context.nextRef();
+  context.assign(ref, node);
+  node.set(PDFName.Type, PDFName.of(isPage ? 'Page' : 'Pages'));
+  if (parent) node.set(PDFName.Parent, parent);
+  if (!isPage) kids.array = kids.array.map((kid) => repairPageTree(context, kid, ref));
+  return ref;
 }
 
 // pdf-lib gives these no class of their own.
@@ -65,7 +86,7 @@ async function parse(bytes, password) {
 export async function loadPdf(bytes, { password } = {}) {
   try {
     const pdf = await parse(bytes, password ?? '');
-    const { context } = pdf;
+    const { context, catalog } = pdf;
     if (isDangling(context.trailerInfo.Info, context)) delete context.trailerInfo.Info;
     for (const object of allObjects(context)) {
       dropDangling(object, context);
@@ -73,7 +94,7 @@ export async function loadPdf(bytes, { password } = {}) {
       // Saving would silently lose every object packed inside it.
       else if (unparsedText(object).includes('/ObjStm')) throw new Error('Unreadable object stream');
     }
-    repairParents(pdf);
+    catalog.set(PAGES, repairPageTree(context, catalog.get(PAGES)));
     if (pdf.getPageCount() === 0) throw new Error('No pages');
     return pdf;
   } catch (cause) {

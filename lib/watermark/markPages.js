@@ -1,6 +1,7 @@
 import { createOverlay, nameIn } from '../pdf/overlay';
 import { pageGeometry } from '../pdf/pageGeometry';
 import { createLinePainter, fillColor, operands } from '../pdfText/linePainter';
+import { keyOf } from './marksOf';
 import { setMarkText } from './markText';
 import { placeMark } from './placement';
 
@@ -26,18 +27,21 @@ function markForm(context, painter, { line, ink }, { color, opacity }) {
 export async function markPages(context, pages, marksByPage, typeface) {
   const painter = createLinePainter(context, typeface);
   const forms = new Map();
-  for (const mark of new Set(marksByPage.flat())) {
+  for (const mark of marksByPage.flat()) {
+    if (forms.has(keyOf(mark))) continue;
     const set = await setMarkText(typeface, mark.text, MASK_PIXELS);
-    forms.set(mark, { ref: markForm(context, painter, set, mark), ink: set.ink, angle: mark.angle });
+    forms.set(keyOf(mark), { ref: markForm(context, painter, set, mark), ink: set.ink, angle: mark.angle });
   }
   await painter.finish();
 
   const drawOver = createOverlay(context);
-  for (const [node, marks] of new Map(pages.map((page, index) => [page, marksByPage[index]]))) {
+  // A file may hold more pages than it counts, and some readers show them.
+  const marksAt = (index) => marksByPage[index] ?? marksByPage.at(-1);
+  for (const [node, marks] of new Map(pages.map((page, index) => [page, marksAt(index)]))) {
     if (marks.length === 0) continue;
     const page = pageGeometry({ node });
     const drawn = marks
-      .map((mark) => forms.get(mark))
+      .map((mark) => forms.get(keyOf(mark)))
       .map(
         ({ ref, ink, angle }) =>
           `q ${operands(...placeMark(ink, angle, page))} cm ${nameIn(node, 'XObject', 'Mark', ref)} Do Q`,

@@ -1,6 +1,7 @@
 // A Document's marks lie on all its pages. A page that came from a marked Document brings `marks` of its own.
 
-const keyOf = ({ text, opacity, angle, color }) => JSON.stringify([text, opacity, angle, color]);
+/** The same for marks that look the same. */
+export const keyOf = ({ text, opacity, angle, color }) => JSON.stringify([text, opacity, angle, color]);
 
 /** What a page shows, bottom first. Its own mark gives way to one of the Document's with the same text. */
 export const marksOn = (page, marks) => [
