@@ -76,6 +76,7 @@ module.exports = {
       },
     ],
     ['./plugins/withAsyncStorageSize', { megabytes: 256 }],
+    './plugins/withFreshIntent',
     [
       'expo-sharing',
       {

@@ -3,6 +3,7 @@
 import { File } from 'expo-file-system';
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { removeFile } from './files';
 import { asCopies } from './pickedCopies';
 
@@ -19,8 +20,9 @@ export function routeForLink({ path, initial }) {
   return initial ? '/' : null;
 }
 
-function urisIn(link) {
-  if (FILE_LINK.test(link)) return [link];
+function takeShared() {
+  // Without a share extension, iOS throws.
+  if (Platform.OS !== 'android') return [];
   // The library can copy them itself, but keeps quiet about a copy that fails.
   const shared = getSharedPayloads().map(({ value }) => value);
   clearSharedPayloads();
@@ -51,10 +53,10 @@ async function takeCopies(uris, options) {
  */
 export function watchIncomingFiles(onArrival) {
   function receive(link) {
-    if (!bringsFiles(link)) return;
     // It would otherwise be there again when Android makes the screens anew.
-    clearInitialURL();
-    const uris = urisIn(link);
+    if (bringsFiles(link)) clearInitialURL();
+    // What is shared while Android brings back an app that it had ended comes with no link at all.
+    const uris = FILE_LINK.test(link) ? [link] : takeShared();
     if (uris.length > 0) onArrival((options) => takeCopies(uris, options));
   }
   const subscription = addEventListener('url', ({ url }) => receive(url));

@@ -84,6 +84,11 @@ async function checkAndroid(project) {
     assert.deepEqual(actionsTaking(manifest, type), ['SEND', 'SEND_MULTIPLE', 'VIEW']);
   }
   assert.match(read(project, 'gradle.properties'), /^AsyncStorage_db_size_in_MB=\d{3,}$/m);
+  assert.match(
+    read(project, 'app/src/main/java/app/sheaf/scanner/MainActivity.kt'),
+    /LAUNCHED_FROM_HISTORY[^]*super\.onCreate/,
+    'A file that once started the app would be imported again',
+  );
 }
 
 function checkIos(project) {

@@ -40,6 +40,9 @@ export async function shareAsync(uri, { mimeType }) {
 /** The URIs of the last SEND intent, which stay until they are cleared. */
 export const sharedWithApp = [];
 
-export const getSharedPayloads = () => sharedWithApp.map((value) => ({ value, shareType: 'file' }));
+export function getSharedPayloads() {
+  if (!isAndroid) throw coded('ERR_FAILED_TO_RESOLVE_APP_GROUP_ID', 'No app group');
+  return sharedWithApp.map((value) => ({ value, shareType: 'file' }));
+}
 
 export const clearSharedPayloads = () => void sharedWithApp.splice(0);

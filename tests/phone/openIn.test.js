@@ -88,3 +88,10 @@ test('pictures from the share sheet become one Document, and one that cannot be 
   expect(cornerMarks(bytesAt(documents.all()[0].fileUri))).toEqual(['red top left', 'green top left']);
   expect([fs.readFileSync(sendersFile(uris[0])), sharedWithApp]).toEqual([red, []]);
 });
+
+test('a PDF that is shared before the app can listen is imported, once @android-only', async () => {
+  sharedWithApp.push(providedFile('Terms.pdf', await terms()));
+  await openApp('Imported 1 document');
+  await restartApp();
+  expect(documents.all()).toMatchObject([{ title: 'Terms' }]);
+});
