@@ -1,4 +1,5 @@
 import { Cancelled, UserError } from '../../lib/errors';
+import { originsOf, pagesInReach } from '../../lib/pages/origins';
 import { pdfRun } from '../../lib/pages/pageList';
 import { PasswordError } from '../../lib/pdf/PasswordError';
 import { strings } from '../../locales';
@@ -53,9 +54,10 @@ export async function unlockDocument({ id, title, fileUri, protection, pageCount
   await documents.update(id, { pages, pageCount: facts.pageCount, isSigned: facts.signed });
 }
 
-/** Asks again, after a launch, for the password of any PDF whose pages a draft holds. */
-export async function unlockDraft({ title, pages, deleted = [], protections }) {
-  if (!protections?.includes('password')) return;
-  const sources = [...pages, ...deleted.map(({ page }) => page)].flatMap(({ pdfUri }) => pdfUri ?? []);
-  for (const location of new Set(sources)) await unlockPdf(location, title);
+/** Asks again, after a launch, for the password of any PDF whose pages a draft holds. Gives the draft. */
+export async function unlockDraft(draft) {
+  for (const { pdfUri, name, protections } of originsOf(pagesInReach(draft))) {
+    if (protections.includes('password')) await unlockPdf(pdfUri, name);
+  }
+  return draft;
 }

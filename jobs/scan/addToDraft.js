@@ -29,7 +29,7 @@ async function takePdf({ uri, name }, draft, newPath, options) {
   const { protection, ...facts } = await inspectPdf(fileUri, options);
   const { pageCount, signed } = protection === 'password' ? await unlockPdf(fileUri, name) : facts;
   const damage = await damageNoticeFor({ fileUri, protection }, options);
-  return { pages: [pdfRun(fileUri, pageCount)], protection, isSigned: signed, pdfBytes, damage };
+  return { pages: [pdfRun(fileUri, pageCount)], name, protection, isSigned: signed, pdfBytes, damage };
 }
 
 // The originals go only once the draft names its copies, so that a kill loses no page.

@@ -1,6 +1,6 @@
 import { fileOf, inCopy } from '../../lib/locations';
 import { isPdfPage, relocated } from '../../lib/pages/pageList';
-import { marksOn } from '../../lib/watermark/marksOf';
+import { marksOf, marksOn } from '../../lib/watermark/marksOf';
 import { copyFile, sizeOf } from '../../services/files';
 import { newId } from '../../services/ids';
 import { draftEditing, drafts } from '../../stores/drafts';
@@ -27,14 +27,15 @@ async function copyPages(document, draft, newPath) {
     wordsAt: wordsAt?.({ ...page, index }),
   }));
   for (const [from, toPath] of copies) await copyFile(from, toPath);
-  return { pages, protection, isSigned, pdfBytes };
+  return { pages, name: document.title, protection, isSigned, pdfBytes };
 }
 
 /** The draft in which a Document's pages are edited: the one left for later, or else a new one. */
 export const startEditing = (wanted) =>
   workOn(wanted, (document) => {
     const { id: documentId, title, folderId } = document;
-    const draft = newDraft(newId(), { documentId, title, folderId, opened: { title, folderId } });
+    const opened = { title, folderId, pageMarks: marksOf({ pages: document.pages, marks: [] }) };
+    const draft = newDraft(newId(), { documentId, title, folderId, opened });
     const open = async (newPath) =>
       drafts.add({ ...withAdded(draft, [await copyPages(document, draft, newPath)]), isAsOpened: true });
     return draftEditing(documentId) ?? drafts.withFiles(draft.id, open);

@@ -1,6 +1,7 @@
 import { MAX_EDITABLE_BYTES } from '../../config/compression';
 import { UserError } from '../../lib/errors';
-import { packPages, pagesOf } from '../../lib/pages/pageList';
+import { originsOf, pagesInReach } from '../../lib/pages/origins';
+import { isPdfPage, packPages, pagesOf } from '../../lib/pages/pageList';
 import { strings } from '../../locales';
 
 export const newDraft = (id, fields) => ({
@@ -30,23 +31,21 @@ export function withoutPage(draft, pageId, replacements = []) {
   };
 }
 
-/** An addition is `{ pages }`, and for pages of a PDF its `protection`, `isSigned` and size, `pdfBytes`. */
+function pagesWithOrigin({ pages, name, protection, isSigned, pdfBytes }) {
+  const origin = { name, bytes: pdfBytes, protections: [protection, isSigned && 'signed'].filter(Boolean) };
+  return pagesOf({ pages }).map((page) => (isPdfPage(page) ? { ...page, origin } : page));
+}
+
+/** An addition is `{ pages }`, and for pages of a PDF its `name`, `protection`, `isSigned` and `pdfBytes`. */
 export function withAdded(draft, additions, replacing) {
-  const added = additions.flatMap(pagesOf);
-  const protections = [
-    ...(draft.protections ?? []),
-    ...additions.flatMap(({ protection, isSigned }) => [protection, isSigned && 'signed'].filter(Boolean)),
-  ];
-  return {
-    ...(replacing ? withoutPage(draft, replacing, added) : withPages(draft, (pages) => [...pages, ...added])),
-    protections: [...new Set(protections)],
-    pdfBytes: [draft, ...additions].reduce((total, { pdfBytes = 0 }) => total + pdfBytes, 0),
-  };
+  const added = additions.flatMap(pagesWithOrigin);
+  return replacing ? withoutPage(draft, replacing, added) : withPages(draft, (pages) => [...pages, ...added]);
 }
 
 /** Save holds all of a draft's PDFs in memory at once. */
 export function throwIfNoRoom(draft, pdfBytes) {
   const { tooLarge } = strings.protection;
-  if ((draft.pdfBytes ?? 0) + pdfBytes <= MAX_EDITABLE_BYTES) return;
-  throw new UserError(tooLarge[draft.pdfBytes ? 'merge' : 'edit'](MAX_EDITABLE_BYTES / 1e6));
+  const held = originsOf(pagesInReach(draft)).reduce((total, { bytes }) => total + bytes, 0);
+  if (held + pdfBytes <= MAX_EDITABLE_BYTES) return;
+  throw new UserError(tooLarge[held ? 'merge' : 'edit'](MAX_EDITABLE_BYTES / 1e6));
 }

@@ -5,6 +5,7 @@ import { splitIntoParts } from '../../lib/pages/pageOrder';
 import { partTitle } from '../../lib/pages/partTitle';
 import { editRulesOf } from '../../lib/protection';
 import { fittedTitle, typedTitle } from '../../lib/titles';
+import { keyOf, withoutMarks } from '../../lib/watermark/marksOf';
 import { strings } from '../../locales';
 import { drafts } from '../../stores/drafts';
 import { documents, folders } from '../../stores/library';
@@ -30,6 +31,13 @@ function fieldsOf(draft, document, isCopy) {
   };
 }
 
+/** A mark that was taken off the Document's pages meanwhile stays off. */
+function pagesToSave({ pages, opened }, document) {
+  const kept = new Set(document?.pages.flatMap(({ marks = [] }) => marks.map(keyOf)));
+  const removed = (document && opened.pageMarks?.filter((mark) => !kept.has(keyOf(mark)))) ?? [];
+  return pagesOf(withoutMarks({ pages, marks: [] }, removed));
+}
+
 /** A page without what only a draft needs. A photo that `shown` had yet to search stays whole. */
 function asSeen({ awaitsSearch, isAutoCropped, undoneCrop, crop, ...page }, shown) {
   const isUnseen = isAutoCropped && shown.pages.some((seen) => seen.id === page.id && seen.awaitsSearch);
@@ -40,7 +48,7 @@ async function saveParts(draft, document, { shown = draft, asNew, signal, onProg
   const isCopy = Boolean(document) && (asNew || editRulesOf(document, 'edit').copyOnly);
   const { title, ...fields } = fieldsOf(draft, document, isCopy);
   const { marks = [] } = document ?? draft;
-  const pages = pagesOf(draft).map((page) => asSeen(page, shown));
+  const pages = pagesToSave(draft, document).map((page) => asSeen(page, shown));
   const parts = splitIntoParts(pages);
 
   async function savePart(index, folder) {

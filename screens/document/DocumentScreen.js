@@ -10,7 +10,7 @@ import { useJob } from '../../hooks/useJob';
 import { useSortedFolders } from '../../hooks/useSortedFolders';
 import { deleteDocument } from '../../jobs/documents/organizeDocument';
 import { packDocument } from '../../jobs/documents/packDocuments';
-import { unlockDocument } from '../../jobs/pdfs/unlock';
+import { unlockDocument, unlockDraft } from '../../jobs/pdfs/unlock';
 import { startEditing } from '../../jobs/scan/draftFromDocument';
 import { shareOutgoing } from '../../jobs/shareFile';
 import { editRulesOf } from '../../lib/protection';
@@ -55,7 +55,7 @@ function DocumentDetail({ document }) {
   };
   const share = () => job.run(() => packDocument(document).then(shareOutgoing));
   const move = () => job.run(() => askWhereToMove(document, folders));
-  const editPages = () => unlocked(async () => openDraft(await startEditing(document)));
+  const editPages = () => unlocked(() => startEditing(document).then(unlockDraft).then(openDraft));
 
   const question = { title: text.deleteTitle(document.title), message: text.deleteMessage };
   const footer = (

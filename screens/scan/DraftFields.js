@@ -9,6 +9,7 @@ import { space } from '../../constants/theme';
 import { useSortedFolders } from '../../hooks/useSortedFolders';
 import { reportError } from '../../jobs/reportError';
 import { filterAllPages, setDraftFolder } from '../../jobs/scan/editDraft';
+import { protectionsOf } from '../../lib/pages/origins';
 import { isImagePage, pagesOf } from '../../lib/pages/pageList';
 import { splitIntoParts } from '../../lib/pages/pageOrder';
 import { defaultTitle } from '../../lib/titles';
@@ -51,7 +52,7 @@ export function DraftFields({ draft, title, titleError, onChangeTitle }) {
         />
       )}
       {parts > 1 && <Notice message={split(MAX_PAGES, parts)} />}
-      {draft.protections?.map((protection) => (
+      {protectionsOf(draft).map((protection) => (
         <Notice key={protection} tone="warning" message={strings.protection.inDraft[protection]} />
       ))}
       <View style={styles.summary}>

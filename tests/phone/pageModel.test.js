@@ -1,4 +1,4 @@
-import { PDFBool, PDFName } from 'pdf-lib';
+import { PDFBool, PDFName, PDFNumber } from 'pdf-lib';
 import { DEFAULT_MARK } from '../../config/watermark';
 import { compressDocument } from '../../jobs/compression/compressDocument';
 import { replaceOriginal } from '../../jobs/compression/keepResult';
@@ -110,6 +110,61 @@ test('a draft outlasts a mark and a rename of its Document, and Save keeps both'
     ['CONFIDENTIAL'],
     ['green top left'],
   ]);
+});
+
+describe('pages that brought a mark of their own', () => {
+  async function addMerged() {
+    const scan = await applyWatermark(
+      await addScannedDocument(await coloredPages('red', 'green', 'blue')),
+      DEFAULT_MARK,
+    );
+    const merged = await edited(await addScannedDocument(await coloredPages('yellow')), (id) =>
+      addDocument(id, scan),
+    );
+    await restart();
+    return merged;
+  }
+
+  test('share one drawing of it', async () => {
+    const merged = await addMerged();
+    const moved = await edited(merged, (id, [page]) => movePage(id, page, 3));
+    expect(moved.sizeBytes).toBeLessThan(merged.sizeBytes + 20);
+  });
+
+  test('do not get it back from a draft that was left before it was removed', async () => {
+    const merged = await addMerged();
+    const saved = await edited(merged, async (id, [page]) => {
+      await deletePage(id, page);
+      await applyWatermark(merged, { ...DEFAULT_MARK, text: 'COPY' }, { replace: true });
+    });
+    expect(textsOf(saved)).toEqual(['COPY', 'COPY', 'COPY']);
+  });
+});
+
+describe('a PDF with a careless list of pages', () => {
+  const addLetters = async (change) =>
+    addImportedDocument(await samplePdf([{ text: 'A' }, { text: 'B' }, { text: 'C' }], change));
+
+  test.each([
+    ['a page', (pdf) => pdf.getPage(1).node],
+    ['the list', (pdf) => pdf.catalog.Pages()],
+  ])('where %s has no type, is marked throughout and loses the page that was deleted', async (_, nodeOf) => {
+    const marked = await applyWatermark(
+      await addLetters((pdf) => nodeOf(pdf).delete(PDFName.Type)),
+      DEFAULT_MARK,
+    );
+    expect(textsOf(marked)).toEqual(['A CONFIDENTIAL', 'B CONFIDENTIAL', 'C CONFIDENTIAL']);
+    const saved = await edited(marked, (id, pages) => deletePage(id, pages[2]));
+    expect(textsOf(saved)).toEqual(['A CONFIDENTIAL', 'B CONFIDENTIAL']);
+  });
+
+  test('which counts too few, can be marked', async () => {
+    const letters = await addLetters((pdf) => pdf.catalog.Pages().set(PDFName.of('Count'), PDFNumber.of(2)));
+    expect(textsOf(await applyWatermark(letters, DEFAULT_MARK))).toEqual([
+      'A CONFIDENTIAL',
+      'B CONFIDENTIAL',
+    ]);
+  });
 });
 
 test('deleting a Document deletes the draft that edits it', async () => {

@@ -89,6 +89,25 @@ test('a scan that takes pages from such a file needs the password too, also when
   await screen.findByLabelText('Page 1 of 2');
 });
 
+test('a draft asks for the password by its file’s name, and promises one only while it has such pages', async () => {
+  const scan = await addScannedDocument(await coloredPages('red'));
+  const payslip = await addImportedDocument(await locked([{ text: 'Salary' }]), { title: 'Payslip' });
+  rememberPassword(PASSWORD);
+  await unlockDocument(payslip);
+  await addDocument((await startEditing(scan)).id, payslip);
+
+  await openApp();
+  await goTo(`/document/${scan.id}`);
+  await tap('Edit pages');
+  await see(/^“Payslip” needs its password/);
+  await enter(PASSWORD);
+  await tap('Delete page 2');
+  await screen.findByRole('button', { name: 'Undo' });
+  expect(screen.queryByText(/will need the same password/)).toBeNull();
+  await tap('Undo');
+  await see(/will need the same password/);
+});
+
 describe('with the passwords known', () => {
   async function addUnlocked(password, change) {
     const document = await addImportedDocument(await locked([{ text: 'Deed' }], password, change));
