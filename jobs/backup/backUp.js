@@ -55,16 +55,11 @@ async function addLibrary(add, folder, options) {
     list(kind, record, files);
   }
 
-  const steps = [
-    ...documents
-      .all()
-      .map((wanted) => () => workOn(wanted, (document) => addWithFiles('document', document))),
-    ...recordings.all().map(
-      ({ id }) =>
-        () =>
-          addWithFiles('recording', recordings.get(id)),
-    ),
-  ];
+  const addDocument = (wanted) => () => workOn(wanted, (document) => addWithFiles('document', document));
+  // A transcription under way replaces its file again and again. This keeps the one named until it is copied.
+  const addRecording = (wanted) => () =>
+    recordings.withFiles(wanted.id, () => addWithFiles('recording', recordings.get(wanted.id)));
+  const steps = [...documents.all().map(addDocument), ...recordings.all().map(addRecording)];
   await mapAtOnce(steps, 1, (step) => step(), options);
   for (const record of folders.all()) list('folder', record);
   for (const record of codes.all()) list('code', record);

@@ -41,9 +41,10 @@ function asSecond(record, { folder }) {
 export async function planRestore(items) {
   const decoded = items.map(decode);
   const itemsOf = (...stores) => decoded.filter(({ store }) => stores.includes(store));
-  const present = new Map(
-    [...documents.all(), ...recordings.all()].map((record) => [versionOf(record), record]),
-  );
+  const present = new Set();
+  for (const record of [...documents.all(), ...recordings.all()]) {
+    if (await hasItsFiles(record)) present.add(versionOf(record));
+  }
   const folderIds = new Map();
   const additions = itemsOf(codes).filter(({ record }) => !codes.isTaken(record.id));
 
@@ -53,8 +54,7 @@ export async function planRestore(items) {
     else additions.push(item);
   }
   for (const { store, record, entryNames } of itemsOf(documents, recordings)) {
-    const same = present.get(versionOf(record));
-    if (same && (await hasItsFiles(same))) continue;
+    if (present.has(versionOf(record))) continue;
     const added = store.isTaken(record.id) ? asSecond(record, store) : { ...record };
     if (folderIds.has(added.folderId)) added.folderId = folderIds.get(added.folderId);
     additions.push({ store, record: added, entryNames });

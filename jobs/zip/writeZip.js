@@ -1,5 +1,4 @@
 import { throwIfCancelled } from '../../lib/errors';
-import { mapAtOnce } from '../../lib/mapAtOnce';
 import { readBytes, sizeOf, writeInPieces } from '../../services/files';
 import { throwIfMissing } from '../throwIfMissing';
 import { checksumOf, piecesOf } from './pieces';
@@ -24,6 +23,3 @@ export async function fillZip(toPath, fill, { signal } = {}) {
     await zip.finish();
   });
 }
-
-export const writeZip = (toPath, files, options) =>
-  fillZip(toPath, (add) => mapAtOnce(files, 1, add, options), options);

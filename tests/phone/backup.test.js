@@ -7,6 +7,7 @@ import { restore } from '../../jobs/backup/restore';
 import { createFolder } from '../../jobs/folders';
 import { writeTranscript } from '../../jobs/recording/transcriptText';
 import { applyWatermark } from '../../jobs/watermark/applyWatermark';
+import * as pieces from '../../jobs/zip/pieces';
 import { MANIFEST_NAME } from '../../lib/backup/manifest';
 import { Cancelled } from '../../lib/errors';
 import { formatSize } from '../../lib/format';
@@ -110,6 +111,25 @@ test('a Document whose file is lost is named by Back up, and brought back by Res
   chooseBackupFolder();
   expect(await backUp({})).toEqual(['Lease']);
   expect(await restoreBytes(bytes)).toMatchObject({ documents: 1 });
+  // A phone lists its records in no particular order.
+  device.savedRecords = new Map([...device.savedRecords].reverse());
+  await restart();
+  expect(await restoreBytes(bytes)).toMatchObject({ documents: 0 });
+});
+
+test('a transcript that grows meanwhile does not fail the backup', async () => {
+  const { id, audioUri } = await makeRecording(['lease']);
+  await writeTranscript(id, 'Monday');
+  const { checksumOf } = pieces;
+  const watching = jest.spyOn(pieces, 'checksumOf').mockImplementation(async (path, ...rest) => {
+    if (path === audioUri) await writeTranscript(id, 'Monday at nine');
+    return checksumOf(path, ...rest);
+  });
+  const bytes = await makeBackup().finally(() => watching.mockRestore());
+  expect(findStrays()).toEqual([]);
+  await onNewPhone();
+  await restoreBytes(bytes);
+  expect(describeLibrary().recordings).toMatchObject([{ transcript: 'Monday' }]);
 });
 
 test('a backup that a Mac unpacked and zipped again restores into the folder of the same name', async () => {
