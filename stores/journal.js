@@ -17,10 +17,19 @@ async function catchUp() {
 /** On a full disk the journal stays, and stays in force. */
 const tryToCatchUp = () => catchUp().catch(() => {});
 
+function changesIn(text) {
+  try {
+    return new Map(JSON.parse(text));
+  } catch {
+    // Each record is whole by itself, so a damaged journal must not keep the library shut.
+    return new Map();
+  }
+}
+
 /** Finishes a step that a kill interrupted. Runs before any store is read. */
 export async function openJournal() {
   const [[, text]] = await readRecords([JOURNAL]);
-  owed = new Map(JSON.parse(text ?? '[]'));
+  owed = changesIn(text);
   await tryToCatchUp();
 }
 

@@ -38,3 +38,10 @@ test('a step left in the journal does not undo later changes', async () => {
   await restart();
   expect([names(), device.records.size]).toEqual([['Overdue'], 1]);
 });
+
+test('a damaged journal does not keep the library shut', async () => {
+  device.savedRecords.set('journal', '[["folder:');
+  await restart();
+  await renameBoth();
+  expect([names(), device.records.size]).toEqual([['Paid', 'Signed'], 2]);
+});
