@@ -7,7 +7,7 @@ export const LEVELS = {
 
 export const LEVEL_NAMES = Object.keys(LEVELS);
 
-/** Fit under goes no further than this. Below it, letters of ordinary small print run together. */
+/** Fit under goes no further than this, where small print is still legible but faint pencil blurs. */
 export const READABLE_FLOOR = { quality: 0.3, dpi: 100, bilevelDpi: 130 };
 
 /** The sizes that Fit under offers, in bytes. */
@@ -24,6 +24,6 @@ export const COMPRESSED_AT_ONCE = 4;
 
 /** How an estimate samples; see lib/compression/estimateSizes. One-bit sizes follow the dpi closely. */
 export const ESTIMATE_SAMPLES = {
-  colour: { maxProbed: 24, maxExact: 5, carryOver: { low: 0.45, medium: 0.87 } },
-  bilevel: { maxProbed: 36, maxExact: 3 },
+  colour: { maxProbed: 18, maxExact: 5, carryOver: { low: 0.45, medium: 0.87 } },
+  bilevel: { maxProbed: 32, maxExact: 2 },
 };

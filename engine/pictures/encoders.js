@@ -2,6 +2,7 @@ import { encodeGroup4 } from '../../lib/bilevel/group4';
 import { encodeJbig2 } from '../../lib/bilevel/jbig2';
 import { rowsOfPicture } from '../../lib/bilevel/rows';
 import { withoutMetadata } from '../../lib/images/withoutMetadata';
+import { gentlerQuality } from '../../lib/pages/resolution';
 import { hasColor, toGray, toRgba } from '../../lib/pixels/gray';
 import { encodeJpeg } from './encodeJpeg';
 
@@ -21,13 +22,6 @@ async function encodeOnCanvas(picture, { quality }) {
 // The canvas is far faster than mozjpeg, but writes three channels whatever it is given.
 const quickest = (picture) =>
   picture.channels === 1 && typeof WebAssembly === 'object' ? encodeJpeg : encodeOnCanvas;
-
-/**
- * `dpiScale` would bring the picture to the level's dpi. Above 1, its letters have fewer pixels than the
- * level counts on, and would not survive the same loss.
- */
-export const gentlerQuality = ({ quality, dpiScale = 1 }) =>
-  1 - (1 - quality) * Math.min(Math.max(2 - dpiScale, 0.3), 1);
 
 const encodeSmallJpeg = (picture, settings) =>
   encodeJpeg(hasColor(picture) ? picture : toGray(picture), { quality: gentlerQuality(settings) });

@@ -1,5 +1,6 @@
 import { SHRINK } from '../../config/shrink';
 import { blackAndWhite } from '../../lib/bilevel/blackAndWhite';
+import { gentlerQuality } from '../../lib/pages/resolution';
 import { predictFromAbove } from '../../lib/pdf/predictor';
 import { resize } from '../../lib/pixels/resize';
 import { joinComponents } from '../../lib/shrink/bytes/jpegSegments';
@@ -9,7 +10,7 @@ import { spreadColours } from '../../lib/shrink/pixels/spreadColours';
 import { deflate } from '../deflate';
 import { decodePlates } from '../pictures/decodePdfImage';
 import { encodeJpeg } from '../pictures/encodeJpeg';
-import { ENCODERS, gentlerQuality } from '../pictures/encoders';
+import { ENCODERS } from '../pictures/encoders';
 import { asJbig2 } from './recodeBilevel';
 
 const PAPER = { shade: 150, share: 0.7 };

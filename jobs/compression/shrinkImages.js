@@ -1,6 +1,7 @@
 import { LEVELS } from '../../config/compression';
 import { STORED_PAGE } from '../../config/scan';
 import { savedBy } from '../../lib/compression/choosePages';
+import { gentlerQuality } from '../../lib/pages/resolution';
 import { savedPictureOf } from '../../lib/pages/savedPicture';
 import { scaleForDpi } from '../../lib/pdf/pageSize';
 import { unlessCancelled } from '../../lib/unlessCancelled';
@@ -9,7 +10,7 @@ import { cachedPicture } from '../pages/cachedPicture';
 import { asItIs } from '../pages/compose';
 
 // Fitted to photographed and scanned paper. They are only where an estimate starts: measuring corrects them.
-const JPEG = { share: 0.25, scalePower: 1.9 };
+const JPEG = { share: 0.22, scalePower: 1.9 };
 const BILEVEL_SHARE_AT_STRONG = 0.35;
 const JBIG2_SHARE_OF_GROUP_4 = 0.7;
 
@@ -19,8 +20,9 @@ const canShrink = (page, { dpi, bilevel }) =>
 
 function jpegShare(page, { dpi, quality }) {
   const picture = savedPictureOf(page) ?? page;
-  const scale = Math.min(1, scaleForDpi(picture, dpi, picture.size));
-  return (JPEG.share * scale ** JPEG.scalePower) / Math.sqrt(1 - quality);
+  const dpiScale = scaleForDpi(picture, dpi, picture.size);
+  const loss = 1 - gentlerQuality({ quality, dpiScale });
+  return (JPEG.share * Math.min(1, dpiScale) ** JPEG.scalePower) / Math.sqrt(loss);
 }
 
 function guessedShare(page, encoding) {

@@ -29,3 +29,10 @@ export function longSideForCrop({ width, height }, crop, wanted) {
   });
   return Math.ceil(Math.max(width, height) * Math.max(...scales));
 }
+
+/**
+ * `dpiScale` would bring the picture to the level's dpi. Above 1, its letters have fewer pixels than the
+ * level counts on, and would not survive the same loss.
+ */
+export const gentlerQuality = ({ quality, dpiScale = 1 }) =>
+  1 - (1 - quality) * Math.min(Math.max(2 - dpiScale, 0.3), 1);

@@ -10,6 +10,7 @@ import { AlreadyOptimized } from './AlreadyOptimized';
 
 const text = strings.compression;
 
+/** The driver reads the unrounded size from `dataSet`. */
 function TooSmall({ error, canSplit, onBilevel, onSplit }) {
   useAnnouncement(error.message);
   return (
