@@ -19,6 +19,8 @@ import { addImportedDocument } from '../support/importedDocument';
 import { bytesAt } from '../support/libraryFiles';
 import { pageJpeg } from '../support/pageImages';
 import { cornerMarks } from '../support/pdfPages';
+import { printSlip } from '../support/printedPages';
+import { readAllText } from '../support/readAllText';
 import { readPdf } from '../support/readPdf';
 import { restart } from '../support/restart';
 import { encrypted, samplePdf } from '../support/samplePdfs';
@@ -181,6 +183,17 @@ describe('splitting', () => {
     const pages = parts.flatMap((part) => readPdf(part, { password: 'sheaf' }).pages);
     expect(pages.map(({ text }) => text)).toEqual(COLORS.map((color) => expect.stringContaining(color)));
     for (const part of parts) await expect(loading.loadPdf(new Uint8Array(part))).rejects.toThrow(/password/);
+  });
+
+  test('a scan’s text layer goes with its pages, and counts towards the limit', async () => {
+    const words = ['Rent is overdue', 'Return all keys'];
+    const { id } = await addScannedDocument(words.map((text) => printSlip(text, { dpi: 400 }).image));
+    await readAllText();
+    const fitBytes = Math.round(0.95 * (await sizeAt({ id }, { level: 'strong' })));
+    const { parts } = await splitDocument({ id }, { fitBytes });
+    const files = parts.map(({ compressed }) => bytesAt(compressed.fileUri));
+    expect(files.map((file) => readPdf(file).pages[0].text)).toEqual(words);
+    for (const file of files) expect(file.length).toBeLessThanOrEqual(fitBytes);
   });
 
   test('a page that is too large by itself is named', async () => {
