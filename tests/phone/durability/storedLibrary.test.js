@@ -1,17 +1,22 @@
+import fs from 'node:fs';
+import { restore } from '../../../jobs/backup/restore';
 import { renameDocument } from '../../../jobs/documents/organizeDocument';
 import { storeScansOnce } from '../../../jobs/documents/storeScansOnce';
 import { launch } from '../../../jobs/launch';
+import { undoDelete } from '../../../jobs/scan/editDraft';
 import { savePages } from '../../../jobs/scan/savePages';
 import { removeMarks } from '../../../jobs/watermark/applyWatermark';
-import { drafts } from '../../../stores/drafts';
+import { draftEditing, drafts } from '../../../stores/drafts';
 import { documents } from '../../../stores/library';
 import { premium } from '../../../stores/premium';
 import { settings } from '../../../stores/settings';
 import { openApp, see, tap } from '../../support/app';
+import { pickedBackup } from '../../support/backups';
 import { device, filesOnDisk, injectFault, newDevice } from '../../support/device';
 import { FAULTS } from '../../support/faultSweep';
 import { bytesAt } from '../../support/libraryFiles';
 import { describeLibrary, findStrays } from '../../support/libraryState';
+import { readPdf } from '../../support/readPdf';
 import { restart } from '../../support/restart';
 import { installLibrary } from '../../support/storedLibrary';
 
@@ -19,7 +24,7 @@ const titled = (title) => documents.all().find((document) => document.title === 
 const filesOf = ({ id }) => filesOnDisk().filter((path) => path.includes(id));
 
 // The app made these libraries. They are never regenerated: every release has to open them as they are.
-describe.each([1])('a library in format version %d', (version) => {
+describe.each([1, 2])('a library in format version %d', (version) => {
   test('opens whole, and each Document shares the same bytes', async () => {
     const { contents, records, fileAt } = installLibrary(version);
     await restart();
@@ -56,6 +61,26 @@ describe.each([1])('a library in format version %d', (version) => {
       { title: 'Resumed', pageCount: 1 },
     ]);
   });
+});
+
+test('an edit that was left for later in format 2 can be undone and saved', async () => {
+  installLibrary(2);
+  await restart();
+  const { id } = draftEditing(titled('Contract').id);
+  await undoDelete(id);
+  const [{ fileUri }] = await savePages(id, 'Contract');
+  const texts = readPdf(bytesAt(fileUri)).pages.map(({ text }) => text);
+  expect(texts).toEqual(['Terms', 'Fees', 'Notice', ...Array(4).fill('DRAFT\nCOPY')]);
+});
+
+test('a backup in version 1, made of the library in format 2, restores it byte for byte', async () => {
+  const { contents, fileAt } = installLibrary(2);
+  newDevice();
+  await restart();
+  await restore(pickedBackup(fs.readFileSync(`${__dirname}/../../fixtures/backup-v1.zip`)));
+  expect(describeLibrary()).toEqual({ ...contents, drafts: [] });
+  expect(filesOnDisk().filter((file) => !bytesAt(file).equals(fileAt(file)))).toEqual([]);
+  expect([settings.get().scanFilter, premium.get().entitlement.active]).toEqual(['gray', false]);
 });
 
 test('a marked scan of format 1 ends up stored once', async () => {
