@@ -9,6 +9,7 @@ import { Text } from '../../../components/Text';
 import { fixedColors, palettes, space, textScale, TOUCH_TARGET } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useBackgroundWork } from '../../../hooks/useBackgroundWork';
+import { useHoldsReading } from '../../../hooks/useHoldsReading';
 import { photographPage } from '../../../jobs/scan/photographPage';
 import { watchForPage } from '../../../jobs/scan/watchForPage';
 import { inPixels } from '../../../lib/crop/geometry';
@@ -30,6 +31,7 @@ export function LiveCamera({ onShoot, onObstacle, ...controls }) {
   const [torch, setTorch] = useState(false);
   const blink = useSharedValue(0);
   const sight = page?.isSure ? 'sure' : 'unsure';
+  useHoldsReading();
   useBackgroundWork(useIsFocused() && !!shape, (signal) => watchForPage(camera.current, setPage, signal));
   useAnnouncement(page?.isSure && text.hints.sure);
 
