@@ -118,11 +118,11 @@ test('a Document whose file is lost is named by Back up, and brought back by Res
 });
 
 test('a transcript that grows meanwhile does not fail the backup', async () => {
-  const { id, audioUri } = await makeRecording(['lease']);
-  await writeTranscript(id, 'Monday');
+  const { id } = await makeRecording(['lease']);
+  const { transcriptUri } = await writeTranscript(id, 'Monday');
   const { checksumOf } = pieces;
   const watching = jest.spyOn(pieces, 'checksumOf').mockImplementation(async (path, ...rest) => {
-    if (path === audioUri) await writeTranscript(id, 'Monday at nine');
+    if (path === transcriptUri) await writeTranscript(id, 'Monday at nine');
     return checksumOf(path, ...rest);
   });
   const bytes = await makeBackup().finally(() => watching.mockRestore());
