@@ -110,8 +110,8 @@ export function Screen({
   );
 }
 
-/** A tab's screen, with a large title. In a tab, the bottom inset includes the tab bar. */
-export function TabScreen({ title, overlay, scroll = true, children }) {
+/** A tab's screen, with a large title and an `action` beside it. In a tab, the bottom inset includes the tab bar. */
+export function TabScreen({ title, action, overlay, scroll = true, children }) {
   const styles = useStyles();
   const { background } = useColors();
   const insets = useSafeAreaInsets();
@@ -130,6 +130,7 @@ export function TabScreen({ title, overlay, scroll = true, children }) {
         >
           {title}
         </Text>
+        {action}
         {scroll && <LinearGradient colors={[background, `${background}00`]} style={styles.fade} />}
       </View>
       <Body scroll={scroll} bottomInset={insets.bottom}>

@@ -18,6 +18,9 @@ export function formatLimit(bytes) {
   return `${bytes / 1000 ** power} ${UNITS[power - 1] ?? 'B'}`;
 }
 
+export const formatTotalSize = (records) =>
+  formatSize(records.reduce((total, { sizeBytes }) => total + sizeBytes, 0));
+
 const MOST_RANGES = 12;
 
 /** Rising numbers as "2, 5–7". A long list ends in an ellipsis. */
@@ -29,6 +32,8 @@ export function formatRanges(numbers) {
 }
 
 export const formatDate = (date) => format(date, 'd MMM yyyy, HH:mm');
+
+export const formatDay = (date) => format(date, 'yyyy-MM-dd');
 
 /** The time as it stands in default titles. */
 export const formatStamp = (date) => format(date, 'yyyy-MM-dd HH:mm');

@@ -10,6 +10,7 @@ import { premium } from './en/premium';
 import { protection } from './en/protection';
 import { recording } from './en/recording';
 import { scan } from './en/scan';
+import { selection } from './en/selection';
 import { settings } from './en/settings';
 import { sharing } from './en/sharing';
 import { text } from './en/text';
@@ -28,6 +29,7 @@ export const strings = {
   protection,
   recording,
   scan,
+  selection,
   settings,
   sharing,
   text,

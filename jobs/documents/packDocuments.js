@@ -1,5 +1,8 @@
+import { commonFolderOf } from '../../lib/commonFolder';
 import { uniqueNames } from '../../lib/fileNames';
-import { documents } from '../../stores/library';
+import { formatDay } from '../../lib/format';
+import { strings } from '../../locales';
+import { documents, folders } from '../../stores/library';
 import { discardOutgoing, outgoingCopy, writeOutgoing } from '../shareFile';
 import { fillZip } from '../zip/writeZip';
 import { workOn } from './documentQueue';
@@ -18,9 +21,11 @@ function discardWithAnyOf(packed, path) {
   });
 }
 
-/** Gives a file for `shareOutgoing`: one Document's PDF, or a ZIP called `title` of several. */
-export async function packDocuments(chosen, title, options = {}) {
+/** Gives a file for `shareOutgoing`: one Document's PDF, or a ZIP of several, named after their folder. */
+export async function packDocuments(chosen, options = {}) {
   if (chosen.length === 1) return packDocument(chosen[0]);
+  const folder = folders.get(commonFolderOf(chosen));
+  const title = strings.selection.share.zipTitle(folder?.name, chosen.length, formatDay(new Date()));
   const nameFor = uniqueNames();
   const entryOf = (document) => ({
     name: nameFor(document.title, 'pdf'),

@@ -1,10 +1,14 @@
+import { commonFolderOf } from '../../lib/commonFolder';
 import { fileOf, inCopy } from '../../lib/locations';
 import { isPdfPage, relocated } from '../../lib/pages/pageList';
+import { fittedTitle } from '../../lib/titles';
 import { marksOf, marksOn } from '../../lib/watermark/marksOf';
+import { strings } from '../../locales';
 import { copyFile, sizeOf } from '../../services/files';
 import { newId } from '../../services/ids';
 import { draftEditing, drafts } from '../../stores/drafts';
 import { workOn } from '../documents/documentQueue';
+import { eachInTurn } from '../documents/eachInTurn';
 import { copyWords } from '../text/carryWords';
 import { throwIfMissing } from '../throwIfMissing';
 import { newDraft, throwIfNoRoom, withAdded } from './draftRecord';
@@ -41,16 +45,35 @@ export const startEditing = (wanted) =>
     return draftEditing(documentId) ?? drafts.withFiles(draft.id, open);
   });
 
-/** Appends a Document's pages, each with the marks that it shows there. */
+/** Pages for the draft of another Document, each with the marks that it shows now. */
+async function copyMarkedPages(document, draft, newPath) {
+  const addition = await copyPages(document, draft, newPath);
+  const pages = addition.pages.map((page) => ({
+    ...page,
+    id: newId(),
+    marks: marksOn(page, document.marks),
+  }));
+  return { ...addition, pages };
+}
+
+/** Appends a Document's pages to a draft. */
 export const addDocument = (id, wanted) =>
   workOn(wanted, (document) =>
     drafts.withFiles(id, async (newPath) => {
-      const addition = await copyPages(document, drafts.get(id), newPath);
-      const pages = addition.pages.map((page) => ({
-        ...page,
-        id: newId(),
-        marks: marksOn(page, document.marks),
-      }));
-      return drafts.update(id, (draft) => withAdded(draft, [{ ...addition, pages }]));
+      const addition = await copyMarkedPages(document, drafts.get(id), newPath);
+      return drafts.update(id, (draft) => withAdded(draft, [addition]));
     }),
   );
+
+/** A draft of a new Document with the pages of all that are `chosen`, in that order. */
+export function startMerging(chosen, options) {
+  const title = fittedTitle(chosen[0].title, strings.selection.merge.suffix);
+  let draft = newDraft(newId(), { title, folderId: commonFolderOf(chosen) ?? null });
+  return drafts.withFiles(draft.id, async (newPath) => {
+    async function append(document) {
+      draft = withAdded(draft, [await copyMarkedPages(document, draft, newPath)]);
+    }
+    await eachInTurn(chosen, (wanted) => workOn(wanted, append), options);
+    return drafts.add(draft);
+  });
+}

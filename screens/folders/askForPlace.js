@@ -7,9 +7,12 @@ const text = strings.library.folders;
 export const folderNameOf = (folderId, folders) =>
   folders.find(({ id }) => id === folderId)?.name ?? text.none;
 
-/** Offers no folder, `folders` and a new one. Gives `{ id }`, or null unless the place changes. */
+/**
+ * Offers no folder, `folders` and a new one. Gives `{ id }`, or null unless the place changes. `folderId` is
+ * undefined for Documents that are in several places.
+ */
 export async function askForPlace(title, folderId, folders) {
-  const currentId = folders.find(({ id }) => id === folderId)?.id ?? null;
+  const currentId = folderId && (folders.find(({ id }) => id === folderId)?.id ?? null);
   const places = [{ id: null, name: text.none }, ...folders].map(({ id, name }) => ({
     id,
     label: name,

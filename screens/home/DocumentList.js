@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Row } from '../../components/Row';
 import { termsOf } from '../../lib/words/matching';
 import { strings } from '../../locales';
+import { haptics } from '../../services/haptics';
 import { DraftBanner } from '../scan/DraftBanner';
 import { Excerpt } from '../text/Excerpt';
 import { NoMatches } from '../text/NoMatches';
@@ -14,10 +15,21 @@ import { RecordingMatches } from '../text/RecordingMatches';
 
 const { home } = strings.library;
 
-const ListedDocument = memo(function ListedDocument({ document, query }) {
+const ListedDocument = memo(function ListedDocument({ document, query, place, onToggle }) {
   const params = { id: document.id, ...(query.trim() && { find: termsOf(query).join(' ') }) };
+  const open = () => router.navigate({ pathname: '/document/[id]', params });
+  const toggle = () => onToggle(document.id);
+  const hold = () => {
+    haptics.selection();
+    toggle();
+  };
   return (
-    <DocumentCard document={document} onPress={() => router.navigate({ pathname: '/document/[id]', params })}>
+    <DocumentCard
+      document={document}
+      place={place}
+      onPress={place === undefined ? open : toggle}
+      onLongPress={hold}
+    >
       <Excerpt record={document} query={query} />
     </DocumentCard>
   );
@@ -51,14 +63,21 @@ function MatchesElsewhere({ count, isAlone, onShow }) {
   return <Row label={home.searchEverywhere} detail={message} tone="primary" opens onPress={onShow} />;
 }
 
-export function DocumentList({ listed, elsewhere, onLeaveFolder, onShowRecordings, ...props }) {
+export function DocumentList({ listed, elsewhere, selection, onLeaveFolder, onShowRecordings, ...props }) {
   const others = elsewhere > 0 && (
     <MatchesElsewhere count={elsewhere} isAlone={listed.length === 0} onShow={onLeaveFolder} />
   );
   return (
     <CardList
       items={listed}
-      renderCard={(document) => <ListedDocument document={document} query={props.query} />}
+      renderCard={(document) => (
+        <ListedDocument
+          document={document}
+          query={props.query}
+          place={selection.placeOf(document.id)}
+          onToggle={selection.toggle}
+        />
+      )}
       header={
         <>
           <DraftBanner />

@@ -12,6 +12,11 @@ import { useAddDocuments } from '../scan/useAddDocuments';
 import { AddButtons } from './AddButtons';
 import { DocumentList } from './DocumentList';
 import { FolderChips } from './FolderChips';
+import { ActionBar } from './selection/ActionBar';
+import { SelectButton } from './selection/SelectButton';
+import { SelectionSummary } from './selection/SelectionSummary';
+import { useSelection } from './selection/useSelection';
+import { useSelectionActions } from './selection/useSelectionActions';
 import { useListedDocuments } from './useListedDocuments';
 
 const { home } = strings.library;
@@ -23,6 +28,9 @@ export function HomeScreen() {
   const query = useDeferredValue(typed);
   const folderId = folders.useOne(chosenFolderId)?.id ?? null;
   const found = useListedDocuments(query, folderId);
+  const selection = useSelection(found.listed);
+  const many = useSelectionActions(selection);
+  const canSelect = selection.isOn || (list === 'documents' && found.listed.length > 0);
   const { scan, scanPhotos, importFiles, overlay } = useAddDocuments(folderId);
 
   // Whatever is added has to be in view afterwards.
@@ -47,16 +55,26 @@ export function HomeScreen() {
   const showsFirstActions = list === 'documents' && found.listed.length === 0 && !query.trim() && !folderId;
 
   return (
-    <TabScreen title={home.title} scroll={false} overlay={overlay}>
+    <TabScreen
+      title={home.title}
+      scroll={false}
+      action={canSelect && <SelectButton selection={selection} />}
+      overlay={overlay || many.overlay}
+    >
       <View style={styles.controls}>
         <SearchField label={home.search} value={typed} onChangeText={setTyped} />
-        <Segments label={home.show} options={home.lists} value={list} onChange={setList} />
+        {selection.isOn ? (
+          <SelectionSummary selection={selection} />
+        ) : (
+          <Segments label={home.show} options={home.lists} value={list} onChange={setList} />
+        )}
       </View>
       {list === 'documents' ? (
         <>
           <FolderChips folderId={folderId} onChange={setFolderId} />
           <DocumentList
             {...found}
+            selection={selection}
             query={query}
             folderId={folderId}
             firstActions={[scanAction, importAction, recordAction]}
@@ -67,7 +85,11 @@ export function HomeScreen() {
       ) : (
         <RecordingList query={query} />
       )}
-      <AddButtons actions={actions} shortcut={!showsFirstActions && scanAction} />
+      {selection.isOn ? (
+        <ActionBar actions={many.actions} />
+      ) : (
+        <AddButtons actions={actions} shortcut={!showsFirstActions && scanAction} />
+      )}
     </TabScreen>
   );
 }

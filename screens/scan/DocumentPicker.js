@@ -8,7 +8,7 @@ import { SearchField } from '../../components/Field';
 import { Modal } from '../../components/Modal';
 import { Screen } from '../../components/Screen';
 import { space } from '../../constants/theme';
-import { newestFirst } from '../../lib/ordering';
+import { newestFirst, toggled } from '../../lib/ordering';
 import { searchByTitle } from '../../lib/titles';
 import { strings } from '../../locales';
 import { documents } from '../../stores/library';
@@ -21,13 +21,12 @@ export function DocumentPicker({ exceptId, onPick, onClose }) {
   const [query, setQuery] = useState('');
   const [ids, setIds] = useState([]);
   const others = documents.useAll().filter(({ id }) => id !== exceptId);
-  const toggle = (id) => setIds(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
 
   const renderCard = (document) => (
     <DocumentCard
       document={document}
       place={ids.indexOf(document.id) + 1}
-      onPress={() => toggle(document.id)}
+      onPress={() => setIds(toggled(ids, document.id))}
     />
   );
 

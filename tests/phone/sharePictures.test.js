@@ -4,7 +4,7 @@ import { packPictures } from '../../jobs/documents/packPictures';
 import { applyWatermark } from '../../jobs/watermark/applyWatermark';
 import { Cancelled } from '../../lib/errors';
 import { goTo, openApp, see, tap, type } from '../support/app';
-import { device, filesOnDisk } from '../support/device';
+import { device } from '../support/device';
 import { fontlessPdf } from '../support/fontlessPdf';
 import { addImportedDocument } from '../support/importedDocument';
 import { bytesAt } from '../support/libraryFiles';
@@ -14,12 +14,10 @@ import { makeRecording } from '../support/recordings';
 import { restart } from '../support/restart';
 import { encrypted, samplePdf } from '../support/samplePdfs';
 import { addScannedDocument } from '../support/scannedDocument';
-import { takeShared } from '../support/sharedFiles';
+import { scratchFiles, takeShared } from '../support/sharedFiles';
 
 const WHOLE = { font: 'Times-Roman', text: 'Sum' };
 const NOT_WHOLE = { font: 'Times-Roman', text: 'Sum \u0379' };
-
-const scratchFiles = () => filesOnDisk('cache').filter((path) => path.startsWith('scratch'));
 
 async function decode(jpeg) {
   const { data, info } = await sharp(jpeg).raw().toBuffer({ resolveWithObject: true });

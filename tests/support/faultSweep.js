@@ -45,7 +45,7 @@ const isOldOrNew = (state, { before, after, succeeded }) =>
  * each kind of fault, restarting after every run. `begin` runs unharmed first and gives `job` its input;
  * `check` judges what the user then has.
  */
-export async function sweepFaults({ begin, job, check = isOldOrNew }) {
+export async function sweepFaults({ begin, job, check = isOldOrNew, changesLibrary = true }) {
   const rewind = rememberDevice();
 
   async function attempt(kind, at) {
@@ -67,7 +67,7 @@ export async function sweepFaults({ begin, job, check = isOldOrNew }) {
   const { operations, tasks, reason } = await attempt('failure', Infinity);
   if (reason) throw reason;
   const after = describeLibrary();
-  expect(after).not.toEqual(before);
+  if (changesLibrary) expect(after).not.toEqual(before);
 
   let count = 0;
   for (const kind of [...FAULTS, ...Object.keys(VIEW_FAULTS)]) {

@@ -1,0 +1,22 @@
+import { useIsFocused } from 'expo-router';
+import { useBackButton } from '../../../hooks/useBackButton';
+import { strings } from '../../../locales';
+import { TextButton } from './TextButton';
+
+const text = strings.selection;
+
+function OnBack({ handler }) {
+  useBackButton(handler);
+  return null;
+}
+
+/** Starts and leaves selection, which Back also leaves while Home is in front. */
+export function SelectButton({ selection: { isOn, selectNone, leave } }) {
+  const isFocused = useIsFocused();
+  return (
+    <>
+      <TextButton label={isOn ? text.done : text.select} onPress={isOn ? leave : selectNone} />
+      {isOn && isFocused && <OnBack handler={leave} />}
+    </>
+  );
+}
