@@ -8,8 +8,10 @@ let lastTap = null;
 
 /** Makes a press handler that drops the second tap of a double tap, unless the first was on one that `repeats`. */
 export const onSingleTap = (onPress, repeats) => (event) => {
-  if (lastTap && isSecondTap(event.nativeEvent, lastTap)) return;
-  lastTap = repeats ? null : event.nativeEvent;
+  // In a browser, Enter on a checkbox, radio or tab comes as the bare key event.
+  const tap = event.nativeEvent ?? event;
+  if (lastTap && isSecondTap(tap, lastTap)) return;
+  lastTap = repeats ? null : tap;
   onPress();
 };
 
