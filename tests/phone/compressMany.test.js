@@ -17,7 +17,7 @@ import { scratchFiles } from '../support/sharedFiles';
 
 jest.mock('../../services/billing', () => require('../standIns/billing'));
 
-const REPLACE = { level: 'medium', replaces: true };
+const REPLACE = { level: 'strong', replaces: true };
 
 const addScan = async (title, fields) =>
   addScannedDocument([await pageJpeg({ width: 280, height: 396, grain: 10 })], { title, ...fields });
@@ -38,7 +38,7 @@ async function expectReport(title, lines) {
 beforeEach(restart);
 
 test('copies are kept by default, each uses a free action, and Premium carries on with the rest', async () => {
-  await compressEach([await addScan('Small')], { ...REPLACE, level: 'strong' });
+  await compressEach([await addScan('Small')], REPLACE);
   for (const title of ['One', 'Two', 'Three']) await addScan(title);
   const originals = documents.all();
   await openSheet();
@@ -66,12 +66,13 @@ test('Replace asks first, only copies a signed PDF, and passes over one that sta
   const locked = await addImportedDocument(encrypted(await samplePdf([{ text: 'Pay' }]), 'sheaf'));
   await openSheet();
   await see(/^“Deed” can only be copied/);
+  await tap(/^Strong/, 'radio');
   await tap('Replace originals', 'radio');
-  await tap('Compress Medium');
+  await tap('Compress Strong');
   await see(/You will lose fine detail and colour/);
   await tap('Cancel');
   expect(documents.all()).toEqual([scan, signed, locked]);
-  await tap('Compress Medium');
+  await tap('Compress Strong');
   await tap('Replace');
   await see('Open protected PDF');
   await tap('Cancel');
