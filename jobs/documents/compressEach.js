@@ -12,7 +12,7 @@ import { hasActionsLeft } from '../premium/freeActions';
 export function lossesOfReplacing(chosen) {
   const replaced = chosen.filter((document) => !editRulesOf(document, 'compress').copyOnly);
   const losses = replaced.flatMap((original) =>
-    lossesOf({ original, renderedPages: [...pagesOf(original).keys()] }),
+    lossesOf({ original, changedPages: [...pagesOf(original).keys()] }),
   );
   return { count: replaced.length, losses: [...new Set(['detail', ...losses])] };
 }

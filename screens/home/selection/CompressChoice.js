@@ -6,7 +6,7 @@ import { Notice } from '../../../components/Notice';
 import { RadioCard } from '../../../components/RadioCard';
 import { Segments } from '../../../components/Segments';
 import { Sheet } from '../../../components/Sheet';
-import { LEVEL_NAMES, LEVELS } from '../../../config/compression';
+import { LEVEL_NAMES } from '../../../config/compression';
 import { space } from '../../../constants/theme';
 import { useActionsLeft } from '../../../hooks/usePremium';
 import { editRulesOf } from '../../../lib/protection';
@@ -49,7 +49,7 @@ export function CompressChoice({ chosen, onStart, onClose }) {
           <RadioCard
             key={name}
             title={compression.levels[name].name}
-            detail={compression.levelDetail(compression.levels[name].use, LEVELS[name].dpi)}
+            detail={compression.levels[name].use}
             selected={name === level}
             onPress={() => setLevel(name)}
           />
