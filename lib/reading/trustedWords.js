@@ -3,7 +3,9 @@ const SURE = 88;
 const LEAST = { word: 50, piece: 65, sign: 80 };
 // With a smaller share of its letters in sure words, a page is a picture, handwriting or another script.
 const LEGIBLE_SHARE = 0.15;
-// What is kept even there, such as a printed caption.
+// Below this it is neat handwriting or blurred print, of which only the sure words are right.
+const PRINT_SHARE = 0.33;
+// What is kept on any page, such as a printed caption.
 const CAPTION = { confidence: 91, letters: 10 };
 
 const sum = (words, measure) => words.reduce((total, word) => total + measure(word), 0);
@@ -37,11 +39,11 @@ const isLikelyWord = (word) =>
 
 /** Pieces of lines without their doubtful words. A word is judged with its piece, and a piece with its page. */
 export function trustedWords(pieces) {
-  const isPrint = isLegible(pieces);
+  const share = sureShareOf(pieces);
   function trustedIn(piece) {
-    if (isPrint ? isLikely(piece) : isCaption(piece)) return piece.filter(isLikelyWord);
+    if (share >= PRINT_SHARE ? isLikely(piece) : isCaption(piece)) return piece.filter(isLikelyWord);
     // A row of dots or a signature drags down the print beside it.
-    return isPrint ? piece.filter((word) => sureLettersIn([[word]]) > 0) : [];
+    return share >= LEGIBLE_SHARE ? piece.filter((word) => sureLettersIn([[word]]) > 0) : [];
   }
   return pieces.map(trustedIn).filter((piece) => piece.length > 0);
 }

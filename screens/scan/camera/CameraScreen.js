@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { palettes } from '../../../constants/theme';
+import { useHoldsReading } from '../../../hooks/useHoldsReading';
 import { useJob } from '../../../hooks/useJob';
 import { FixedPalette } from '../../../hooks/useTheme';
 import { addToDraft, startDraft } from '../../../jobs/scan/addToDraft';
@@ -16,6 +17,7 @@ import { NoCamera } from './NoCamera';
  * draft `draftId`, there perhaps `replacing` a page.
  */
 export function CameraScreen() {
+  useHoldsReading();
   const { draftId, folderId, replacing } = useLocalSearchParams();
   const [startedId, setStartedId] = useState(null);
   const [obstacle, setObstacle] = useState(null);
