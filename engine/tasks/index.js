@@ -4,7 +4,7 @@ import { encodeCrop } from './encodeCrop';
 import { encodePicture } from './encodePicture';
 import { findCorners } from './findCorners';
 import { recodeBilevel } from './recodeBilevel';
-import { recodePicture } from './recodePicture';
+import { recodeMask, recodePicture } from './recodePicture';
 import { deflateStreams, readContents } from './streams';
 import { readText } from './readText';
 
@@ -22,6 +22,7 @@ export const TASKS = {
   findCorners,
   readContents,
   recodeBilevel,
+  recodeMask,
   recodePicture,
   readText,
 };

@@ -2,7 +2,8 @@ import { SHRINK } from '../../config/shrink';
 import { blackAndWhite } from '../../lib/bilevel/blackAndWhite';
 import { gentlerQuality } from '../../lib/pages/resolution';
 import { predictFromAbove } from '../../lib/pdf/predictor';
-import { resize } from '../../lib/pixels/resize';
+import { legibleSize } from '../../lib/pixels/legibleSize';
+import { longSideOf, resize } from '../../lib/pixels/resize';
 import { joinComponents } from '../../lib/shrink/bytes/jpegSegments';
 import { withPalette } from '../../lib/shrink/pixels/palette';
 import { grayOfPlates } from '../../lib/shrink/pixels/plates';
@@ -60,7 +61,8 @@ const isMostlyPaper = ({ data }) =>
   data.reduce((count, shade) => count + (shade >= PAPER.shade), 0) > data.length * PAPER.share;
 
 async function withLoss(plates, plan, read) {
-  const { format, alpha, isMixed, size, presentMaskBytes } = plan;
+  const { format, alpha, isMixed, presentMaskBytes } = plan;
+  const size = legibleSize(plates.at(-1), plan.size);
   let mask;
   if (alpha) {
     const [opacity] = await decodePlates(alpha, (name) => read(`alpha.${name}`));
@@ -70,27 +72,28 @@ async function withLoss(plates, plan, read) {
     if (smaller === opacity && mask.bytes.length >= presentMaskBytes) mask = undefined;
   }
   // What was stored without loss is often a screenshot, whose thin letters cannot spare any sharpness.
-  const spread = format.codec && !isMixed ? ENCODERS.smallJpeg.spread : 1;
+  const spread = format.codec && !isMixed && size === plan.size ? ENCODERS.smallJpeg.spread : 1;
   const scaled = plates.map((plate) => resize(plate, size, spread));
   const jpeg = await asJpeg(scaled, gentlerQuality(plan));
   return { ...jpeg, alphaBytes: mask?.bytes, alphaEntries: mask?.entries };
 }
 
+function neededLongSide({ format, alpha, size, scanSize = size }) {
+  if (alpha) return Infinity;
+  const { width, height, smallPrint } = scanSize;
+  return (
+    smallPrint?.maxLongSide ?? longSideOf(format) * Math.max(width / format.width, height / format.height)
+  );
+}
+
 /** A PDF's image as lib/shrink/picture plans it: new `bytes` and dictionary `entries`, unless none are smaller. */
 export async function recodePicture(plan, { read }) {
   const { format, asGray, scanSize, isNearText, isMixed, presentBytes, presentMaskBytes } = plan;
-  const { width, height } = scanSize ?? plan.size;
-  const decoded = await decodePlates(
-    format,
-    read,
-    plan.alpha
-      ? Infinity
-      : Math.max(format.width, format.height) * Math.max(width / format.width, height / format.height),
-  );
+  const decoded = await decodePlates(format, read, neededLongSide(plan));
   const plates = asGray ? [grayOfPlates(decoded)] : decoded;
   // Made white, a dark picture would hide light text that lies over it.
   if (scanSize && (!isNearText || isMostlyPaper(plates[0]))) {
-    const scan = asJbig2(blackAndWhite(resize(plates[0], scanSize)));
+    const scan = asJbig2(blackAndWhite(resize(plates[0], legibleSize(plates[0], scanSize))));
     if (scan.bytes.length < presentBytes) return { ...scan, isGray: true };
   }
 
@@ -100,4 +103,11 @@ export async function recodePicture(plan, { read }) {
   const lossyBytes = (lossy.bytes?.length ?? Infinity) + (lossy.alphaBytes?.length ?? presentMaskBytes);
   if (lossyBytes <= exactBytes * SHRINK.lossyShare) return { ...lossy, isGray: asGray };
   return { ...indexed, isGray: asGray, isLossless: !asGray };
+}
+
+/** The same for a soft mask that is scaled apart from its image. Readers refuse one that has a palette. */
+export async function recodeMask({ format, size, presentBytes }, { read }) {
+  const [opacity] = await decodePlates(format, read);
+  const mask = await asMask(resize(opacity, legibleSize(opacity, size)));
+  return mask.bytes.length <= presentBytes * SHRINK.lossyShare ? mask : {};
 }

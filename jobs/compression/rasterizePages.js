@@ -4,6 +4,7 @@ import { onceForEach } from '../../lib/compression/onceForEach';
 import { dpiFor, guessBytes, leastSizes, pixelsOf } from '../../lib/compression/planPages';
 import { mapAtOnce } from '../../lib/mapAtOnce';
 import { pauses } from '../../lib/pause';
+import { narrownessOf } from '../../lib/pdf/pageSize';
 import { runInEngine } from '../../services/engine';
 import { encodeRenderedPage } from '../pdfs/encodeRenderedPage';
 import { savedByRewriting } from '../pdfs/storedPdf';
@@ -54,8 +55,10 @@ export async function rasterizePages({ baseUri, indexes, load }, signal) {
   async function encode(index, encoding, signal) {
     const dpi = dpiFor(pages[index], encoding);
     if (!dpi || notWhole.has(index)) return null;
+    // The encoder keeps only as much of this as a long page's small print needs.
+    const mostDpi = dpiFor(pages[index], { ...encoding, dpi: dpi * narrownessOf(pages[index].size) }) ?? dpi;
     // The page keeps its annotations and its rotation, which would otherwise apply twice.
-    const view = { annotations: false, upright: false, signal };
+    const view = { dpi: mostDpi, annotations: false, upright: false, signal };
     const image = await encodeRenderedPage(baseUri, index, { ...encoding, dpi }, view);
     if (!image) notWhole.add(index);
     return image;

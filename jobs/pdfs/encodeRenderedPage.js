@@ -9,15 +9,16 @@ const POINTS_PER_INCH = 72;
  * Draws a page of a PDF and encodes it as `encodePage` does, adding the `box` that it covers. Gives null
  * unless the page was drawn whole. `view` is as for `renderPdfPage`.
  */
-export const encodeRenderedPage = (location, index, { dpi, ...encoding }, { signal, ...view }) =>
+export const encodeRenderedPage = (location, index, encoding, { signal, ...view }) =>
   withScratchFolder(async (folder) => {
     const imageUri = `${folder}/page.jpg`;
     const drawn = await withPassword(location, (password) =>
-      renderPdfPage(location, index, { dpi, ...view }, imageUri, { signal, password }),
+      renderPdfPage(location, index, view, imageUri, { signal, password }),
     );
     if (!drawn?.whole) return null;
-    // It has its final pixels already: at one pixel a point, the encoder leaves them as they are.
-    const size = { width: drawn.width, height: drawn.height };
-    const encoded = await encodePage({ imageUri, size }, { ...encoding, dpi: POINTS_PER_INCH });
+    // Measured in whole pixels, so that rounding does not make the encoder scale it again.
+    const [width, height] = [drawn.width, drawn.height].map((side) => (side * POINTS_PER_INCH) / drawn.dpi);
+    const dpi = Math.min(encoding.dpi, drawn.dpi);
+    const encoded = await encodePage({ imageUri, size: { width, height } }, { ...encoding, dpi });
     return { ...encoded, size: drawn.size, box: drawn.box };
   });

@@ -18,7 +18,16 @@ function alphaOf(image) {
     : undefined;
 }
 
-/** A Map from each image and mask to `{ points, pages, pageShare, isNearText, isMask }`. */
+/** Null unless the mask is plain grey, since readers differ on any other. */
+function describeMask(mask) {
+  const described = describeImage(mask);
+  return described?.format.components === 1 && !described.files.palette ? described : null;
+}
+
+/**
+ * A Map from each image and mask to `{ points, pages, pageShare, isNearText, isMask, isAttached }`. An attached
+ * mask is an image's own; others are drawn into the mask of a graphics state.
+ */
 function placementsIn(pages) {
   const placements = new Map();
   pages.forEach(({ drawn, masking, size, hasText }, index) => {
@@ -32,6 +41,7 @@ function placementsIn(pages) {
           pageShare: Math.max((points[0] * points[1]) / (size.width * size.height), known?.pageShare ?? 0),
           isNearText: known?.isNearText || hasText,
           isMask: known?.isMask || stream !== image || masking.has(image),
+          isAttached: known?.isAttached || stream !== image,
         });
       }
     }
@@ -55,7 +65,8 @@ export async function listPictures({ context }, pages, changeable, { run, pause 
     if (valueAt(image, 'Matte') || (!mask && valueAt(image, 'SMask', 'Matte'))) continue;
     const bytes = image.contents.length + (sharers.get(mask) === 1 ? mask.contents.length : 0);
     if (bytes < SHRINK.minPictureBytes) continue;
-    const [source, alpha] = [describeImage(image), mask && describeImage(mask)];
+    const source = placement.isAttached ? describeMask(image) : describeImage(image);
+    const alpha = mask && describeMask(mask);
     if (source && alpha !== null)
       pictures.push(pictureOf({ ...placement, ref, image, mask, source, alpha, bytes }, run));
     await pause();

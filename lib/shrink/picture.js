@@ -1,6 +1,7 @@
 import { PDFRawStream } from 'pdf-lib';
 import { SHRINK } from '../../config/shrink';
 import { UndecodableImage } from '../images/UndecodableImage';
+import { resolutionFor } from '../pages/resolution';
 import { valueAt, withEntries } from '../pdf/objects';
 
 const POINTS_PER_INCH = 72;
@@ -23,6 +24,11 @@ function colourEntries({ image, source }, { isGray, palette, colours }) {
   return { ColorSpace: palette ? ['Indexed', space, colours - 1, palette] : space };
 }
 
+function taskFor({ source, isAttached }) {
+  if (source.isBilevel) return 'recodeBilevel';
+  return isAttached ? 'recodeMask' : 'recodePicture';
+}
+
 /** One of `startShrinking`'s pictures. */
 export function pictureOf(found, run) {
   const { ref, image, mask, source, alpha, bytes, points, pages, pageShare, isNearText, isMask } = found;
@@ -40,12 +46,17 @@ export function pictureOf(found, run) {
   const dpiOnPaper =
     (POINTS_PER_INCH * Math.max(format.width, format.height)) / Math.min(Math.max(...points), A4_HEIGHT);
 
+  // A long screenshot is squeezed to the height of a page, however small that makes its print.
+  const isTall = format.height > format.width && points[1] >= A4_HEIGHT / 2;
+  const smallPrintAt = (dpi) =>
+    resolutionFor(format, { dpi, size: { width: points[0], height: points[1] } }).smallPrint;
+
   function sizeAt(dpi) {
     const [width, height] = [format.width, format.height].map((side, axis) => {
       const wanted = Math.max(1, Math.round((points[axis] * dpi) / POINTS_PER_INCH));
       return wanted < side * LEAST_SCALING ? wanted : side;
     });
-    return { width, height };
+    return { width, height, smallPrint: isTall ? smallPrintAt(dpi) : undefined };
   }
 
   function planFor({ dpi, bilevelDpi, quality, bilevel }) {
@@ -82,7 +93,7 @@ export function pictureOf(found, run) {
       presentMaskBytes,
     };
     try {
-      return await run(source.isBilevel ? 'recodeBilevel' : 'recodePicture', params, { ...options, files });
+      return await run(taskFor(found), params, { ...options, files });
     } catch (error) {
       if (error instanceof UndecodableImage) return {};
       throw error;

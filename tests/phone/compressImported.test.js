@@ -6,7 +6,7 @@ import { Cancelled } from '../../lib/errors';
 import * as renderer from '../../services/pdfRenderer';
 import { diskPath, filesOnDisk } from '../support/device';
 import { addImportedDocument } from '../support/importedDocument';
-import { colorName } from '../support/pageImages';
+import { colorName, stripJpeg } from '../support/pageImages';
 import { readPdf, renderPdf } from '../support/readPdf';
 import { restart } from '../support/restart';
 import { addAnnotation, encrypted, photo, samplePdf } from '../support/samplePdfs';
@@ -110,6 +110,25 @@ test.each([true, false])(
     expect(page.images[0].sizeBytes).toBeLessThan(red.length);
   },
 );
+
+test.each([
+  [{}, 472],
+  [{ bilevel: true }, 630],
+  [RASTERIZE, 472],
+])('on a long page, small print keeps its pixels and large print does not (%j)', async (choice, usual) => {
+  const original = await samplePdf([], async (pdf) => {
+    for (const stroke of [1.5, 6]) {
+      const strip = await pdf.embedJpg(
+        new Uint8Array(await stripJpeg({ width: 1000, height: 2500, stroke })),
+      );
+      pdf.addPage([226.8, 567]).drawImage(strip, { width: 226.8, height: 567 });
+    }
+  });
+  const { pages } = readPdf((await compress(original, choice)).bytes);
+  const [small, large] = pages.map(({ images }) => images[0].width);
+  expect(small).toBeGreaterThan(750);
+  expect(large).toBeCloseTo(usual, -1);
+});
 
 test('by default only pictures change, also in an encrypted PDF', async () => {
   const original = await samplePdf([{ image: red, text: 'Paid' }, { text: 'Terms' }], addExtras);

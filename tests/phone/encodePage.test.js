@@ -6,7 +6,7 @@ import { pagePreview } from '../../jobs/pages/pagePreview';
 import { encodingOf } from '../../lib/compression/levels';
 import { diskPath, filesOnDisk } from '../support/device';
 import { putFile } from '../support/libraryFiles';
-import { colorName, drawPage, pageHeic, pageJpeg } from '../support/pageImages';
+import { colorName, drawPage, pageHeic, pageJpeg, stripJpeg } from '../support/pageImages';
 import { renderPdf } from '../support/readPdf';
 import { restart } from '../support/restart';
 import { addScannedDocument } from '../support/scannedDocument';
@@ -94,10 +94,7 @@ test.each([
   ['a screenshot’s small print keeps its pixels', 1.5, [1100, 1240]],
   ['a receipt’s print gets the level’s dpi', 6, [486, 486]],
 ])('on a long page, %s', async (_, stroke, [least, most]) => {
-  const svg = `<svg width="1440" height="5200"><rect width="100%" height="100%" fill="white"/>
-    <path d="${[1, 2, 3, 4, 5].map((line) => `M40 ${line * 900}h1360`).join('')}" stroke="#222"
-      stroke-width="${stroke * 8}" stroke-dasharray="${stroke} ${stroke * 2.7}"/></svg>`;
-  const { width } = await encodePage(pageOf(await sharp(Buffer.from(svg)).jpeg().toBuffer()), MEDIUM);
+  const { width } = await encodePage(pageOf(await stripJpeg({ width: 1440, height: 5200, stroke })), MEDIUM);
   expect(width).toBeGreaterThanOrEqual(least);
   expect(width).toBeLessThanOrEqual(most);
 });

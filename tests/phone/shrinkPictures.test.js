@@ -4,6 +4,7 @@ import { encodeGroup4 } from '../../lib/bilevel/group4';
 import { encodeJbig2 } from '../../lib/bilevel/jbig2';
 import { rowsOfPicture } from '../../lib/bilevel/rows';
 import { loadPdf } from '../../lib/pdf/loadPdf';
+import { valueAt } from '../../lib/pdf/objects';
 import { savePdf } from '../../lib/pdf/savePdf';
 import { startShrinking } from '../../lib/shrink/startShrinking';
 import { runInEngine } from '../../services/engine';
@@ -216,6 +217,11 @@ test.each(
   expect(differenceOf(original, bytes)).toBe(0);
 });
 
+test('a picture whose soft mask is not plain grey keeps its pixels', async () => {
+  const original = await drawnPdf(({ image }) => [showing(image(waves(1), { ...GRAY, SMask: image() }))]);
+  expect(await pixelSizesIn(await shrunk(original))).toEqual(['300x300', '300x300']);
+});
+
 test('a chart of few colours keeps every pixel', async () => {
   const bars = Uint8Array.from({ length: SIDE * SIDE * 3 }, (_, at) => ((at % 15) * 50) % 256);
   const original = await drawnPdf(({ image }) => [showing(image(bars))]);
@@ -232,6 +238,18 @@ test('a white logo on transparent black gets no dark fringe', async () => {
   );
   expect(await pixelSizesIn(bytes)).toEqual(['150x150', '150x150']);
   expect(renderPdf(bytes, { dpi: 150 })[0].pixels.every((shade) => shade > 250)).toBe(true);
+});
+
+test('a soft mask of few shades over a plain colour, as Word writes text effects, stays plain grey', async () => {
+  const opacity = waves(1).map((shade) => (shade % 4 ? 255 : 0));
+  const original = await drawnPdf(({ image }) => [
+    { ...showing(image([0, 0, 160], { Width: 1, Height: 1, SMask: image(opacity, GRAY) })), UserUnit: 2 },
+  ]);
+  const bytes = await shrunk(original);
+  const spaces = (await imagesIn(bytes)).map((image) => String(valueAt(image, 'ColorSpace')));
+  expect(spaces.sort()).toEqual(['/DeviceGray', '/DeviceRGB']);
+  expect(bytes.length).toBeLessThan(original.length / 2);
+  expect(differenceOf(original, bytes)).toBe(0);
 });
 
 describe('a one-bit page', () => {

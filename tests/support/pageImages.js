@@ -98,3 +98,12 @@ export async function pngClaiming(width, height) {
   bytes.writeUInt32BE(height, 20);
   return bytes;
 }
+
+/** A long page, such as a screenshot or a receipt, with lines of strokes so many pixels wide. */
+export function stripJpeg({ width, height, stroke }) {
+  const lines = [1, 2, 3, 4, 5].map((line) => `M40 ${Math.round((line * height) / 6)}H${width - 40}`);
+  const svg = `<svg width="${width}" height="${height}"><rect width="100%" height="100%" fill="white"/>
+    <path d="${lines.join('')}" stroke="#222" stroke-width="${stroke * 8}"
+      stroke-dasharray="${stroke} ${stroke * 2.7}"/></svg>`;
+  return sharp(Buffer.from(svg)).jpeg({ quality: 95 }).toBuffer();
+}
