@@ -14,12 +14,14 @@ const gainingOf = (parts, sizes) =>
 
 /** `openPdfPages` without the text kept: a page becomes one picture wherever that makes it smaller. */
 export async function rasterizePages({ baseUri, indexes, load }, signal) {
-  const [{ narrowResources }, { weighPages }, { replacePages }, { surveyPages }] = await Promise.all([
-    import('../../lib/compression/narrowResources'),
-    import('../../lib/compression/weighPages'),
-    import('../../lib/compression/replacePages'),
-    import('../../lib/shrink/surveyPages'),
-  ]);
+  const [{ narrowResources }, { weighPages }, { describePage }, { replacePages }, { surveyPages }] =
+    await Promise.all([
+      import('../../lib/compression/narrowResources'),
+      import('../../lib/compression/weighPages'),
+      import('../../lib/compression/describePage'),
+      import('../../lib/compression/replacePages'),
+      import('../../lib/shrink/surveyPages'),
+    ]);
 
   async function loadNarrowed(options) {
     const pdf = await load();
@@ -28,12 +30,13 @@ export async function rasterizePages({ baseUri, indexes, load }, signal) {
   }
 
   let untouched = await loadNarrowed({ signal });
-  const { pages, parts } = weighPages(untouched);
+  const { pages: weighed, parts } = weighPages(untouched);
   const { pages: surveyed } = await surveyPages(untouched, {
     run: runInEngine,
     signal,
     pause: pauses(signal),
   });
+  const pages = surveyed.map((page, index) => describePage(page, weighed[index]));
   const withoutLoss = await savedByRewriting(untouched, baseUri);
   const mostFreed = freedBytes(parts, pages.keys());
   const hasText = (index) => surveyed[index].hasText;

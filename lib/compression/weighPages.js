@@ -1,6 +1,5 @@
 import { PDFName, PDFRawStream } from 'pdf-lib';
-import { dictAt, isImage, listOf, numberOf, reachable, refsIn, valueAt } from '../pdf/objects';
-import { pageGeometry } from '../pdf/pageGeometry';
+import { listOf, reachable, refsIn, valueAt } from '../pdf/objects';
 
 const CONTENT_KEYS = [PDFName.Contents, PDFName.Resources];
 // Tags point into page content, but let go of it when the page is replaced.
@@ -8,15 +7,10 @@ const STRUCTURE = PDFName.of('StructTreeRoot');
 const STREAM_FRAME_BYTES = 25;
 // Objects other than streams are saved deflated.
 const PACKED_SHARE = 0.25;
-// Enough to place and clip a picture, and too little to draw anything beside it.
-const MAX_PLACING_BYTES = 500;
-const SHAPE_TOLERANCE = 0.02;
 
 const sum = (values) => values.reduce((total, value) => total + value, 0);
 const refsUnder = (dict, wanted) =>
   dict.entries().flatMap(([key, value]) => (wanted(key) ? refsIn(value) : []));
-const sidesOf = (image) => ['Width', 'Height'].map((key) => numberOf(valueAt(image, key)) ?? 0);
-const shapeOf = (sides) => Math.max(...sides) / Math.min(...sides);
 
 function bytesOf(object) {
   if (object instanceof PDFRawStream) return object.sizeInBytes() + STREAM_FRAME_BYTES;
@@ -33,34 +27,13 @@ function neededElsewhere(pdf) {
   });
 }
 
-/** The resolution of the image that has the page's own shape, and so is taken to fill it, or else null. */
-function pictureDpiOf(size, images) {
-  const points = [size.width, size.height];
-  const longSides = images
-    .map(sidesOf)
-    .filter((pixels) => Math.abs(shapeOf(pixels) / shapeOf(points) - 1) <= SHAPE_TOLERANCE)
-    .map((pixels) => Math.max(...pixels));
-  const longest = longSides.reduce((most, side) => Math.max(most, side), 0);
-  return longest > 0 ? (72 * longest) / Math.max(...points) : null;
-}
-
-function describePage(page, streams) {
-  const { width, height, userUnit } = pageGeometry(page);
-  const size = { width: width * userUnit, height: height * userUnit };
-  const images = streams.filter(isImage);
+function drawingBytesOf({ node }, streams) {
   const forms = streams.filter((stream) => valueAt(stream, 'BBox'));
-  const drawingBytes = sum([...listOf(valueAt(page.node, 'Contents')), ...forms].map(bytesOf));
-  const hasFonts = [page.node, ...forms].some((owner) => dictAt(owner, 'Resources', 'Font')?.keys().length);
-  return {
-    size,
-    drawingBytes,
-    pictureDpi: pictureDpiOf(size, images),
-    isPictureAlone: images.length === 1 && !hasFonts && drawingBytes <= MAX_PLACING_BYTES,
-  };
+  return sum([...listOf(valueAt(node, 'Contents')), ...forms].map(bytesOf));
 }
 
 /**
- * Finds which bytes of a file belong to which pages. Gives `pages`, as `describePage` has them, and
+ * Finds which bytes of a file belong to which pages. Gives `pages`, each with its `drawingBytes`, and
  * `parts`, each `{ bytes, users }`: bytes that go only when all the pages in `users` are replaced.
  */
 export function weighPages(pdf) {
@@ -78,7 +51,7 @@ export function weighPages(pdf) {
     ];
     for (const ref of refs) (usersOf.has(ref) ? usersOf : usersOf.set(ref, [])).get(ref).push(index);
     const streams = refs.map((ref) => context.lookup(ref)).filter((object) => object instanceof PDFRawStream);
-    return describePage(page, streams);
+    return { drawingBytes: drawingBytesOf(page, streams) };
   });
 
   const parts = new Map();

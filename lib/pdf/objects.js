@@ -40,6 +40,9 @@ export function plainValues(dict) {
 export const isImage = (object) =>
   object instanceof PDFStream && isNamed(valueAt(object, 'Subtype'), 'Image');
 
+export const masksOf = (image) =>
+  [valueAt(image, 'SMask'), valueAt(image, 'Mask')].filter((mask) => mask instanceof PDFStream);
+
 /** A copy of a dictionary with other entries, given as pdf-lib's literals. Undefined removes one. */
 export function withEntries(dict, entries) {
   const copy = dict.clone();

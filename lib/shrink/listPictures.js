@@ -1,12 +1,9 @@
 import { PDFRawStream } from 'pdf-lib';
 import { SHRINK } from '../../config/shrink';
-import { isImage, numberOf, valueAt } from '../pdf/objects';
+import { isImage, masksOf, numberOf, valueAt } from '../pdf/objects';
 import { describeImage } from './describeImage';
 import { pictureOf } from './picture';
 import { largest } from './stretch';
-
-const masksOf = (image) =>
-  [valueAt(image, 'SMask'), valueAt(image, 'Mask')].filter((mask) => mask instanceof PDFRawStream);
 
 /** A soft mask of the image's own size, which is scaled with it. Other masks are pictures of their own. */
 function alphaOf(image) {

@@ -5,6 +5,7 @@ import { estimateDocument } from '../../jobs/compression/estimateDocument';
 import { Cancelled } from '../../lib/errors';
 import * as renderer from '../../services/pdfRenderer';
 import { diskPath, filesOnDisk } from '../support/device';
+import { FILL_PAGE, HELVETICA, SIDE, drawnPdf, showing, waves } from '../support/drawnPdfs';
 import { addImportedDocument } from '../support/importedDocument';
 import { colorName, stripJpeg } from '../support/pageImages';
 import { readPdf, renderPdf } from '../support/readPdf';
@@ -110,6 +111,26 @@ test.each([true, false])(
     expect(page.images[0].sizeBytes).toBeLessThan(red.length);
   },
 );
+
+test.each([
+  ['lists a font that it does not use', { Font: HELVETICA }, FILL_PAGE, SIDE],
+  ['has a margin', {}, '60 0 0 64 6 4 cm /Photo Do', 1.2 * SIDE],
+])('rasterizing does not enlarge a photo of 72 dpi on a page that %s', async (_, others, Contents, width) => {
+  const original = await drawnPdf(({ image }) => [
+    { ...showing(image(), others), Contents, UserUnit: SIDE / 72 },
+  ]);
+  expect(readPdf((await compress(original, RASTERIZE)).bytes).pages[0].images).toMatchObject([{ width }]);
+});
+
+test('rasterizing keeps the detail of a mask that is finer than its picture', async () => {
+  const original = await drawnPdf(({ image }) => {
+    const SMask = image(waves(1), { ColorSpace: 'DeviceGray' });
+    return [{ ...showing(image(waves(3, 100), { Width: 100, Height: 100, SMask })), UserUnit: SIDE / 72 }];
+  });
+  expect(readPdf((await compress(original, RASTERIZE)).bytes).pages[0].images).toMatchObject([
+    { width: SIDE },
+  ]);
+});
 
 test.each([
   [{}, 472],
