@@ -18,7 +18,8 @@ export function lineThrough(from, to) {
 }
 
 /** How far a point is to the right of a line. */
-export const depthOf = (point, { from, inward }) => dot(minus(point, from), inward);
+export const depthOf = (point, { from, inward }) =>
+  (point[0] - from[0]) * inward[0] + (point[1] - from[1]) * inward[1];
 
 /** How far along `line` the other one crosses it. */
 export const crossingOn = (line, other) =>

@@ -1,73 +1,78 @@
 // A wrong crop loses content, so an outline is trusted only if none of these reasons for doubt holds.
-import { areaOf, depthOf, dot, edgesOf, moved } from '../crop/geometry';
-import { printOf } from './print';
+import { areaOf, dot, edgesOf, moved } from '../crop/geometry';
+import { meanOf } from './means';
 import { difference, isWithin, toneAlong } from './tones';
 import { stationsOn } from './traceEdge';
+import { doubtAboutWriting } from './writing';
 
 const MIN_SEEN = { edge: 0.6, outline: 0.8 };
-const MIN_AREA = 0.04;
-const MIN_MARKS = 12;
+const AREA = { least: 0.04, most: 0.9, pixels: 160 ** 2 };
 const SIDE_DISTANCE = 7;
-const SAME_TONE = 4;
+const BEYOND_SHADOW = 14;
+const BAND_DEPTHS = [8, 11, 14, 17];
+const SAME_TONE = 3;
+const LIKE_TONE = 12;
 // Sines: a hand holds no camera as square as a scanner or a screen is.
 const LEVEL = 0.005;
 const SQUARE = 0.005;
 
-const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
-const shareOf = (items, holds) => items.filter(holds).length / items.length;
+const isSame = (tone, other) => difference(tone, other) < SAME_TONE;
+const isLike = (tone, other) => difference(tone, other) < LIKE_TONE;
 
-/** The tones just `inside`, `on` and just `outside` an edge, at points along it. */
-const crossingsOf = (tones, edge) =>
-  stationsOn(edge).map((point) => {
-    const [inside, on, outside] = [SIDE_DISTANCE, 0, -SIDE_DISTANCE].map((depth) =>
-      toneAlong(tones, moved(point, edge.inward, depth), edge.along, 3),
+/** The tones `inside`, `outside` and further `beyond` an edge, at points along it. */
+const crossingsOf = (picture, edge) =>
+  stationsOn(edge).map((station) => {
+    const points = [SIDE_DISTANCE, -SIDE_DISTANCE, -BEYOND_SHADOW].map((depth) =>
+      moved(station, edge.inward, depth),
     );
-    return { point, inside, on, outside };
+    const [inside, outside, beyond] = points.map((point) => toneAlong(picture, point, edge.along));
+    return { inside, outside, beyond, point: points[2] };
   });
 
+/** A screenshot is level. A scan may be askew, but is square and lies on an even, grey lid. */
 function isFlat({ edges, rim }) {
   if (edges.every(({ along }) => Math.abs(along[0] * along[1]) < LEVEL)) return true;
   const isSquare = edges.every((edge, at) => Math.abs(dot(edge.along, edges.at(at - 1).along)) < SQUARE);
-  const lid = [mean(rim.map(({ outside }) => outside[0])), 0, 0];
-  return isSquare && shareOf(rim, ({ outside }) => difference(outside, lid) < SAME_TONE) > 0.8;
+  const lid = [meanOf(rim, ({ beyond }) => beyond[0]), 0, 0];
+  return isSquare && meanOf(rim, ({ beyond }) => isSame(beyond, lid)) > 0.8;
 }
 
-/** The surfaces outside the outline that have writing on them, each with its `marks`. */
-function* writtenSurfaces({ print, isOutside }) {
-  let left = print.marks.filter(({ point }) => isOutside(point));
-  while (left.length >= MIN_MARKS) {
-    const surface = print.surfaceOf(left[left.length >> 1], isOutside);
-    const marks = left.filter(({ ground }) => surface.cells.has(ground));
-    left = left.filter(({ ground }) => !surface.cells.has(ground));
-    if (marks.length >= MIN_MARKS) yield { ...surface, marks };
-  }
+/** A printed line has the same paper on both of its sides. */
+function isRuled({ sides }) {
+  const shares = sides.map((side) => meanOf(side, ({ inside, outside }) => isSame(inside, outside)));
+  return meanOf(shares, (share) => share) > 0.6;
 }
 
-const DOUBTS = {
-  outOfFrame: ({ corners, tones }) => !corners.every((corner) => isWithin(tones, ...corner)),
-  small: ({ area, tones }) => area < MIN_AREA * tones.width * tones.height,
-  faint: ({ seen }) => Math.min(...seen) < MIN_SEEN.edge || mean(seen) < MIN_SEEN.outline,
+/** Past a fold, or the border of a colour band, the sheet goes on at the same width. */
+function goesOn({ picture, edges, sides }) {
+  return edges.some(({ from, to, along, inward }, at) => {
+    const toneBy = (corner, ahead, depth) =>
+      toneAlong(picture, moved(moved(corner, along, ahead * BEYOND_SHADOW), inward, depth), along);
+    const endsAt = (corner, way) =>
+      BAND_DEPTHS.every((depth) => !isLike(toneBy(corner, -way, -depth), toneBy(corner, way, -depth)));
+    const isEven =
+      meanOf(sides[at], ({ beyond }, step) => isLike(beyond, sides[at].at(step - 1).beyond)) > 0.8;
+    return isEven && endsAt(from, -1) && endsAt(to, 1);
+  });
+}
+
+const hasMargin = ({ rim }) => meanOf(rim, ({ inside }, at) => isLike(inside, rim.at(at - 1).inside)) > 0.55;
+
+const OF_THE_OUTLINE = {
+  outOfFrame: ({ corners, picture }) => !corners.every((corner) => isWithin(picture, corner, 1)),
+  size: ({ area, picture: { width, height } }) =>
+    area < Math.max(AREA.pixels, AREA.least * width * height) || area > AREA.most * width * height,
+  ruled: isRuled,
+  faint: ({ seen }) => Math.min(...seen) < MIN_SEEN.edge || meanOf(seen, (share) => share) < MIN_SEEN.outline,
   flat: isFlat,
-  ruled: ({ rim }) => shareOf(rim, ({ inside, outside }) => difference(inside, outside) < SAME_TONE) > 0.6,
-  blank: ({ print, isOutside }) => print.marks.filter(({ point }) => !isOutside(point)).length < MIN_MARKS,
-  writingOutside: (view) => !writtenSurfaces(view).next().done,
+  goesOn,
+  noMargin: (view) => !hasMargin(view),
 };
 
 /** The name of the first reason not to crop to these corners unasked, if there is one. */
-export function doubtAbout({ corners, seen }, tones) {
+export function doubtAbout({ corners, seen }, picture) {
   const edges = edgesOf(corners);
-  const sides = edges.map((edge) => crossingsOf(tones, edge));
-  const isOutside = (point) => edges.some((edge) => depthOf(point, edge) < -3);
-  const view = {
-    corners,
-    seen,
-    tones,
-    edges,
-    sides,
-    rim: sides.flat(),
-    area: areaOf(corners),
-    print: printOf(tones),
-    isOutside,
-  };
-  return Object.keys(DOUBTS).find((name) => DOUBTS[name](view));
+  const sides = edges.map((edge) => crossingsOf(picture, edge));
+  const view = { corners, seen, picture, edges, sides, rim: sides.flat(), area: areaOf(corners) };
+  return Object.keys(OF_THE_OUTLINE).find((name) => OF_THE_OUTLINE[name](view)) ?? doubtAboutWriting(view);
 }

@@ -1,7 +1,11 @@
+import { pixelAt, tonesOf } from './tones';
+
 const MIN_STEP = 1.5;
 // A step of this size is half as convincing as the largest.
 const FAIR_STEP = 3;
-const CALM_DISTANCES = [3, 4, 6];
+const MIN_WEIGHT = 0.18;
+// The most that a thin line weighs. It is mostly print or grain, but on white a sheet shows only by its shadow.
+const LINE_WEIGHT = 0.33;
 
 /** For each pixel, the size of the step in tone across it, and twice the angle of that direction as a vector. */
 function stepsOf({ values, width, height }) {
@@ -29,21 +33,33 @@ function stepsOf({ values, width, height }) {
   return { sizes, cosines, sines };
 }
 
-/**
- * The crests of a picture's edges: `{ x, y, angle, weight }`, where `angle` is across the edge, from 0 to π.
- * A sheet has a margin, so an edge weighs up to 1 if one of its sides is calm, and little amid print or weave.
- */
-export function edgePoints(tones) {
-  const { width, height } = tones;
-  const { sizes, cosines, sines } = stepsOf(tones);
-  const sizeAt = (x, y) =>
-    x < 0 || y < 0 || x >= width || y >= height ? 0 : sizes[(y | 0) * width + (x | 0)];
-  function unrest(x, y, towardsX, towardsY) {
-    let sum = 0;
-    for (const distance of CALM_DISTANCES) sum += sizeAt(x + distance * towardsX, y + distance * towardsY);
-    return sum / CALM_DISTANCES.length;
-  }
+/** The mean size of the steps a little way off from a place. */
+function unrestBeside(sizes, width, height, x, y, towardsX, towardsY) {
+  const near = sizes[pixelAt(width, height, x + 3 * towardsX, y + 3 * towardsY)];
+  const middle = sizes[pixelAt(width, height, x + 4 * towardsX, y + 4 * towardsY)];
+  return (near + middle + sizes[pixelAt(width, height, x + 6 * towardsX, y + 6 * towardsY)]) / 3;
+}
 
+/** The largest change in any part of the tone, from a little before a place to a little after it. */
+function riseAcross({ values, width, height }, x, y, acrossX, acrossY) {
+  const before = 3 * pixelAt(width, height, x - 3.5 * acrossX, y - 3.5 * acrossY);
+  const after = 3 * pixelAt(width, height, x + 3.5 * acrossX, y + 3.5 * acrossY);
+  let rise = 0;
+  for (let part = 0; part < 3; part++) {
+    const change = values[after + part] - values[before + part];
+    if (Math.abs(change) > Math.abs(rise)) rise = change;
+  }
+  return rise;
+}
+
+/**
+ * The crests of a picture's edges: `{ x, y, angle, weight }`, where the tone rises towards `angle`, from 0 to
+ * 2π. A sheet has a margin, so an edge weighs up to 1 if one of its sides is calm, and little amid print.
+ */
+export function edgePoints(picture) {
+  const { width, height } = picture;
+  const tones = tonesOf(picture);
+  const { sizes, cosines, sines } = stepsOf(tones);
   const points = [];
   for (let pixel = 0; pixel < sizes.length; pixel++) {
     const size = sizes[pixel];
@@ -53,10 +69,17 @@ export function edgePoints(tones) {
     const cosine = cosines[pixel] / (Math.sqrt(cosines[pixel] ** 2 + sines[pixel] ** 2) + 1e-6);
     const acrossX = Math.sqrt((1 + cosine) / 2) * (sines[pixel] < 0 ? -1 : 1);
     const acrossY = Math.sqrt((1 - cosine) / 2);
-    if (size <= sizeAt(x + acrossX, y + acrossY) || size < sizeAt(x - acrossX, y - acrossY)) continue;
-    const calmest = Math.min(unrest(x, y, acrossX, acrossY), unrest(x, y, -acrossX, -acrossY));
-    const weight = (size - calmest) / (size + calmest + FAIR_STEP);
-    if (weight > 0.15) points.push({ x, y, angle: Math.atan2(acrossY, acrossX), weight });
+    const next = pixelAt(width, height, x + acrossX, y + acrossY);
+    if (size <= sizes[next] || size < sizes[2 * pixel - next]) continue;
+    const unrest = Math.min(
+      unrestBeside(sizes, width, height, x, y, acrossX, acrossY),
+      unrestBeside(sizes, width, height, x, y, -acrossX, -acrossY),
+    );
+    const clarity = (size - unrest) / (size + unrest + FAIR_STEP);
+    if (clarity < MIN_WEIGHT) continue;
+    const rise = riseAcross(tones, x, y, acrossX, acrossY);
+    const angle = Math.atan2(acrossY, acrossX) + (rise < 0 ? Math.PI : 0);
+    points.push({ x, y, angle, weight: Math.min(clarity, LINE_WEIGHT + (rise / size) ** 2) });
   }
   return points;
 }

@@ -1,14 +1,16 @@
 import { isValidCrop, intoPicture } from '../crop/editCrop';
 import { areaOf, cornersOf, crossingOn, dot, edgesOf, inFractions } from '../crop/geometry';
+import { supportOn } from './straightLines';
 
 // Cosines: corners are within 45° of square, and opposite edges within 45° of parallel.
 const MAX_SLANT = 0.7;
 const MIN_EDGE = 20;
 const MIN_SUPPORT = 0.15;
 // What a pixel of outline costs, so that one with less support than this counts against it.
-const COST = 0.25;
-// A sheet's edge stops at its corner.
-const OVERRUN = { from: 3, to: 23, cost: 1.5 };
+const COST = 0.22;
+const BY_CORNER = { from: 2, to: 10 };
+const ENDING_WORTH = 0.4;
+const MIN_SCORE = 40;
 const MAX_OUTSIDE = 0.25;
 
 /** Clockwise, starting with the edge that runs most nearly to the right. */
@@ -20,39 +22,49 @@ function inOrder(corners) {
 }
 
 function scoreOfEdge(line, oneEnd, otherEnd) {
-  const [start, end] = [Math.min(oneEnd, otherEnd), Math.max(oneEnd, otherEnd)];
-  const support = line.support(start, end);
-  if (end - start < MIN_EDGE || support < MIN_SUPPORT * (end - start)) return -Infinity;
-  const overrun =
-    line.support(start - OVERRUN.to, start - OVERRUN.from) +
-    line.support(end + OVERRUN.from, end + OVERRUN.to);
-  return support - COST * (end - start) - OVERRUN.cost * overrun;
+  const length = Math.abs(oneEnd - otherEnd);
+  const support = supportOn(line, Math.min(oneEnd, otherEnd), Math.max(oneEnd, otherEnd));
+  return length < MIN_EDGE || support < MIN_SUPPORT * length ? -Infinity : support - COST * length;
+}
+
+/** Near 1 if a line's edge ends at a place, near -1 if it starts there, and 0 if nothing changes. */
+function endingAt(line, place) {
+  const before = supportOn(line, place - BY_CORNER.to, place - BY_CORNER.from);
+  const after = supportOn(line, place + BY_CORNER.from, place + BY_CORNER.to);
+  return (before - after) / (before + after + 1);
 }
 
 function scoreAll(lines) {
   const crossings = lines.map((line) => lines.map((other) => crossingOn(line, other)));
+  const endings = lines.map((line, on) => crossings[on].map((place) => endingAt(line, place)));
   const meets = lines.map((line) => lines.map((other) => Math.abs(dot(line.along, other.along)) < MAX_SLANT));
   const edge = (on, from, to) => scoreOfEdge(lines[on], crossings[on][from], crossings[on][to]);
+  const ending = (on, from, to) => (crossings[on][to] > crossings[on][from] ? 1 : -1) * endings[on][to];
+  // The edges beside a sheet's edge end at it. They run past a printed line, and stop short of a plank.
+  const worth = (on, opposite, one, other) =>
+    1 + ENDING_WORTH * (ending(one, opposite, on) + ending(other, opposite, on));
+
   const scored = [];
   for (let a = 0; a < lines.length; a++) {
     for (let c = a + 1; c < lines.length; c++) {
       if (meets[a][c]) continue;
       const rungs = [];
       for (let b = a + 1; b < lines.length; b++) {
-        const own = meets[a][b] && meets[c][b] ? edge(b, a, c) : -Infinity;
-        if (own === -Infinity) continue;
-        for (const { d, other } of rungs) {
-          const score = own + other + edge(a, b, d) + edge(c, b, d);
-          if (score > 0 && !meets[b][d]) scored.push({ score, edges: [a, b, c, d] });
+        const onB = meets[a][b] && meets[c][b] ? edge(b, a, c) : -Infinity;
+        if (onB === -Infinity) continue;
+        for (const { d, onD } of rungs) {
+          const rails = edge(a, b, d) * worth(a, c, b, d) + edge(c, b, d) * worth(c, a, b, d);
+          const score = rails + onB * worth(b, d, a, c) + onD * worth(d, b, a, c);
+          if (score > MIN_SCORE && !meets[b][d]) scored.push({ score, edges: [a, b, c, d] });
         }
-        rungs.push({ d: b, other: own });
+        rungs.push({ d: b, onD: onB });
       }
     }
   }
   return scored;
 }
 
-/** Up to `count` quadrilaterals that the lines close, as `{ corners, score }`, the best first. */
+/** Up to `count` quadrilaterals that the lines close, as `{ crop, score }`, the best first. */
 export function outlinesOf(lines, size, count) {
   const outlines = [];
   for (const { score, edges } of scoreAll(lines).sort((a, b) => b.score - a.score)) {
