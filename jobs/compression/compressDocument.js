@@ -1,5 +1,5 @@
 import { isWorthKeeping } from '../../lib/compression/levels';
-import { encodingAt, stepOf } from '../../lib/compression/steps';
+import { encodingOf } from '../../lib/compression/steps';
 import { workOn } from '../documents/documentQueue';
 import { discardScratch, newScratchFolder } from '../scratch';
 import { openContents } from './openContents';
@@ -25,7 +25,7 @@ export const makeResult = (document, choice, { open = openContents, signal }, ma
 /** Compresses at a `level`. Gives null where that saves too little; see `writeResult` for the rest. */
 export const compressDocument = (document, choice, options = {}) =>
   makeResult(document, choice, options, async (folder, original, contents) => {
-    const encoding = encodingAt(stepOf(choice.level), choice.bilevel);
+    const encoding = encodingOf(choice.level, choice.bilevel);
     const made = await writeResult(folder, original, contents, () => encoding, options);
     return isWorthKeeping(original.sizeBytes, made.compressed.sizeBytes) ? made : null;
   });

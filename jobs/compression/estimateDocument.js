@@ -1,7 +1,7 @@
 import { COMPRESSED_AT_ONCE, ESTIMATE_SAMPLES } from '../../config/compression';
 import { estimateSizes } from '../../lib/compression/estimateSizes';
 import { byLevel } from '../../lib/compression/levels';
-import { encodingAt, stepOf } from '../../lib/compression/steps';
+import { encodingOf } from '../../lib/compression/steps';
 import { openContents } from './openContents';
 
 const A4_SQUARE_INCHES = 97;
@@ -17,7 +17,7 @@ function samplesFor(items, encoding) {
 
 /** `estimateSizes` for items of `openContents`. `samples` replace the usual numbers. */
 export function estimateItems(items, { bilevel }, { signal, onSizes, samples }) {
-  const encodings = byLevel((level) => encodingAt(stepOf(level), bilevel));
+  const encodings = byLevel((level) => encodingOf(level, bilevel));
   const sampling = {
     ...samplesFor(items, encodings.strong),
     ...samples,
@@ -34,7 +34,7 @@ export function estimateItems(items, { bilevel }, { signal, onSizes, samples }) 
  */
 export async function estimateDocument(document, choice, { open = openContents, signal, onEstimate } = {}) {
   const contents = await open(document, choice, signal);
-  const canShrink = (item, level) => item.canShrink(encodingAt(stepOf(level), choice.bilevel));
+  const canShrink = (item, level) => item.canShrink(encodingOf(level, choice.bilevel));
   const items = contents.items.filter((item) => canShrink(item, 'strong'));
   const pairsAt = (level, sizes) =>
     items.map((item, at) => [item, sizes[at]]).filter(([item]) => canShrink(item, level));

@@ -1,5 +1,5 @@
 import { planParts } from '../../lib/compression/planParts';
-import { encodingAt, stepOf } from '../../lib/compression/steps';
+import { encodingOf } from '../../lib/compression/steps';
 import { UserError } from '../../lib/errors';
 import { formatLimit, formatSize } from '../../lib/format';
 import { isImagePage, packPages, pagesOf } from '../../lib/pages/pageList';
@@ -44,7 +44,7 @@ export const splitDocument = (document, choice, options = {}) =>
     const { signal } = options;
     const { fitBytes, bilevel } = choice;
     const onProgress = (done) => options.onProgress?.(done, 2 * original.pageCount);
-    const atStrong = () => encodingAt(stepOf('strong'), bilevel);
+    const atStrong = () => encodingOf('strong', bilevel);
     const strong = await writeResult(folder, original, contents, atStrong, { signal, onProgress });
     const ranges = await rangesFor(strong.compressed, fitBytes, signal);
     const parts = [];

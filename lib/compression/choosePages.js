@@ -1,4 +1,4 @@
-// The dictionaries and the content stream that a re-rendered page needs beside its image.
+// The dictionaries and the content stream that a rasterized page needs beside its image.
 const PAGE_FRAME_BYTES = 290;
 
 /** What pairs of an item and its new bytes save, given that none is let grow. */

@@ -1,11 +1,4 @@
-import { LEVEL_NAMES, LEVELS, MIN_SAVING_PERCENT } from '../../config/compression';
-
-/** What the page encoder needs to make a page at this level. */
-export const encodingOf = (level, bilevel) => encodingWith(LEVELS[level], bilevel);
-
-export function encodingWith({ quality, dpi, bilevelDpi }, bilevel) {
-  return { quality, dpi: bilevel ? bilevelDpi : dpi, bilevelDpi, bilevel, smallest: true };
-}
+import { LEVEL_NAMES, MIN_SAVING_PERCENT } from '../../config/compression';
 
 /** `{ low, medium, strong }`, each made by `valueOf(level)`. */
 export const byLevel = (valueOf) => Object.fromEntries(LEVEL_NAMES.map((level) => [level, valueOf(level)]));

@@ -1,6 +1,5 @@
 // Steps are a fine scale of encodings, from Low at 0 through the other levels to the floor of readability.
 import { LEVEL_NAMES, LEVELS, READABLE_FLOOR } from '../../config/compression';
-import { encodingWith } from './levels';
 
 const STEPS_BETWEEN_STOPS = 50;
 const STOPS = [...Object.values(LEVELS), READABLE_FLOOR];
@@ -17,7 +16,7 @@ export function valueAt(step, points) {
   return from === to ? first : first + ((last - first) * (step - from)) / (to - from);
 }
 
-function settingsAt(step) {
+function settingsAt(step, bilevel) {
   const along = (key) =>
     valueAt(
       step,
@@ -25,13 +24,17 @@ function settingsAt(step) {
     );
   return {
     quality: Math.round(along('quality') * 100) / 100,
-    dpi: Math.round(along('dpi')),
+    dpi: Math.round(along(bilevel ? 'bilevelDpi' : 'dpi')),
     bilevelDpi: Math.round(along('bilevelDpi')),
+    bilevel,
+    smallest: true,
   };
 }
 
 const encodings = {};
 
-/** Always the same object for the same step, so that it can be a key. */
+/** What the page encoder needs. Always the same object for the same step, so that it can be a key. */
 export const encodingAt = (step, bilevel = false) =>
-  (encodings[[step, bilevel]] ??= encodingWith(settingsAt(step), bilevel));
+  (encodings[[step, bilevel]] ??= settingsAt(step, bilevel));
+
+export const encodingOf = (level, bilevel) => encodingAt(stepOf(level), bilevel);

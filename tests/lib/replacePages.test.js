@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { PDFDocument, PDFName } from 'pdf-lib';
 import { choosePages, freedBytes } from '../../lib/compression/choosePages';
-import { encodingOf } from '../../lib/compression/levels';
+import { encodingOf } from '../../lib/compression/steps';
 import { narrowResources } from '../../lib/compression/narrowResources';
 import { dpiFor } from '../../lib/compression/planPages';
 import { replacePages } from '../../lib/compression/replacePages';

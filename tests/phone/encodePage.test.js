@@ -3,7 +3,7 @@ import { LEVELS, LEVEL_NAMES } from '../../config/compression';
 import { STORED_PAGE } from '../../config/scan';
 import { encodePage } from '../../jobs/pages/encodePage';
 import { pagePreview } from '../../jobs/pages/pagePreview';
-import { encodingOf } from '../../lib/compression/levels';
+import { encodingOf } from '../../lib/compression/steps';
 import { diskPath, filesOnDisk } from '../support/device';
 import { putFile } from '../support/libraryFiles';
 import { colorName, drawPage, pageHeic, pageJpeg, stripJpeg } from '../support/pageImages';

@@ -1,6 +1,6 @@
 // PDFs written operator by operator, for what pdf-lib's drawing calls cannot make.
 import { PDFDocument, PDFName } from 'pdf-lib';
-import { encodingOf } from '../../lib/compression/levels';
+import { encodingOf } from '../../lib/compression/steps';
 import { loadPdf } from '../../lib/pdf/loadPdf';
 import { allObjects, isImage, numberOf, valueAt } from '../../lib/pdf/objects';
 import { savePdf } from '../../lib/pdf/savePdf';
