@@ -62,7 +62,7 @@ export async function rasterizePages({ baseUri, indexes, load }, signal) {
     const mostDpi = dpiFor(pages[index], { ...encoding, dpi: dpi * narrownessOf(pages[index].size) }) ?? dpi;
     // The page keeps its annotations and its rotation, which would otherwise apply twice.
     const view = { dpi: mostDpi, annotations: false, upright: false, signal };
-    const image = await encodeRenderedPage(baseUri, index, { ...encoding, dpi }, view);
+    const image = await encodeRenderedPage(baseUri, index, encoding, view);
     if (!image) notWhole.add(index);
     return image;
   }

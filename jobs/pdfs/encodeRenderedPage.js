@@ -1,3 +1,4 @@
+import { scaleForDpi } from '../../lib/pdf/pageSize';
 import { renderPdfPage } from '../../services/pdfRenderer';
 import { encodePage } from '../pages/encodePage';
 import { withScratchFolder } from '../scratch';
@@ -18,7 +19,8 @@ export const encodeRenderedPage = (location, index, encoding, { signal, ...view 
     if (!drawn?.whole) return null;
     // Measured in whole pixels, so that rounding does not make the encoder scale it again.
     const [width, height] = [drawn.width, drawn.height].map((side) => (side * POINTS_PER_INCH) / drawn.dpi);
-    const dpi = Math.min(encoding.dpi, drawn.dpi);
+    // Asking for more than was drawn gives a gentler quality, which a poster has too many pixels to need.
+    const dpi = Math.min(encoding.dpi, drawn.dpi * Math.max(1, scaleForDpi(drawn, encoding.dpi)));
     const encoded = await encodePage({ imageUri, size: { width, height } }, { ...encoding, dpi });
     return { ...encoded, size: drawn.size, box: drawn.box };
   });

@@ -122,6 +122,12 @@ test.each([
   expect(readPdf((await compress(original, RASTERIZE)).bytes).pages[0].images).toMatchObject([{ width }]);
 });
 
+test('rasterizing is as gentle with a scan of few dots as keeping its text is', async () => {
+  const original = await drawnPdf(({ image }) => [{ ...showing(image()), UserUnit: SIDE / 72 }]);
+  const [kept, rasterized] = [await compress(original), await compress(original, RASTERIZE)];
+  expect(rasterized.bytes.length).toBeGreaterThan(0.85 * kept.bytes.length);
+});
+
 test('rasterizing keeps the detail of a mask that is finer than its picture', async () => {
   const original = await drawnPdf(({ image }) => {
     const SMask = image(waves(1), { ColorSpace: 'DeviceGray' });
