@@ -6,6 +6,7 @@ import { readBytes } from '../../services/files';
 import { decodeImage, encodeJpeg } from '../../services/images';
 import { fileOf } from '../../services/photoLibrary';
 import { loadSkia } from '../../services/skia';
+import { mayBeAnimated } from './examineAsset';
 
 const longSideOf = ({ width, height }) => Math.max(width, height);
 
@@ -14,6 +15,7 @@ export async function isRepeatOf(best, photo, signal) {
   const agreeOn = async (digest) => (await digest(best)) === (await digest(photo));
   const isDuplicate = photo.digest === best.digest;
   if (isDuplicate && photo.bytes === best.bytes && (await agreeOn(fileDigest))) return true;
+  if (mayBeAnimated(photo)) return false;
   // Android gives no size for some files, and without one there is no telling which is the better.
   if (longSideOf(photo) === 0 || longSideOf(best) === 0) return false;
   if (isDuplicate) return agreeOn(pixelDigest);

@@ -40,16 +40,20 @@ const confirmOurselves = (count) =>
     destructive: true,
   });
 
+// Making a photo a favourite need not change its date.
+const hasChanged = (scanned, now) =>
+  now?.modifiedAt !== scanned.modifiedAt || (now.isFavorite && !scanned.isFavorite);
+
 /**
  * Checks the choice against the library as it is now: the photo to be kept may have been deleted or
  * edited in another app. A whole listing, because Android still answers for a photo in its bin.
  */
 async function safeToDelete(kind, ids) {
-  const modifiedAt = new Map((await listAssets()).map((asset) => [asset.id, asset.modifiedAt]));
+  const listed = new Map((await listAssets()).map((asset) => [asset.id, asset]));
   const { assets, groups } = useCleanup.getState();
   if (emptiesASet(groups[kind], ids)) throw new UserError(words.keepOne);
 
-  const lostIds = idsOf(assets.filter((asset) => modifiedAt.get(asset.id) !== asset.modifiedAt));
+  const lostIds = idsOf(assets.filter((asset) => hasChanged(asset, listed.get(asset.id))));
   if (lostIds.size > 0) removeAssets(lostIds);
   const doomed = assets.filter(({ id }) => ids.has(id) && !lostIds.has(id));
   const lostOneToKeep = (set) =>

@@ -9,6 +9,9 @@ import { loadSkia } from '../../services/skia';
 
 const THUMBNAIL = { width: HASH_INPUT_SIDE, height: HASH_INPUT_SIDE };
 
+/** Decoding gives only the first frame. */
+export const mayBeAnimated = ({ name }) => /\.gif$/i.test(name);
+
 /** `{ bytes, isEstimate }` of a video that is on the device. */
 export const examineVideo = async (video) => measure(video, await fileOf(video).catch(() => null));
 
@@ -18,7 +21,7 @@ export async function examinePhoto(photo) {
   const size = await measure(photo, uri);
   const { pixels, thumbnail } = await readScaled(uri);
   // The pixels miss a GIF's later frames, and white artwork on a transparent ground.
-  const showsAll = !/\.gif$/i.test(photo.name) && thumbnail.some((value) => value !== 255);
+  const showsAll = !mayBeAnimated(photo) && thumbnail.some((value) => value !== 255);
   const digest = [await digestOf(pixels), photo.width, photo.height, showsAll ? '' : size.bytes].join(' ');
   return { ...size, digest, hash: perceptualHash(thumbnail), isLive: await isLivePhoto(photo) };
 }

@@ -58,7 +58,7 @@ export const cleanup = {
   deleteSelected: (count, size) => `Delete ${items(count)} (${size})`,
   confirmTitle: (count) => `Delete ${items(count)}?`,
   confirmWhy: 'They are removed from this phone for good.',
-  libraryChanged: 'Nothing was deleted: some of these photos were removed or edited after the scan.',
+  libraryChanged: 'Nothing was deleted: some of these photos were removed or changed after the scan.',
   nothingDeleted: 'Nothing was deleted: the system did not allow it.',
   freed: (size) => `${size} freed`,
   deleted: (count) => `Deleted ${items(count)}.`,

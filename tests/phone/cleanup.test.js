@@ -8,6 +8,7 @@ import sharp from 'sharp';
 import { deletePhotos } from '../../jobs/cleanup/deletePhotos';
 import { scanPhotos } from '../../jobs/cleanup/scanPhotos';
 import { formatSize } from '../../lib/format';
+import { countUnchecked, extrasOf } from '../../lib/likeness/extras';
 import { deleteAssets } from '../../services/photoLibrary';
 import { resetCleanup, useCleanup } from '../../stores/cleanup';
 import { goTo, openApp, see, tap } from '../support/app';
@@ -91,6 +92,7 @@ describe('deleting', () => {
     ['the photo to keep was deleted', ({ original }) => photoLibrary.assets.delete(original.id)],
     ['the photo to keep was edited', ({ original }) => original.modificationTime++],
     ['the copy was edited', ({ copy }) => copy.modificationTime++],
+    ['the copy became a favourite', ({ copy }) => (copy.isFavorite = true)],
   ])('nothing is deleted if %s after the scan', async (_, change) => {
     const twins = await addTwins();
     await scanPhotos();
@@ -212,6 +214,17 @@ describe('selecting in bulk', () => {
     await see('3 identical photos');
     await tap('Select extras');
     expect(selected()).toEqual(['repacked']);
+  });
+
+  test('an animation is an extra only beside the same file, since its later frames are not compared', async () => {
+    const frame = (left) =>
+      Buffer.from(`<svg width="64" height="64"><path d="M0 0h64v64H0"/><path d="M${left} 9h20v30h-20" fill="red"/></svg>`);
+    const gif = (...places) => sharp(places.map(frame), { join: { animated: true } }).gif().toBuffer();
+    await addShots(1, { 'a.gif': gif(5, 20, 40), 'copy.gif': gif(5, 20, 40), 'other.gif': gif(5, 30) });
+    await scanAndOpen('Similar');
+    expect(setsOf('similar')).toEqual([['a.gif', 'other.gif']]);
+    expect(countUnchecked(groups())).toBe(0);
+    expect(names([groups().duplicate, groups().similar].flatMap(extrasOf))).toEqual(['copy.gif']);
   });
 
   test('a pair that could not be checked is counted and left, until a later scan checks it', async () => {
