@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { totalOf } from './numbers';
 
 const UNITS = ['kB', 'MB', 'GB', 'TB'];
 
@@ -18,8 +19,7 @@ export function formatLimit(bytes) {
   return `${bytes / 1000 ** power} ${UNITS[power - 1] ?? 'B'}`;
 }
 
-export const formatTotalSize = (records) =>
-  formatSize(records.reduce((total, { sizeBytes }) => total + sizeBytes, 0));
+export const formatTotalSize = (records) => formatSize(totalOf(records, ({ sizeBytes }) => sizeBytes));
 
 const MOST_RANGES = 12;
 

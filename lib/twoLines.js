@@ -1,3 +1,5 @@
+import { totalOf } from './numbers';
+
 // Han, kana, Hangul and emoji take the room of about two Latin letters.
 const FIRST_WIDE = 0x2e80;
 const CAPITAL = 1.25;
@@ -9,7 +11,7 @@ function widthOf(character) {
   return character === character.toLowerCase() ? 1 : CAPITAL;
 }
 
-const roomFor = (text) => Array.from(text).reduce((total, character) => total + widthOf(character), 0);
+const roomFor = (text) => totalOf(Array.from(text), widthOf);
 
 /** As many of the last `pieces` as fit. */
 function endOf(pieces, room) {

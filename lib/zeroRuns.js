@@ -1,10 +1,11 @@
+import { clamp } from './numbers';
 import { pauses } from './pause';
 
 const PIECE = 4 * 2 ** 20;
 const MOST_RUNS = 256;
 
 // In a tiny file, a few bytes are a good part of it.
-const shortestRunIn = ({ size }) => Math.max(16, Math.min(128, size >> 4));
+const shortestRunIn = ({ size }) => clamp(size >> 4, 16, 128);
 
 // Hermes has no JIT, so only enough words are looked at for two to fall in every run.
 function runsIn(piece, shortest) {

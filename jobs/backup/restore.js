@@ -3,6 +3,7 @@ import { UserError } from '../../lib/errors';
 import { formatSize } from '../../lib/format';
 import { nameOf } from '../../lib/locations';
 import { mapAtOnce } from '../../lib/mapAtOnce';
+import { totalOf } from '../../lib/numbers';
 import { BrokenZip, startsAsZip } from '../../lib/zip/zipDirectory';
 import { strings } from '../../locales';
 import { freeBytes, moveFile, readText } from '../../services/files';
@@ -55,7 +56,7 @@ async function unpack(path, folder, options) {
     })),
   }));
   const files = additions.flatMap((addition) => addition.files);
-  const needed = files.reduce((total, { entry }) => total + entry.size, 0);
+  const needed = totalOf(files, ({ entry }) => entry.size);
   if (needed > (await freeBytes())) throw new UserError(strings.backup.refused.noRoom(formatSize(needed)));
   await mapAtOnce(files, FILES_AT_ONCE, (file) => extract(file.entry, file.path), options);
   return { ...plan, additions };

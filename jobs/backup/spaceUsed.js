@@ -1,4 +1,5 @@
 import { filesOf } from '../../lib/backup/manifest';
+import { totalOf } from '../../lib/numbers';
 import { pauses } from '../../lib/pause';
 import { sizeOf } from '../../services/files';
 
@@ -7,7 +8,7 @@ const known = new WeakMap();
 
 async function bytesOf(record) {
   const sizes = await Promise.all(filesOf(record).map(sizeOf));
-  return sizes.reduce((total, size) => total + size, 0);
+  return totalOf(sizes);
 }
 
 /** What the files of these records occupy. The cache is left out, since the system frees that by itself. */

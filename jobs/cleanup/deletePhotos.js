@@ -1,7 +1,12 @@
 import { UserError } from '../../lib/errors';
 import { emptiesASet } from '../../lib/likeness/extras';
 import { strings } from '../../locales';
-import { deleteAssets, listAssets, requestPhotoAccess, systemConfirmsDeleting } from '../../services/photoLibrary';
+import {
+  deleteAssets,
+  listAssets,
+  requestPhotoAccess,
+  systemConfirmsDeleting,
+} from '../../services/photoLibrary';
 import { removeAssets, useCleanup } from '../../stores/cleanup';
 import { confirm } from '../../stores/overlays';
 

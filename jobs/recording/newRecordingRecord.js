@@ -1,6 +1,6 @@
 import { secondsOf } from '../../lib/audio/tracks';
-import { totalOf } from '../../lib/audio/source';
 import { formatStamp } from '../../lib/format';
+import { totalOf } from '../../lib/numbers';
 import { strings } from '../../locales';
 import { settings } from '../../stores/settings';
 

@@ -1,9 +1,9 @@
 // The recording under way. Commands run one after another, so taps and system events cannot cross.
 import pLimit from 'p-limit';
 import { MAX_RECORDING_SECONDS, METER } from '../../config/recording';
-import { totalOf } from '../../lib/audio/source';
 import { secondsOf } from '../../lib/audio/tracks';
 import { describeError, isDiskFull } from '../../lib/errors';
+import { clamp, totalOf } from '../../lib/numbers';
 import { strings } from '../../locales';
 import { openMicrophone, requestMicrophone } from '../../services/microphone';
 import { showToast } from '../../stores/overlays';
@@ -40,7 +40,7 @@ async function listen() {
       if (decibels > METER.noSignalDb) lastHeardAt = seconds;
       show({
         seconds: earlierSeconds + seconds,
-        level: Math.min(1, Math.max(0, 1 - decibels / METER.floorDb)),
+        level: clamp(1 - decibels / METER.floorDb, 0, 1),
         hearsNothing: seconds - lastHeardAt >= METER.noSignalSeconds,
       });
     },

@@ -1,5 +1,6 @@
 import { MAX_EDITABLE_BYTES } from '../../config/compression';
 import { UserError } from '../../lib/errors';
+import { totalOf } from '../../lib/numbers';
 import { originsOf, pagesInReach } from '../../lib/pages/origins';
 import { isPdfPage, packPages, pagesOf } from '../../lib/pages/pageList';
 import { strings } from '../../locales';
@@ -45,7 +46,7 @@ export function withAdded(draft, additions, replacing) {
 /** Save holds all of a draft's PDFs in memory at once. */
 export function throwIfNoRoom(draft, pdfBytes) {
   const { tooLarge } = strings.protection;
-  const held = originsOf(pagesInReach(draft)).reduce((total, { bytes }) => total + bytes, 0);
+  const held = totalOf(originsOf(pagesInReach(draft)), ({ bytes }) => bytes);
   if (held + pdfBytes <= MAX_EDITABLE_BYTES) return;
   throw new UserError(tooLarge[held ? 'merge' : 'edit'](MAX_EDITABLE_BYTES / 1e6));
 }

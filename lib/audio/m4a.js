@@ -1,8 +1,9 @@
 // Wraps ADTS frames in an MP4 file, whose index lets Android's player seek. The frames are copied
 // with their headers and the index points past each one, so the file can be cut as ADTS again.
 // The index is written from fresh scans of the frames, which keeps memory flat.
+import { totalOf } from '../numbers';
 import { FRAME_SAMPLES, headerBytesAt, scanFrames } from './adts';
-import { asciiBytes, copyRanges, tagAt, totalOf, viewOf } from './source';
+import { asciiBytes, copyRanges, tagAt, viewOf } from './source';
 
 const u16 = (...values) => values.flatMap((value) => [(value >>> 8) & 255, value & 255]);
 const u32 = (...values) => values.flatMap((value) => u16(value >>> 16, value));

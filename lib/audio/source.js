@@ -9,8 +9,6 @@ export const tagAt = (bytes, offset) => toLatin1(bytes.subarray(offset, offset +
 
 export const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 
-export const totalOf = (items, measure) => items.reduce((total, item) => total + measure(item), 0);
-
 export async function copyRanges(ranges, write) {
   for (const { source, start, end } of ranges) {
     for (let offset = start; offset < end; offset += BLOCK_BYTES) {

@@ -1,8 +1,9 @@
 // A track is the whole samples or frames of a sound file, whether or not its recorder closed it.
 import { PIECE } from '../../config/recording';
+import { totalOf } from '../numbers';
 import { aac } from './aac';
 import { FRAME_SAMPLES } from './adts';
-import { tagAt, totalOf } from './source';
+import { tagAt } from './source';
 import { wav } from './wav';
 
 const SMALLEST_FILE_BYTES = 12;
@@ -40,7 +41,7 @@ async function quietestUnit(track, from, to) {
   const levels = await track.format.levels(await slice(track, from, to), stepUnits);
   const loudness = levels
     .slice(PAUSE_STEPS - 1)
-    .map((_, step) => totalOf(levels.slice(step, step + PAUSE_STEPS), (level) => level));
+    .map((_, step) => totalOf(levels.slice(step, step + PAUSE_STEPS)));
   return from + (loudness.lastIndexOf(Math.min(...loudness)) + PAUSE_STEPS / 2) * stepUnits;
 }
 

@@ -1,5 +1,6 @@
 // 16-bit mono WAV, as an iPhone records it. A unit is one sample.
-import { asciiBytes, copyRanges, tagAt, totalOf, viewOf } from './source';
+import { totalOf } from '../numbers';
+import { asciiBytes, copyRanges, tagAt, viewOf } from './source';
 
 const SAMPLE_BYTES = 2;
 const HEADER_BYTES = 44;

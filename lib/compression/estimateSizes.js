@@ -1,9 +1,8 @@
 import { throwIfCancelled } from '../errors';
 import { mapAtOnce } from '../mapAtOnce';
+import { totalOf } from '../numbers';
 import { groupAlike } from './groupAlike';
 import { byLevel } from './levels';
-
-const sum = (values) => values.reduce((total, value) => total + value, 0);
 
 /**
  * Estimates each item's size at every level by really encoding a few. Items that look alike form up to
@@ -22,7 +21,7 @@ export async function estimateSizes(
 
   function sizesAt(level, expectedOf) {
     const known = entries.map(({ errors }) => errors[level]).filter(Boolean);
-    const usual = sum(known) / known.length || 1;
+    const usual = totalOf(known) / known.length || 1;
     return entries.map((entry) => expectedOf(entry, level) * (entry.errors[level] ?? usual));
   }
   const guessed = (entry, level) => entry.guess[level];
@@ -51,7 +50,7 @@ export async function estimateSizes(
   await learn(groups, ['strong'], guessed);
 
   const { strong } = sizes();
-  const weightOf = ({ members }) => sum(members.map(({ index }) => strong[index]));
+  const weightOf = ({ members }) => totalOf(members.map(({ index }) => strong[index]));
   const sharesOf = ({ typical: { index, bytes, guess } }) => [strong[index] / bytes, guess.low / bytes];
   const larger = groupAlike(groups, maxExact, weightOf, sharesOf).map(({ typical, members }) => ({
     ...typical,

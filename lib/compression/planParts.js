@@ -1,4 +1,5 @@
 import { firstWhere } from '../firstWhere';
+import { totalOf } from '../numbers';
 
 // Leaves room for what each part needs again, such as metadata.
 const FILLED_SHARE = 0.97;
@@ -10,7 +11,7 @@ const FILLED_SHARE = 0.97;
 export function planParts({ sizeBytes, pageCount }, shares, limit) {
   const usedBy = Array.from({ length: pageCount }, () => []);
   for (const share of shares) for (const index of share.users) usedBy[index].push(share);
-  const bytesOf = (some) => some.reduce((total, { bytes }) => total + bytes, 0);
+  const bytesOf = (some) => totalOf(some, ({ bytes }) => bytes);
   const frameBytes = Math.max(0, sizeBytes - bytesOf(shares)) / pageCount;
 
   function runsOf(capacity) {

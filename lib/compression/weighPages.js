@@ -1,4 +1,5 @@
 import { PDFName, PDFRawStream } from 'pdf-lib';
+import { totalOf } from '../numbers';
 import { listOf, reachable, refsIn, valueAt } from '../pdf/objects';
 
 const CONTENT_KEYS = [PDFName.Contents, PDFName.Resources];
@@ -8,7 +9,6 @@ const STREAM_FRAME_BYTES = 25;
 // Objects other than streams are saved deflated.
 const PACKED_SHARE = 0.25;
 
-const sum = (values) => values.reduce((total, value) => total + value, 0);
 const refsUnder = (dict, wanted) =>
   dict.entries().flatMap(([key, value]) => (wanted(key) ? refsIn(value) : []));
 
@@ -29,7 +29,7 @@ function neededElsewhere(pdf) {
 
 function drawingBytesOf({ node }, streams) {
   const forms = streams.filter((stream) => valueAt(stream, 'BBox'));
-  return sum([...listOf(valueAt(node, 'Contents')), ...forms].map(bytesOf));
+  return totalOf([...listOf(valueAt(node, 'Contents')), ...forms].map(bytesOf));
 }
 
 /**

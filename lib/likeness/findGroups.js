@@ -1,4 +1,5 @@
 import { LARGE_VIDEO_BYTES } from '../../config/cleanup';
+import { totalOf } from '../numbers';
 import { bestOf } from './extras';
 import { similarSets } from './similarSets';
 
@@ -34,7 +35,7 @@ export function findGroups(assets, computedAt) {
   };
 }
 
-export const totalBytes = (assets) => assets.reduce((sum, asset) => sum + asset.bytes, 0);
+export const totalBytes = (assets) => totalOf(assets, ({ bytes }) => bytes);
 
 const hasMatch = (set) => set.length > 1;
 

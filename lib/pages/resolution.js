@@ -1,4 +1,5 @@
 import { straightSize } from '../crop/straightSize';
+import { clamp } from '../numbers';
 import { narrownessOf, pageSize, scaleForDpi } from '../pdf/pageSize';
 import { longSideOf } from '../pixels/resize';
 
@@ -34,5 +35,4 @@ export function longSideForCrop({ width, height }, crop, wanted) {
  * `dpiScale` would bring the picture to the level's dpi. Above 1, its letters have fewer pixels than the
  * level counts on, and would not survive the same loss.
  */
-export const gentlerQuality = ({ quality, dpiScale = 1 }) =>
-  1 - (1 - quality) * Math.min(Math.max(2 - dpiScale, 0.3), 1);
+export const gentlerQuality = ({ quality, dpiScale = 1 }) => 1 - (1 - quality) * clamp(2 - dpiScale, 0.3, 1);

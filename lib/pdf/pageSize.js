@@ -1,3 +1,5 @@
+import { clamp } from '../numbers';
+
 const POINTS_PER_INCH = 72;
 const A4 = { short: 595.28, long: 841.89 };
 const LETTER = { short: 612, long: 792 };
@@ -18,7 +20,7 @@ function sidesForShape(shape) {
   const paper = [A4, LETTER].find((sides) => Math.abs(shape / shapeOf(sides) - 1) <= SHAPE_TOLERANCE);
   if (paper) return paper;
   const insideA4 = Math.min(A4.short, A4.long / shape);
-  const short = Math.min(Math.max(insideA4, MIN_SHORT_SIDE), MAX_LONG_SIDE / shape);
+  const short = clamp(insideA4, MIN_SHORT_SIDE, MAX_LONG_SIDE / shape);
   return { short, long: short * shape };
 }
 

@@ -1,3 +1,5 @@
+import { totalOf } from '../numbers';
+
 // Confidences are Tesseract's, from 0 to 100.
 const SURE = 88;
 const LEAST = { word: 50, piece: 65, sign: 80 };
@@ -8,11 +10,11 @@ const PRINT_SHARE = 0.33;
 // What is kept on any page, such as a printed caption.
 const CAPTION = { confidence: 91, letters: 10 };
 
-const sum = (words, measure) => words.reduce((total, word) => total + measure(word), 0);
 const lettersOf = ({ text }) => text.match(/[\p{L}\p{N}]/gu)?.length ?? 0;
-const lettersIn = (words) => sum(words, lettersOf);
+const lettersIn = (words) => totalOf(words, lettersOf);
 export const confidenceOf = (words) =>
-  sum(words, ({ text, confidence }) => text.length * confidence) / sum(words, ({ text }) => text.length);
+  totalOf(words, ({ text, confidence }) => text.length * confidence) /
+  totalOf(words, ({ text }) => text.length);
 
 /** Short words don't count: any speck reads as one. */
 export const sureLettersIn = (pieces) =>

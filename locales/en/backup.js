@@ -1,6 +1,6 @@
-import { common } from './common';
+import { common, counted } from './common';
 
-const recordings = (count) => `${count} ${count === 1 ? 'recording' : 'recordings'}`;
+const recordings = counted('recording', 'recordings');
 
 export const backup = {
   title: 'Backup',
@@ -24,7 +24,7 @@ export const backup = {
     `Added ${[added.documents && common.documents(added.documents), added.recordings && recordings(added.recordings)].filter(Boolean).join(' and ') || 'folders or codes'}.`,
   nothingNew: 'Everything in it is here already.',
   notRestored: 'The backup was not restored',
-  percent: (done, total) => `${Math.floor((100 * done) / total)}% done`,
+  percent: ({ done, total }) => `${Math.floor((100 * done) / total)}% done`,
   refused: {
     cutOff: 'The ZIP is incomplete. It may have been cut off while it was copied.',
     damaged: 'The backup is damaged.',

@@ -1,6 +1,8 @@
+import { counted } from './common';
+
 const listOf = (items) => [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
 
-const parts = (count) => (count === 1 ? '1 part' : `${count} parts`);
+const parts = counted('part', 'parts');
 
 const LOSSES = {
   detail: 'fine detail',

@@ -1,7 +1,9 @@
+import { counted } from './common';
+
 export const pdfs = {
   damaged: 'The PDF is damaged or incomplete.',
   partlyDamaged: {
-    title: (count) => (count === 1 ? '1 PDF is damaged' : `${count} PDFs are damaged`),
+    title: counted('PDF is damaged', 'PDFs are damaged'),
     somewhere: 'Part of this PDF is damaged. It was imported as it is; check it, or get another copy.',
     onPages: (count, list) =>
       `${count === 1 ? `Page ${list} is` : `Pages ${list} are`} damaged. The PDF was imported as it is; check it, or get another copy.`,

@@ -1,4 +1,4 @@
-import { common } from './common';
+import { common, counted } from './common';
 
 export const scan = {
   filters: { original: 'Original', enhance: 'Enhance', gray: 'Grayscale', bw: 'Black & white' },
@@ -132,7 +132,7 @@ export const scan = {
     photos: 'Photos',
     photosDetail: 'They become one PDF, in the order picked',
     title: 'Importing',
-    progress: (done, total) => `File ${Math.min(done + 1, total)} of ${total}`,
+    progress: (file, count) => `File ${file} of ${count}`,
     done: (count) => `Imported ${common.documents(count)}`,
     open: 'Open',
     pagesSeen: 'Photos of paper found',
@@ -140,7 +140,7 @@ export const scan = {
     unnamed: (number) => `Photo ${number}`,
   },
   refused: {
-    title: (count) => (count === 1 ? '1 file was left out' : `${count} files were left out`),
+    title: counted('file was left out', 'files were left out'),
     bothTitles: (leftOut, damaged) => `${leftOut}, and ${damaged}`,
     line: (name, cause) => `${name}: ${cause}`,
     empty: 'The file is empty.',

@@ -1,3 +1,5 @@
+import { counted } from './common';
+
 export const text = {
   languages: {
     eng: 'English',
@@ -33,7 +35,7 @@ export const text = {
   turnedOff: 'Text recognition is off. Turn it on in Settings.',
   useHeading: (heading) => `Name it “${heading}”`,
   searching: 'Searching…',
-  inRecordings: (count) => `${count} ${count === 1 ? 'recording matches' : 'recordings match'}`,
+  inRecordings: counted('recording matches', 'recordings match'),
   onPage: (number) => `Page ${number}: `,
   foundWord: (word) => `Found: ${word}`,
 };

@@ -6,6 +6,7 @@ import { PageStepper } from '../../components/PageStepper';
 import { Touchable } from '../../components/Touchable';
 import { radius, shadows, space } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
+import { clamp } from '../../lib/numbers';
 import { strings } from '../../locales';
 import { SearchedPage } from '../text/SearchedPage';
 import { LockedPages } from './LockedPages';
@@ -38,7 +39,7 @@ function Pages({ document, pageIndex, onShowPage, onShowAll }) {
 
   function follow({ nativeEvent }) {
     if (!width) return;
-    scrolledTo.current = Math.min(Math.max(Math.round(nativeEvent.contentOffset.x / width), 0), count - 1);
+    scrolledTo.current = clamp(Math.round(nativeEvent.contentOffset.x / width), 0, count - 1);
     onShowPage(scrolledTo.current);
   }
 

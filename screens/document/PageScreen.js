@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { PageStepper } from '../../components/PageStepper';
 import { Screen } from '../../components/Screen';
 import { ZoomView } from '../../components/ZoomView';
+import { clamp } from '../../lib/numbers';
 import { strings } from '../../locales';
 import { documents } from '../../stores/library';
 import { SearchedPage } from '../text/SearchedPage';
@@ -20,7 +21,7 @@ export function PageScreen() {
       scroll={false}
       footer={count > 1 && <PageStepper index={index} count={count} onChange={setIndex} />}
     >
-      <ZoomView key={index} onSwipe={(step) => setIndex(Math.min(Math.max(index + step, 0), count - 1))}>
+      <ZoomView key={index} onSwipe={(step) => setIndex(clamp(index + step, 0, count - 1))}>
         <SearchedPage
           document={document}
           index={index}

@@ -7,8 +7,8 @@ import { Slider } from '../../components/Slider';
 import { Text } from '../../components/Text';
 import { space } from '../../constants/theme';
 import { useFileUri } from '../../hooks/useFileUri';
-import { existingAudio } from '../../jobs/recording/audioFiles';
 import { reportError } from '../../jobs/reportError';
+import { throwIfMissing } from '../../jobs/throwIfMissing';
 import { describeError } from '../../lib/errors';
 import { formatDuration } from '../../lib/format';
 import { strings } from '../../locales';
@@ -71,7 +71,7 @@ function Player({ uri, durationSec }) {
 }
 
 export function PlayerCard({ recording: { audioUri, durationSec } }) {
-  const { uri, error } = useFileUri(audioUri, () => existingAudio(audioUri));
+  const { uri, error } = useFileUri(audioUri, () => throwIfMissing(audioUri).then(() => audioUri));
   if (error) return <Notice tone="error" message={describeError(error)} />;
   return (
     <Card>

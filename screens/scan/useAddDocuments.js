@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { ProgressSheet } from '../../components/ProgressSheet';
 import { useJob } from '../../hooks/useJob';
 import { importFiles } from '../../jobs/importing/importFiles';
 import { startDraft } from '../../jobs/scan/addToDraft';
@@ -7,7 +8,6 @@ import { pickFiles } from '../../services/filePicker';
 import { pickPhotos } from '../../services/photoPicker';
 import { choose } from '../../stores/overlays';
 import { scanPaper } from './camera/scanPaper';
-import { ImportProgress } from './ImportProgress';
 import { useImportNotice } from './useImportNotice';
 
 const { importing } = strings.scan;
@@ -21,7 +21,7 @@ export const openDraft = ({ id }) => router.navigate(`/scan/${id}`);
 
 /** Home's Scan and Import, which add to the folder given. `overlay` shows an import's progress. */
 export function useAddDocuments(folderId) {
-  const { run, progress, cancel } = useJob();
+  const { run, ...job } = useJob();
   const notice = useImportNotice();
 
   async function review(files, options) {
@@ -39,7 +39,9 @@ export function useAddDocuments(folderId) {
       if (files?.length) notice.report(await importFiles(files, { folderId, ...options }));
     });
 
-  const overlay = progress && <ImportProgress progress={progress} onCancel={cancel} />;
+  const overlay = job.progress && (
+    <ProgressSheet title={importing.title} describe={importing.progress} job={job} />
+  );
 
   return { scan, scanPhotos, importFiles: pickAndImport, overlay };
 }

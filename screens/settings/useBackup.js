@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { Progress } from '../../components/Progress';
-import { Sheet } from '../../components/Sheet';
+import { ProgressSheet } from '../../components/ProgressSheet';
 import { useJob } from '../../hooks/useJob';
 import { backUp } from '../../jobs/backup/backUp';
 import { restore } from '../../jobs/backup/restore';
@@ -37,16 +36,14 @@ function reportRefusal(error) {
 
 /** Settings' two backup actions. `overlay` shows their progress. */
 export function useBackup() {
-  const { run, progress, cancel } = useJob();
+  const job = useJob();
   const [title, setTitle] = useState(null);
-  const start = (shown, job, onError) => () => {
+  const start = (shown, work, onError) => () => {
     setTitle(shown);
-    run(job, onError);
+    job.run(work, onError);
   };
-  const overlay = progress && (
-    <Sheet title={title} dismissible={false} onClose={cancel}>
-      <Progress label={text.percent(progress.done, progress.total)} progress={progress} onCancel={cancel} />
-    </Sheet>
+  const overlay = job.progress && (
+    <ProgressSheet title={title} describe={() => text.percent(job.progress)} job={job} />
   );
   return {
     onBackUp: start(text.backingUp, backUpAndReport),

@@ -218,8 +218,13 @@ describe('selecting in bulk', () => {
 
   test('an animation is an extra only beside the same file, since its later frames are not compared', async () => {
     const frame = (left) =>
-      Buffer.from(`<svg width="64" height="64"><path d="M0 0h64v64H0"/><path d="M${left} 9h20v30h-20" fill="red"/></svg>`);
-    const gif = (...places) => sharp(places.map(frame), { join: { animated: true } }).gif().toBuffer();
+      Buffer.from(
+        `<svg width="64" height="64"><path d="M0 0h64v64H0"/><path d="M${left} 9h20v30h-20" fill="red"/></svg>`,
+      );
+    const gif = (...places) =>
+      sharp(places.map(frame), { join: { animated: true } })
+        .gif()
+        .toBuffer();
     await addShots(1, { 'a.gif': gif(5, 20, 40), 'copy.gif': gif(5, 20, 40), 'other.gif': gif(5, 30) });
     await scanAndOpen('Similar');
     expect(setsOf('similar')).toEqual([['a.gif', 'other.gif']]);

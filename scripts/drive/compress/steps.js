@@ -102,7 +102,7 @@ async function runWith(page, startButton) {
 }
 
 /** Compresses at a level from the open sheet. */
-export async function runLevel(page, level) {
+async function runLevel(page, level) {
   const compress = compressPage(page);
   await compress.card(level).click();
   const estimate = await compress.estimate(level);
