@@ -12,7 +12,7 @@ function refusalOf({ pages, sizeBytes }, action) {
 }
 
 /**
- * What stands in the way of changing a Document's file; `action` is 'compress' or 'watermark'.
+ * What stands in the way of changing a Document's file; `action` is a key of the `tooLarge` strings.
  * `refusal` says why it cannot be done, `warning` what the result will lack, and `copyOnly` that the
  * original must stay.
  */
