@@ -10,7 +10,7 @@ import { encodeDecoded } from './encodePicture';
  * the picture is, so it is worked out here, from the resolution that is `wanted`.
  */
 export async function encodeCrop({ crop, wanted, neededLongSide, ...settings }, { read }) {
-  let picture = await decodePicture(await read('image'), neededLongSide);
+  let picture = await decodePicture(await read('image'), neededLongSide, crop);
   const straight = straightSize(picture, crop);
   const { most, ...resolution } = resolutionFor(straight, wanted);
   picture = straighten(picture, crop, withLongSide(straight, most));

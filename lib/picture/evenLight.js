@@ -13,10 +13,6 @@ const NOISE_PEAK = 2.5;
 /** The factor that turns paper of this shade white. */
 export const gainFor = (light) => 255 / Math.max(light, DIMMEST_LIGHT);
 
-// Paper's noise lies on both sides of white, where a table is several times quicker than a comparison.
-const AT_MOST_WHITE = Uint8Array.from({ length: 256 * gainFor(0) }, (_, shade) => Math.min(shade, 255));
-const brightened = (shade, gain) => AT_MOST_WHITE[(shade * gain + 0.5) | 0];
-
 /** For each tile that a hard edge crosses, the cells of paper that it crosses there. */
 function hardEdgeTiles(light, paper, { width, height }) {
   const [lowest, highest] = [lowestWithin(light, 1).values, highestWithin(light, 1).values];
@@ -57,22 +53,28 @@ function evenHardEdges(picture, channel, { light, paper }, output) {
     for (const { left, right, top, bottom, least, most } of cells) {
       for (let y = top; y < bottom; y++) {
         for (let x = left; x < right; x++) {
-          const paper = values[(y - around.top) * columns + x - around.left] - noise;
+          const bare = values[(y - around.top) * columns + x - around.left] - noise;
           const at = (y * width + x) * channels + channel;
-          output[at] = brightened(data[at], gainFor(Math.max(least, Math.min(most, paper))));
+          output[at] = Math.min(255, data[at] * gainFor(Math.max(least, Math.min(most, bare))) + 0.5);
         }
       }
     }
   }
 }
 
+function brightenRow(data, output, start, step, gains) {
+  for (let x = 0, at = start; x < gains.length; x++, at += step) {
+    const shade = (data[at] * gains[x] + 0.5) | 0;
+    // At most 255. Paper lies on both sides of that by chance, which makes a comparison slow.
+    output[at] = shade | ((255 - shade) >> 31);
+  }
+}
+
 function evenChannel(picture, channel, light, output) {
   const { data, width, height, channels } = picture;
   const gainsAt = stretchedRows(gridOf(light, light.values.map(gainFor)), picture);
-  for (let y = 0, at = channel; y < height; y++) {
-    const gains = gainsAt(y);
-    for (let x = 0; x < width; x++, at += channels) output[at] = brightened(data[at], gains[x]);
-  }
+  for (let y = 0; y < height; y++)
+    brightenRow(data, output, y * width * channels + channel, channels, gainsAt(y));
 }
 
 /**

@@ -32,7 +32,7 @@ export function measureCells({ data, width, height, channels }, channel = 0) {
   const shape = shapeFor({ width, height });
   const [average, darkest, lightest] = [gridOf(shape), gridOf(shape), gridOf(shape)];
   const [lefts, tops] = [cellStarts(shape.columns, width), cellStarts(shape.rows, height)];
-  const skip = Math.max(1, Math.floor(width / shape.columns / SAMPLES_ACROSS_A_CELL));
+  const skip = Math.max(1, Math.floor((width / shape.columns + 1) / SAMPLES_ACROSS_A_CELL));
   for (let row = 0, cell = 0; row < shape.rows; row++) {
     for (let column = 0; column < shape.columns; column++, cell++) {
       let total = 0;
@@ -43,8 +43,9 @@ export function measureCells({ data, width, height, channels }, channel = 0) {
         for (let x = lefts[column], right = lefts[column + 1]; x < right; x += skip, count++) {
           const shade = data[(y * width + x) * channels + channel];
           total += shade;
-          least = Math.min(least, shade);
-          most = Math.max(most, shade);
+          // The lesser and the greater, without a branch.
+          least += (shade - least) & ((shade - least) >> 31);
+          most -= (most - shade) & ((most - shade) >> 31);
         }
       }
       average.values[cell] = total / count;
@@ -55,13 +56,17 @@ export function measureCells({ data, width, height, channels }, channel = 0) {
   return { average, darkest, lightest };
 }
 
-/** Each value against the two that are `step` away in its own stretch of `length` values. */
+/**
+ * Each value against the two that are `step` away in its own stretch of `length` values: the highest for a
+ * `sign` of 1, the lowest for -1. By arithmetic, since a processor cannot predict comparisons of noise.
+ */
 function spreadAlong(from, to, length, step, sign) {
   for (let start = 0; start < from.length; start += length) {
     for (let at = start, end = start + length; at < end; at++) {
-      const before = sign * from[at - step < start ? at : at - step];
-      const after = sign * from[at + step < end ? at + step : at];
-      to[at] = sign * Math.max(before, sign * from[at], after);
+      const before = from[at - step < start ? at : at - step];
+      const after = from[at + step < end ? at + step : at];
+      const other = (before + after + sign * Math.abs(before - after)) / 2;
+      to[at] = (other + from[at] + sign * Math.abs(other - from[at])) / 2;
     }
   }
 }

@@ -3,6 +3,7 @@ import { STORED_PAGE } from '../../config/scan';
 import { encodePage } from '../../jobs/pages/encodePage';
 import { findPage } from '../../jobs/pages/findPage';
 import { pagePreview } from '../../jobs/pages/pagePreview';
+import { WHOLE_PICTURE } from '../../lib/crop/editCrop';
 import { deskPhoto, pictureOf } from '../support/deskPhotos';
 import { overlapOf } from '../support/deskPhotos/overlap';
 import { diskPath } from '../support/device';
@@ -51,4 +52,16 @@ test('dpi counts dots of the straightened page, whatever size the whole picture 
   const { size, height } = await encodePage(page, { dpi: 20, quality: 0.8 });
   expect(size).toEqual(A4);
   expect(height / (A4.height / 72)).toBeCloseTo(20, 0);
+});
+
+test.each([300, 20])('at %i dpi a crop of white paper is white to its very edges', async (dpi) => {
+  const white = await sharp({ create: { width: 900, height: 1200, channels: 3, background: 'white' } })
+    .png()
+    .toBuffer();
+  const crop = WHOLE_PICTURE.map((corner) => corner.map((part) => 0.2006 + 0.5997 * part));
+  const { bytes } = await encodePage(
+    { imageUri: putFile('outside', 'white', white), crop },
+    { dpi, quality: 1 },
+  );
+  expect((await sharp(bytes).stats()).channels[0].min).toBe(255);
 });
