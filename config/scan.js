@@ -10,7 +10,7 @@ export const MAX_DRAGGED_PAGES = 120;
 
 export const MAX_IMAGE_PIXELS = 100_000_000;
 
-/** Pages being encoded at one time. Each holds up to three bitmaps of 35 MB. */
+/** Pages being encoded at one time outside the engine. Each holds up to three bitmaps of 35 MB. */
 export const PAGES_AT_ONCE = 2;
 
 /** The long side, in pixels, at which a picture is searched for a page. */

@@ -1,4 +1,6 @@
-import { STORED_PAGE } from '../../config/scan';
+import pLimit from 'p-limit';
+
+import { PAGES_AT_ONCE, STORED_PAGE } from '../../config/scan';
 import { toLatin1 } from '../../lib/base64';
 import { partOf } from '../../lib/locations';
 import { lookOf, savedPictureOf } from '../../lib/pages/savedPicture';
@@ -21,8 +23,12 @@ export async function cachedPicture(page, encoding) {
   return { ...facts, uri: partOf(path, HEAD_BYTES, length) };
 }
 
-async function storedSourceOf({ imageUri }) {
-  const { uri, width, height } = await cachedPicture({ imageUri }, STORED_PAGE);
+// The engine limits its own work to what the device can hold. Sources are made outside it.
+const inTurn = pLimit(PAGES_AT_ONCE);
+
+/** The upright, unfiltered JPEG that Save keeps of a photo. */
+export async function storedSourceOf({ imageUri }) {
+  const { uri, width, height } = await inTurn(() => cachedPicture({ imageUri }, STORED_PAGE));
   return { imageUri: uri, width, height };
 }
 

@@ -1,4 +1,4 @@
-import { PAGES_AT_ONCE } from '../../config/scan';
+import { ENGINE } from '../../config/engine';
 import { mapAtOnce } from '../../lib/mapAtOnce';
 import { isImagePage, packPages, pdfRun } from '../../lib/pages/pageList';
 import { isUntouched, savedPictureOf } from '../../lib/pages/savedPicture';
@@ -31,7 +31,7 @@ function pageIn(pdfUri, index, uri, { source, page }) {
 export async function compose(pages, folder, { encode = asItIs, openPdf = openStoredPdf, ...options } = {}) {
   const baseUri = `${folder}/base.pdf`;
   const entryOf = async (source) => ({ source, ...(isImagePage(source) && (await encode(source))) });
-  const entries = await mapAtOnce(pages, options.atOnce ?? PAGES_AT_ONCE, entryOf, options);
+  const entries = await mapAtOnce(pages, options.atOnce ?? ENGINE.maxWorkers, entryOf, options);
   const words = options.words ?? (await wordsOfPages(pages));
   const { places, protection } = await writePages(entries, baseUri, {
     openPdf,

@@ -2,7 +2,7 @@
 import { savedPictureOf } from '../../lib/pages/savedPicture';
 import { isImagePage } from '../../lib/pages/pageList';
 import { pause } from '../../lib/pause';
-import { asSaved } from '../pages/cachedPicture';
+import { asSaved, storedSourceOf } from '../pages/cachedPicture';
 import { isMakingPreviews } from '../pages/pagePreview';
 
 const REST_MS = 100;
@@ -12,13 +12,24 @@ export async function previewsShown() {
   while (isMakingPreviews());
 }
 
-/** Works through a draft's pages whenever no picture is awaited on screen. */
-export async function preparePages(pages, signal) {
-  for (const page of pages.filter((listed) => isImagePage(listed) && !savedPictureOf(listed))) {
+/** Works through pages whenever no picture is awaited on screen. */
+async function prepareEach(pages, prepare, signal) {
+  for (const page of pages.filter(isImagePage)) {
     await previewsShown();
     if (signal.aborted) return;
-    await asSaved(page).catch(() => {
+    await prepare(page).catch(() => {
       // Save tries again, and says why it cannot.
     });
   }
+}
+
+export function preparePages(pages, signal) {
+  const unsaved = pages.filter((page) => !savedPictureOf(page));
+  return prepareEach(unsaved, asSaved, signal);
+}
+
+/** The part of the work that is the same for any crop and filter. */
+export function prepareSources(pages, signal) {
+  const photos = pages.filter(({ width }) => !width);
+  return prepareEach(photos, storedSourceOf, signal);
 }

@@ -45,7 +45,7 @@ function Review({ draft }) {
   const job = useJob({ outlivesScreen: true });
   const { run, busy } = job;
   const isSearching = usePageSearch(draft, busy);
-  usePreparedPages(pages, busy || isSearching);
+  usePreparedPages(pages, { paused: busy, isSearching });
   const leaveBy = useLeaveQuestion(draft, { onLeave: job.cancel });
   const adding = useAddPages(draft, run);
   const error = titleError(title);

@@ -8,6 +8,7 @@ import { searchPhoto } from '../../jobs/scan/searchPhoto';
 import { drafts } from '../../stores/drafts';
 import { documents } from '../../stores/library';
 import { openApp, restartApp, saveAndShare, see, tap } from '../support/app';
+import { filesOnDisk } from '../support/device';
 import { bytesAt, putFile } from '../support/libraryFiles';
 import { pageJpeg } from '../support/pageImages';
 import { cornerMarks } from '../support/pdfPages';
@@ -58,11 +59,12 @@ test('a search that a kill interrupted goes on, and Keep all whole takes its cro
   expect(await savedMarks()).toEqual([DESK, DESK]);
 });
 
-test('Save does not wait for a search', async () => {
+test('Save is prepared during a search, and does not wait for it', async () => {
   const stalled = stallSearch();
   await scanFrom(await photosOf('red'));
   await waitFor(() => stalled);
   await see('Looking for pages…');
+  await waitFor(() => expect(filesOnDisk('cache')).toContainEqual(expect.stringMatching(/original-300/)));
   expect(await savedMarks()).toEqual([DESK]);
   expect(documents.all()[0].pages[0]).not.toHaveProperty('awaitsSearch');
 });
