@@ -10,11 +10,11 @@ export const shadow =
     return 1 - (1 - share) * depth * depth * (3 - 2 * depth);
   };
 
-/** `drawPage` as a camera sees it under `light(x, y)`, through a colour `cast`, with `noise` added last. */
-export async function litPage({ light = () => 1, cast = [1, 1, 1], noise = 0, width = 1000, ...options }) {
-  const height = Math.round(width * 1.414);
-  const page = await drawPage({ width, height, ...options });
-  const data = new Uint8ClampedArray(await page.ensureAlpha().raw().toBuffer());
+/** A sharp image as a camera sees it under `light(x, y)`, through a colour `cast`, with `noise` added last. */
+export async function underLight(page, { light = () => 1, cast = [1, 1, 1], noise = 0 }) {
+  const raw = await page.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  const { width, height } = raw.info;
+  const data = new Uint8ClampedArray(raw.data);
   const random = randomNumbers(1);
   for (let y = 0, at = 0; y < height; y++) {
     for (let x = 0; x < width; x++, at += 4) {
@@ -26,6 +26,11 @@ export async function litPage({ light = () => 1, cast = [1, 1, 1], noise = 0, wi
     }
   }
   return { data, width, height, channels: 4 };
+}
+
+export async function litPage({ light, cast, noise, width = 1000, ...options }) {
+  const page = await drawPage({ width, height: Math.round(width * 1.414), ...options });
+  return underLight(page, { light, cast, noise });
 }
 
 export const sharpOf = ({ data, ...raw }) => sharp(data, { raw });
