@@ -34,7 +34,7 @@ const shared = {
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
     '/node_modules/@react-native/jest-preset/jest/react-native-env',
-    '<rootDir>/generated/',
+    '<rootDir>/generated/(?!models)',
     '<rootDir>/tests/support/jest/',
   ],
 };
@@ -52,7 +52,10 @@ const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  transform: compiledFor(platform),
+  transform: {
+    ...compiledFor(platform),
+    '\\.model$': '<rootDir>/tests/support/jest/bundledFileTransformer.js',
+  },
   testEnvironment: '<rootDir>/tests/support/jest/PhoneEnvironment.js',
   testMatch: ['<rootDir>/tests/phone/**/*.test.js'],
   resolver: 'react-native-worklets/jest/resolver',

@@ -15,7 +15,7 @@ function withStandIn(resolution, importer) {
   return standIn !== importer && fs.existsSync(standIn) ? { ...resolution, filePath: standIn } : resolution;
 }
 
-config.resolver.assetExts.push('wasm', 'gz');
+config.resolver.assetExts.push('wasm', 'model');
 
 // Metro's default is a single worker on two cores.
 config.maxWorkers = Math.max(config.maxWorkers, Math.min(os.availableParallelism(), 2));

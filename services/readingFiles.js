@@ -1,10 +1,10 @@
-import deu from '@tesseract.js-data/deu/4.0.0_best_int/deu.traineddata.gz';
-import eng from '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz';
-import fra from '@tesseract.js-data/fra/4.0.0_best_int/fra.traineddata.gz';
-import ita from '@tesseract.js-data/ita/4.0.0_best_int/ita.traineddata.gz';
-import por from '@tesseract.js-data/por/4.0.0_best_int/por.traineddata.gz';
-import spa from '@tesseract.js-data/spa/4.0.0_best_int/spa.traineddata.gz';
 import core from 'tesseract.js-core/tesseract-core-simd-lstm.wasm';
+import deu from '../generated/models/deu.model';
+import eng from '../generated/models/eng.model';
+import fra from '../generated/models/fra.model';
+import ita from '../generated/models/ita.model';
+import por from '../generated/models/por.model';
+import spa from '../generated/models/spa.model';
 import { locateBundledFile } from './bundledFiles';
 
 const MODELS = { deu, eng, fra, ita, por, spa };

@@ -14,7 +14,7 @@ test('a scan is read in the device’s language, shared with its text, and found
   const { image, words } = printPage([{ text: line }], { width: 230, height: 120, dpi: 250 });
   const models = [];
   const noteModels = (blank) =>
-    blank.on('request', (request) => models.push(...(request.url().match(/\w+(?=\.traineddata)/) ?? [])));
+    blank.on('request', (request) => models.push(...(request.url().match(/(?<=\/models\/)\w+/) ?? [])));
   const { page } = await launch({
     readsText: true,
     locale: 'de-AT',

@@ -4,7 +4,7 @@ import { pathToFileURL } from 'node:url';
 import { Asset } from 'expo-asset';
 import { emojiFontFrom } from './emojiFont';
 
-const installed = (file) => path.join(__dirname, '../../node_modules', file);
+const installed = (file) => path.resolve(__dirname, '../../node_modules', file);
 
 /** Jest turns every asset into the number 1. This one is a real file, as in an app's bundle. */
 export function bundledFile(file) {
