@@ -8,6 +8,7 @@ import {
   requestPhotoAccess,
 } from '../../services/photoLibrary';
 import { resetCleanup, updateAssets, useCleanup } from '../../stores/cleanup';
+import { holdReading } from '../../stores/reading';
 import { isRepeatOf } from './comparePhotos';
 import { examinePhoto, examineVideo } from './examineAsset';
 import { openFingerprintCache } from './fingerprintCache';
@@ -44,7 +45,7 @@ async function runAlone(work) {
   if (running) return;
   running = new AbortController();
   try {
-    await work(running.signal);
+    await work(running.signal).finally(holdReading());
   } catch (error) {
     useCleanup.setState({ status: 'stopped' });
     throw error;

@@ -2,6 +2,7 @@ import { Cancelled, UserError } from '../../lib/errors';
 import { hasHeardText, reachesBeyond } from '../../lib/transcript';
 import { strings } from '../../locales';
 import { whileAwake } from '../../services/keepAwake';
+import { holdReading } from '../../stores/reading';
 import { recordings, useTranscripts } from '../../stores/recordings';
 import { settings } from '../../stores/settings';
 import { hearRecording } from './hearRecording';
@@ -92,7 +93,9 @@ export async function transcribe(id, options) {
   if (current) throw new UserError(strings.recording.transcript.oneAtATime);
   const controller = new AbortController();
   useTranscripts.setState({ running: { id, done: 0, total: 0 } });
+  const release = holdReading();
   const finished = whileAwake(() => run(id, { ...options, signal: controller.signal })).finally(() => {
+    release();
     current = null;
     useTranscripts.setState({ running: null });
   });

@@ -5,6 +5,7 @@ import { pauses } from '../../lib/pause';
 import { editRulesOf, throwIfRefused } from '../../lib/protection';
 import { fittedTitle } from '../../lib/titles';
 import { isUnlaid, turnedBy } from '../../lib/words/pageWords';
+import { isUnfinished } from '../../lib/words/textState';
 import { strings } from '../../locales';
 import { copyFile } from '../../services/files';
 import { documents } from '../../stores/library';
@@ -59,6 +60,13 @@ const publishInPlace = (base, { id, marks, fitBytes }, signal) =>
 
 const leaveUnlaid = ({ id }) =>
   documents.update(id, ({ text }) => ({ text: { ...text, wantsLayer: false } }));
+
+/** Keeps a layer that is still to come from taking a Document over a size that it was said to fit under. */
+export async function keepLayerUnder(id, fitBytes) {
+  const document = documents.get(id);
+  const isToCome = document.text?.wantsLayer && isUnfinished(document);
+  if (isToCome && fitBytes < (document.fitBytes ?? Infinity)) await documents.update(id, { fitBytes });
+}
 
 /** Adds a scan's layer unasked. The Document's queue is held only for the switch, so that Share need not wait. */
 export function addWantedLayer(document, { signal }) {

@@ -33,13 +33,23 @@ export function placedWord([text, ...numbers], turn) {
   return { text, ...turnedBack({ x: x - width / 2, y: y - height / 2, width, height }, turn) };
 }
 
+// The box of a watermark spans much of the page, and the print beneath it is no part of it.
+const LARGEST_OF_SAME_PRINT = 3;
+
+const thicknessOf = ({ width, height }) => Math.min(width, height);
+
 const overlap = (a, b) =>
   a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 
 /** A PDF page's words, from the lines that it has by itself and what was recognised anywhere else on it. */
 export function withOwnText(ownLines, { lines = [], ...recognised } = {}) {
   const own = ownLines.map((line) => line.map(({ text }) => text).join(' ')).join('\n');
-  const isNew = (word) => !ownLines.flat().some((other) => overlap(other, placedWord(word, recognised.turn)));
+  function isNew(word) {
+    const [box, typeSize] = [placedWord(word, recognised.turn), word[4] / UNITS];
+    const isSamePrint = (other) =>
+      overlap(other, box) && thicknessOf(other) <= LARGEST_OF_SAME_PRINT * typeSize;
+    return !ownLines.flat().some(isSamePrint);
+  }
   const added = lines.map((line) => line.filter(isNew)).filter((line) => line.length > 0);
   return added.length > 0 ? { own, ...recognised, lines: added } : { own };
 }

@@ -33,7 +33,7 @@ function describeProgress(progress, isFit, limit) {
 
 /** The sheet's one next step. `compression` is what `useCompression` gives. */
 export function CompressFooter({ document, compression }) {
-  const { choice, estimates, job, setback, start, split } = compression;
+  const { choice, fitsAlready, estimates, job, setback, start, split } = compression;
   const isFit = choice.aim === 'fit';
   const limit = formatLimit(choice.fitBytes);
 
@@ -41,7 +41,7 @@ export function CompressFooter({ document, compression }) {
     const label = describeProgress(job.progress, isFit, limit);
     return <Progress label={label} progress={job.progress} onCancel={job.cancel} />;
   }
-  if (isFit && document.sizeBytes <= choice.fitBytes) {
+  if (fitsAlready) {
     return <Notice tone="success" message={text.fit.fitsAlready(limit)} />;
   }
   if (setback?.tooSmall) {

@@ -8,6 +8,7 @@ import { keepParts } from '../../jobs/compression/keepResult';
 import { holdContents } from '../../jobs/compression/openContents';
 import { splitDocument } from '../../jobs/compression/splitDocument';
 import { reportError } from '../../jobs/reportError';
+import { keepLayerUnder } from '../../jobs/text/addLayer';
 import { formatLimit, formatSize } from '../../lib/format';
 import { strings } from '../../locales';
 import { haptics } from '../../services/haptics';
@@ -44,6 +45,11 @@ export function useCompression(document) {
   const estimates = useEstimates(document, choice, { open, paused: job.busy || result !== null });
   useEffect(() => release, [release]);
 
+  const fitsAlready = choice.aim === 'fit' && document.sizeBytes <= choice.fitBytes;
+  useEffect(() => {
+    if (fitsAlready) keepLayerUnder(document.id, choice.fitBytes).catch(reportError);
+  }, [fitsAlready, document.id, choice.fitBytes]);
+
   function choose(changes) {
     setChoice({ ...choice, ...changes });
     setSetback(null);
@@ -76,5 +82,6 @@ export function useCompression(document) {
       router.dismissTo('/');
     });
 
-  return { choice, estimates, job, setback, result, choose, start, split, back: () => setResult(null) };
+  const back = () => setResult(null);
+  return { choice, fitsAlready, estimates, job, setback, result, choose, start, split, back };
 }

@@ -1,23 +1,21 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { ActionRow, Button, HalfButton } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { DocumentCard } from '../../components/DocumentCard';
 import { EmptyState } from '../../components/EmptyState';
 import { Row } from '../../components/Row';
-import { termsOf } from '../../lib/words/matching';
 import { strings } from '../../locales';
 import { haptics } from '../../services/haptics';
 import { DraftBanner } from '../scan/DraftBanner';
 import { Excerpt } from '../text/Excerpt';
 import { NoMatches } from '../text/NoMatches';
+import { openFound } from '../text/openFound';
 import { RecordingMatches } from '../text/RecordingMatches';
 
 const { home } = strings.library;
 
 const ListedDocument = memo(function ListedDocument({ document, query, place, onToggle }) {
-  const params = { id: document.id, ...(query.trim() && { find: termsOf(query).join(' ') }) };
-  const open = () => router.navigate({ pathname: '/document/[id]', params });
+  const open = () => openFound('/document/[id]', document, query);
   const toggle = () => onToggle(document.id);
   const hold = () => {
     haptics.selection();

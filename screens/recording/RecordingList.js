@@ -12,6 +12,7 @@ import { strings } from '../../locales';
 import { recordings } from '../../stores/recordings';
 import { Excerpt } from '../text/Excerpt';
 import { NoMatches } from '../text/NoMatches';
+import { openFound } from '../text/openFound';
 import { askForRecordingTitle } from './askForRecordingTitle';
 import { RecordingBadges } from './RecordingBadges';
 
@@ -34,7 +35,7 @@ const RecordingCard = memo(function RecordingCard({ recording, query }) {
           onPress={() => askForRecordingTitle(recording)}
         />
       }
-      onPress={() => router.navigate(`/recording/${recording.id}`)}
+      onPress={() => openFound('/recording/[id]', recording, query)}
     >
       <Excerpt record={recording} query={query} />
     </ListCard>

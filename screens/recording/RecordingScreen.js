@@ -13,6 +13,7 @@ import { shareFile } from '../../jobs/shareFile';
 import { formatDuration, formatSize } from '../../lib/format';
 import { strings } from '../../locales';
 import { recordings, useTranscripts } from '../../stores/recordings';
+import { Excerpt } from '../text/Excerpt';
 import { askForRecordingTitle } from './askForRecordingTitle';
 import { PlayerCard } from './PlayerCard';
 import { RecordingBadges } from './RecordingBadges';
@@ -24,6 +25,7 @@ const { detail: text, transcript: transcriptText } = strings.recording;
 
 function RecordingDetail({ recording }) {
   const { id, title, durationSec } = recording;
+  const { find } = useLocalSearchParams();
   const running = useTranscripts((state) => (state.running?.id === id ? state.running : null));
   const transcript = useTranscript(recording);
   const { transcribeAll, transcribeRest } = useTranscribing(id);
@@ -56,6 +58,7 @@ function RecordingDetail({ recording }) {
           <Badge label={formatSize(recording.sizeBytes)} />
         </RecordingBadges>
       </ItemHeading>
+      <Excerpt record={recording} query={find} />
       <PlayerCard recording={recording} />
       {running && (
         <Progress

@@ -1,10 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { READING } from '../../config/reading';
+import { scanPhotos } from '../../jobs/cleanup/scanPhotos';
+import { copyDocumentText } from '../../jobs/text/copyDocumentText';
 import * as reader from '../../jobs/text/readPage';
 import { pause } from '../../lib/pause';
 import { documents } from '../../stores/library';
 import { settings } from '../../stores/settings';
-import { goTo, openApp, restartApp, see, tap } from '../support/app';
+import { goTo, openApp, restartApp, see, tap, type } from '../support/app';
 import { device } from '../support/device';
 import { printSlip } from '../support/printedPages';
 import { readPdf } from '../support/readPdf';
@@ -68,6 +70,26 @@ test('nothing is read, and so no file changes, while a sheet is open', async () 
   await see('Searchable');
 });
 
+test('reading gives way to Cleanup, and goes on afterwards', async () => {
+  await openHalfReadScan();
+  await scanPhotos();
+  await see('Searchable');
+  expect(pagesAsked).toBe(3);
+});
+
+test('a scan that was said to fit already still does once it is read', async () => {
+  const scan = await openHalfReadScan();
+  await tap('Compress');
+  await tap('Fit under', 'radio');
+  await tap('Other size', 'radio');
+  await type('Largest size', `${Math.ceil(scan.sizeBytes / 1000)} kB`);
+  await tap('Use size');
+  await see(/already fits under (?!500)/);
+  await tap('Close');
+  await see('Make searchable');
+  expect(documents.get(scan.id).fileUri).toBe(scan.fileUri);
+});
+
 test('it waits until it is turned on, names what stops it, and can be tried again', async () => {
   await openApp();
   const scan = await addScannedDocument([printSlip(LINES[0]).image]);
@@ -82,6 +104,7 @@ test('it waits until it is turned on, names what stops it, and can be tried agai
   await goTo(`/document/${scan.id}`);
   await tap('The text couldn’t be read');
   await see(/ran out of memory/);
+  await expect(copyDocumentText(scan, [0])).rejects.toThrow(/ran out of memory/);
   viewFaults.next = () => null;
   await tap('Try again');
   await see('Searchable');

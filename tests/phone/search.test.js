@@ -97,11 +97,14 @@ test('a result opens at its page with the word marked, where text can be copied 
   expect(documents.get(id).title).toBe('Tenancy Agreement');
 });
 
-test('a transcript of an earlier release is found by its words', async () => {
+test('a transcript of an earlier release is found by its words, and opens with them marked', async () => {
   installLibrary(1);
   await openApp();
   const word = /\p{L}{4,}/u.exec(storedTranscriptOf(recordings.all()[0]))[0];
   await type('Search', word);
   await tap(/1 recording matches/);
+  await see(word);
+  await tap(new RegExp(`^${recordings.all()[0].title}`));
+  await screen.findByLabelText('Transcript');
   await see(word);
 });

@@ -209,6 +209,19 @@ test('an import keeps its bytes until it is made searchable, and then only pages
   expect(pixelsOf(imported).equals(pixels)).toBe(true);
 });
 
+test('the print beneath the watermark of an imported scan is read, and the mark only once', async () => {
+  const { image } = printPage([{ text: RENT, x: 40, y: 75 }], { width: 230, height: 160 });
+  const marked = await applyWatermark(await addScannedDocument([image]), {
+    ...DEFAULT_MARK,
+    opacity: 0.1,
+    text: 'DRAFT',
+  });
+  const imported = await addImportedDocument(pdfOf(marked));
+  await documents.remove(marked.id);
+  await readAllText();
+  expect(await storedTextsOf(imported)).toEqual([`DRAFT\n${RENT}`]);
+});
+
 async function agreedTo(job) {
   const stop = useOverlays.subscribe(({ dialogs }) => dialogs[0]?.answer(true));
   return job().finally(stop);
