@@ -1,3 +1,4 @@
+import { WHOLE_PICTURE } from '../../../lib/crop/editCrop';
 import { cross, depthOf, edgesOf, minus, moved } from '../../../lib/crop/geometry';
 
 const areaOf = (points) => points.reduce((sum, point, at) => sum + cross(points.at(at - 1), point), 0) / 2;
@@ -9,6 +10,8 @@ const clip = (points, edge) =>
     const crossing = from * to < 0 ? [moved(before, minus(point, before), from / (from - to))] : [];
     return to >= 0 ? [...crossing, point] : crossing;
   });
+
+export const withinFrame = (sheet) => edgesOf(WHOLE_PICTURE).reduce(clip, sheet);
 
 /** `iou` is the area that a crop and a sheet share over that of both. `kept` is the share of the sheet in the crop. */
 export function overlapOf(crop, sheet) {
