@@ -1,5 +1,6 @@
 // A crop is four `[x, y]` fractions of the upright picture, clockwise from top left.
-import { clamp, cornersOf, depthOf, dot, edgesOf, lineThrough, minus, moved } from './geometry';
+import { clamp } from '../numbers';
+import { cornersOf, depthOf, dot, edgesOf, lineThrough, minus, moved } from './geometry';
 
 export const WHOLE_PICTURE = [
   [0, 0],

@@ -8,8 +8,6 @@ export const dot = (a, b) => a[0] * b[0] + a[1] * b[1];
 
 export const cross = (a, b) => a[0] * b[1] - a[1] * b[0];
 
-export const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
-
 /** The line from one point to another. `along` and `inward`, which is to its right, are one long. */
 export function lineThrough(from, to) {
   const [x, y] = minus(to, from);

@@ -1,5 +1,6 @@
+import { clamp } from '../numbers';
 import { PAPER_SHAPES } from '../pdf/pageSize';
-import { areaOf, clamp, edgesOf, homographyOf, inPixels, minus } from './geometry';
+import { areaOf, edgesOf, homographyOf, inPixels, minus } from './geometry';
 
 // In diagonals of the picture: a 28 mm lens. Phones' main cameras lie within the spread, a logarithm.
 const USUAL_FOCAL_LENGTH = 0.65;

@@ -1,15 +1,19 @@
 // A wrong crop loses content, so an outline is trusted only if none of these reasons for doubt holds.
-import { areaOf, dot, edgesOf, moved } from '../crop/geometry';
-import { meanOf } from './means';
-import { difference, isWithin, toneAlong } from './tones';
+import { areaOf, depthOf, dot, edgesOf, moved } from '../crop/geometry';
+import { meanOf } from '../numbers';
+import { brightnessAt, difference, isWithin, toneAlong } from './tones';
 import { stationsOn } from './traceEdge';
 import { doubtAboutWriting } from './writing';
 
 const MIN_SEEN = { edge: 0.6, outline: 0.8 };
+const MIN_CLOSURE = 0.35;
 const AREA = { least: 0.04, most: 0.9, pixels: 160 ** 2 };
 const SIDE_DISTANCE = 7;
 const BEYOND_SHADOW = 14;
 const BAND_DEPTHS = [8, 11, 14, 17];
+const LETTER_DEPTHS = [2, 3, 4];
+const SPECK = 10;
+const MAX_SPECKLE = 0.04;
 const SAME_TONE = 3;
 const LIKE_TONE = 12;
 // Sines: a hand holds no camera as square as a scanner or a screen is.
@@ -56,23 +60,47 @@ function goesOn({ picture, edges, sides }) {
   });
 }
 
+/** The share of places where the brightness jumps, on a path at a `depth` beside an edge. */
+function speckleBeside(picture, { from, along, inward, length }, depth) {
+  const start = moved(from, inward, depth);
+  const path = Array.from({ length }, (_, step) => brightnessAt(picture, moved(start, along, step)));
+  return meanOf(path.slice(2), (brightness, at) => Math.abs(brightness - path[at]) > SPECK);
+}
+
+/** On white, a sheet's last line may pass for its edge. The letters just beyond are then busier than the desk. */
+const cutsLetters = ({ picture, edges, sides }) =>
+  edges.some((edge, at) => {
+    if (meanOf(sides[at], ({ inside, beyond }) => inside[0] - beyond[0]) > 2 * LIKE_TONE) return false;
+    const [near, far] = [LETTER_DEPTHS, BAND_DEPTHS.slice(-2)].map((depths) =>
+      meanOf(depths, (depth) => speckleBeside(picture, edge, -depth)),
+    );
+    return near > MAX_SPECKLE + 2 * far;
+  });
+
 const hasMargin = ({ rim }) => meanOf(rim, ({ inside }, at) => isLike(inside, rim.at(at - 1).inside)) > 0.55;
 
 const OF_THE_OUTLINE = {
-  outOfFrame: ({ corners, picture }) => !corners.every((corner) => isWithin(picture, corner, 1)),
+  outOfFrame: ({ corners, picture }) => !corners.every((corner) => isWithin(picture, corner, SIDE_DISTANCE)),
   size: ({ area, picture: { width, height } }) =>
     area < Math.max(AREA.pixels, AREA.least * width * height) || area > AREA.most * width * height,
   ruled: isRuled,
   faint: ({ seen }) => Math.min(...seen) < MIN_SEEN.edge || meanOf(seen, (share) => share) < MIN_SEEN.outline,
   flat: isFlat,
+  open: ({ closure }) => closure < MIN_CLOSURE,
   goesOn,
+  cutsLetters,
+  rival: ({ rivals, edges }) =>
+    rivals.flat().some((corner) => edges.some((edge) => depthOf(corner, edge) < -BEYOND_SHADOW)),
   noMargin: (view) => !hasMargin(view),
 };
 
-/** The name of the first reason not to crop to these corners unasked, if there is one. */
-export function doubtAbout({ corners, seen }, picture) {
-  const edges = edgesOf(corners);
+/**
+ * The name of the first reason not to crop to an outline unasked, if there is one. It has `corners`, the share
+ * of each edge that was `seen`, its `closure`, and the corners of `rivals` that are nearly as good.
+ */
+export function doubtAbout(outline, picture) {
+  const edges = edgesOf(outline.corners);
   const sides = edges.map((edge) => crossingsOf(picture, edge));
-  const view = { corners, seen, picture, edges, sides, rim: sides.flat(), area: areaOf(corners) };
+  const view = { ...outline, picture, edges, sides, rim: sides.flat(), area: areaOf(outline.corners) };
   return Object.keys(OF_THE_OUTLINE).find((name) => OF_THE_OUTLINE[name](view)) ?? doubtAboutWriting(view);
 }

@@ -12,6 +12,7 @@ const BY_CORNER = { from: 2, to: 10 };
 const ENDING_WORTH = 0.4;
 const MIN_SCORE = 40;
 const MAX_OUTSIDE = 0.25;
+const NEARLY_AS_GOOD = 0.9;
 
 /** Clockwise, starting with the edge that runs most nearly to the right. */
 function inOrder(corners) {
@@ -64,15 +65,30 @@ function scoreAll(lines) {
   return scored;
 }
 
-/** Up to `count` quadrilaterals that the lines close, as `{ crop, score }`, the best first. */
-export function outlinesOf(lines, size, count) {
+/** How plainly the edges beside each of four lines end at it, at the line where that is least plain. */
+function closureOf(sides) {
+  const closures = sides.map((side, at) => {
+    const endings = [sides.at(at - 1), sides.at(at - 3)].map((beside) => {
+      const [from, to] = [sides.at(at - 2), side].map((other) => crossingOn(beside, other));
+      return Math.sign(to - from) * endingAt(beside, to);
+    });
+    return Math.max(...endings);
+  });
+  return Math.min(...closures);
+}
+
+/** The best quadrilateral that the lines close, then those that are nearly as good: `{ crop, closure }`. */
+export function outlinesOf(lines, size) {
   const outlines = [];
+  let least = 0;
   for (const { score, edges } of scoreAll(lines).sort((a, b) => b.score - a.score)) {
-    const corners = inOrder(cornersOf(edges.map((index) => lines[index])));
-    const crop = inFractions(corners, size);
+    if (score < least) break;
+    const sides = edges.map((index) => lines[index]);
+    const crop = inFractions(inOrder(cornersOf(sides)), size);
     const isNear = crop.flat().every((part) => part > -MAX_OUTSIDE && part < 1 + MAX_OUTSIDE);
-    if (isNear && isValidCrop(crop.map(intoPicture))) outlines.push({ crop, score });
-    if (outlines.length === count) break;
+    if (!isNear || !isValidCrop(crop.map(intoPicture))) continue;
+    outlines.push({ crop, closure: closureOf(sides) });
+    least ||= score * NEARLY_AS_GOOD;
   }
   return outlines;
 }

@@ -18,12 +18,14 @@ const within = (picture, longSide) =>
 export function pageIn(photo) {
   const picture = within(photo, PAGE_SEARCH_SIDE);
   const rough = within(picture, PAGE_SEARCH_SIDE / 2);
-  const [outline] = outlinesOf(straightLines(edgePoints(rough), rough), rough, 1);
-  if (!outline) return null;
-  const edges = edgesOf(inPixels(outline.crop, picture)).map((edge) => traceEdge(picture, edge));
+  const [best, ...others] = outlinesOf(straightLines(edgePoints(rough), rough), rough);
+  if (!best) return null;
+  const edges = edgesOf(inPixels(best.crop, picture)).map((edge) => traceEdge(picture, edge));
   const corners = cornersOf(edges);
   const crop = rounded(inFractions(corners, picture).map(intoPicture));
   if (!isValidCrop(crop)) return null;
-  const doubt = doubtAbout({ corners, seen: edges.map(({ seen }) => seen) }, picture);
+  const seen = edges.map((edge) => edge.seen);
+  const rivals = others.map((other) => inPixels(other.crop, picture));
+  const doubt = doubtAbout({ corners, seen, closure: best.closure, rivals }, picture);
   return { corners: crop, isSure: !doubt, doubt };
 }

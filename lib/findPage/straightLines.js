@@ -1,4 +1,5 @@
-import { clamp, lineThrough, moved } from '../crop/geometry';
+import { lineThrough, moved } from '../crop/geometry';
+import { clamp, totalOf } from '../numbers';
 
 const ANGLES = 180;
 const VOTE_SPREAD = 5;
@@ -17,8 +18,8 @@ const stepOf = (angle) => Math.round((angle * ANGLES) / Math.PI);
 
 /** The line that weighted points lie closest to. It starts `reach` before their middle and ends as far after. */
 export function fitLine(points, reach) {
-  const total = points.reduce((sum, { weight }) => sum + weight, 0);
-  const mean = (of) => points.reduce((sum, point) => sum + point.weight * of(point), 0) / total;
+  const total = totalOf(points, ({ weight }) => weight);
+  const mean = (of) => totalOf(points, (point) => point.weight * of(point)) / total;
   const middle = [mean(({ x }) => x), mean(({ y }) => y)];
   const sine = mean(({ x, y }) => 2 * (x - middle[0]) * (y - middle[1]));
   const angle =

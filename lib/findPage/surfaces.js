@@ -97,8 +97,8 @@ function divide(cells, grounds, isAllowed) {
 }
 
 /**
- * The surfaces in the cells that `isAllowed` marks, as `{ cells, marks, brightness, leavesFrame, holds }`.
- * `marks` are the cells with writing. `grounds` is `lightest` for dark writing and `darkest` for light.
+ * The surfaces in the cells that `isAllowed` marks, as `{ cells, marks, brightness, hue, texture, cover,
+ * leavesFrame, holds }`. `marks` are the cells with writing. `grounds` is `lightest` for dark writing and `darkest` for light.
  */
 export function surfacesOf(cells, grounds, isAllowed) {
   const { columns, rows, knots, strokes, lightest, darkest } = cells;
@@ -120,6 +120,8 @@ export function surfacesOf(cells, grounds, isAllowed) {
   return surfaces.map((surface) => ({
     ...surface,
     brightness: quantile(surface, (cell) => grounds[cell][0], 0.5),
+    hue: [0, ...[1, 2].map((part) => quantile(surface, (cell) => grounds[cell][part], 0.5))],
+    texture: quantile(surface, (cell) => knots[cell], 0.5),
     cover: quantile(surface, (cell) => Math.abs(grounds[cell][0] - cells.mean[cell]), CALM_SHARE),
     leavesFrame: onBorder.has(surface),
     holds: ([x, y]) => owners[pixelAt(columns, rows, x / CELL, y / CELL)] === surface,

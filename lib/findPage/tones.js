@@ -34,6 +34,9 @@ export const isWithin = ({ width, height }, [x, y], inset = 0) =>
 export const pixelAt = (width, height, x, y) =>
   Math.min(Math.max(y | 0, 0), height - 1) * width + Math.min(Math.max(x | 0, 0), width - 1);
 
+export const brightnessAt = ({ data, width, height }, [x, y]) =>
+  BRIGHTNESS[data[4 * pixelAt(width, height, x, y) + 1]];
+
 const STROKE_REACH = 3;
 
 /** The mean tone of a short stroke through a point. */

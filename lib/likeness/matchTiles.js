@@ -17,13 +17,24 @@ export function matchTiles(picture, other) {
   const inset = (by) => ({ left: by, top: by, right: width - by, bottom: height - by });
 
   const reach = Math.ceil(SHAKE * Math.max(width, height));
-  const shake = bestShift(to, pointsOf(from, inset(reach + 2), Math.ceil(reach / 4)), { x: 0, y: 0 }, reach, 1);
+  const shake = bestShift(
+    to,
+    pointsOf(from, inset(reach + 2), Math.ceil(reach / 4)),
+    { x: 0, y: 0 },
+    reach,
+    1,
+  );
 
   const tiles = [];
   const frame = inset(Math.max(Math.abs(shake.x), Math.abs(shake.y)) + DRIFT + 2);
   for (let top = frame.top; top < frame.bottom; top += TILE) {
     for (let left = frame.left; left < frame.right; left += TILE) {
-      const box = { left, top, right: Math.min(left + TILE, frame.right), bottom: Math.min(top + TILE, frame.bottom) };
+      const box = {
+        left,
+        top,
+        right: Math.min(left + TILE, frame.right),
+        bottom: Math.min(top + TILE, frame.bottom),
+      };
       const points = pointsOf(from, box, 1);
       const rough = bestShift(to, pointsOf(from, box, 2), shake, DRIFT, 1);
       const { gap } = bestShift(to, points, rough, 2 / 3, 1 / 3);

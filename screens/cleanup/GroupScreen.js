@@ -75,8 +75,8 @@ function Group({ kind }) {
 
 async function deleteAndTell(kind, ids) {
   const { gone, left } = await deletePhotos(kind, ids).finally(() => {
- recheckExtras().catch(reportError);
-});
+    recheckExtras().catch(reportError);
+  });
   if (gone.length === 0) return;
   haptics.success();
   const sentences = [

@@ -9,10 +9,7 @@ const words = strings.cleanup;
 /** What the user has ticked in one group. Whatever leaves the group leaves the selection. */
 export function useSelection(group) {
   const [ticked, setTicked] = useState(() => new Set());
-  const chosen = useMemo(
-    () => group.assets.filter(({ id }) => ticked.has(id)),
-    [group, ticked],
-  );
+  const chosen = useMemo(() => group.assets.filter(({ id }) => ticked.has(id)), [group, ticked]);
   const ids = useMemo(() => new Set(chosen.map(({ id }) => id)), [chosen]);
 
   function toggle(id) {
@@ -29,7 +26,11 @@ export function useSelection(group) {
     const extras = extrasOf(group);
     const passedOver = countPassedOver(group);
     if (passedOver > 0) {
-      showToast({ tone: 'primary', title: words.notSelected(passedOver), detail: group.sets ? words.mayDiffer : words.favoritesStay });
+      showToast({
+        tone: 'primary',
+        title: words.notSelected(passedOver),
+        detail: group.sets ? words.mayDiffer : words.favoritesStay,
+      });
     } else if (extras.length === 0) showToast({ tone: 'primary', title: words.favoritesStay });
     setTicked(new Set(extras.map(({ id }) => id)));
   }

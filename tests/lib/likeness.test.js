@@ -10,7 +10,16 @@ function hashWithBits(bits) {
   return hash;
 }
 
-const photo = (id, fields) => ({ id, digest: id, hash: [0, 0], takenAt: 0, width: 4, height: 3, bytes: 10, ...fields });
+const photo = (id, fields) => ({
+  id,
+  digest: id,
+  hash: [0, 0],
+  takenAt: 0,
+  width: 4,
+  height: 3,
+  bytes: 10,
+  ...fields,
+});
 const idsOf = (sets) => sets.map((set) => set.map(({ id }) => id));
 const setsOf = (kind, assets) => idsOf(findGroups(assets, '')[kind].sets);
 const bits = fc.uniqueArray(fc.nat(63), { maxLength: 7 });
@@ -102,15 +111,19 @@ test('the extras are all of each set but its favourites, or but one', () => {
     isFavorite: fc.nat(5).map((roll) => roll === 0),
   });
   fc.assert(
-    fc.property(fc.array(fields, { maxLength: 12 }), fc.constantFrom('duplicate', 'similar'), (list, kind) => {
-      const group = findGroups(checked(list.map((each, id) => photo(id, each))), '')[kind];
-      const extras = extrasOf(group);
-      for (const set of group.sets) {
-        const favorites = set.filter(({ isFavorite }) => isFavorite);
-        expect(set.filter((each) => !extras.includes(each))).toEqual(favorites[0] ? favorites : [set[0]]);
-      }
-      expect(emptiesASet(group, new Set(extras.map(({ id }) => id)))).toBe(false);
-    }),
+    fc.property(
+      fc.array(fields, { maxLength: 12 }),
+      fc.constantFrom('duplicate', 'similar'),
+      (list, kind) => {
+        const group = findGroups(checked(list.map((each, id) => photo(id, each))), '')[kind];
+        const extras = extrasOf(group);
+        for (const set of group.sets) {
+          const favorites = set.filter(({ isFavorite }) => isFavorite);
+          expect(set.filter((each) => !extras.includes(each))).toEqual(favorites[0] ? favorites : [set[0]]);
+        }
+        expect(emptiesASet(group, new Set(extras.map(({ id }) => id)))).toBe(false);
+      },
+    ),
     { seed: 6, numRuns: 60 },
   );
 });

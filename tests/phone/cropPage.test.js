@@ -30,7 +30,8 @@ beforeEach(restart);
 
 test('the page is found in the upright picture, and a flat scan is not to be cropped', async () => {
   const { imageUri, crop } = await photographedPage();
-  const { corners } = await findPage(imageUri);
+  const { corners, isSure } = await findPage(imageUri);
+  expect(isSure).toBe(true);
   expect(overlapOf(corners, crop).iou).toBeGreaterThan(0.97);
   expect((await findPage(putFile('outside', 'scan', await pageJpeg())))?.isSure).toBeFalsy();
 });
