@@ -2,7 +2,7 @@ const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 const { filesUnder } = require('./scripts/support/stamps');
-const { hasAndroidTests } = require('./tests/support/jest/platformTags');
+const { hasAndroidTests, hasIosTests } = require('./tests/support/jest/platformTags');
 
 const FAKES = path.join(__dirname, 'tests/fakes');
 
@@ -46,9 +46,8 @@ const compiledFor = (platform) => ({
 const PHONE_TESTS = filesUnder('tests/phone')
   .filter((file) => file.endsWith('.test.js'))
   .map((file) => file.replaceAll(path.sep, '/'));
-const IOS_ALONE = PHONE_TESTS.filter((file) => !hasAndroidTests(path.join(__dirname, file)));
 
-const phone = (platform) => ({
+const phone = (platform, hasTests) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -58,6 +57,7 @@ const phone = (platform) => ({
   },
   testEnvironment: '<rootDir>/tests/support/jest/PhoneEnvironment.js',
   testMatch: ['<rootDir>/tests/phone/**/*.test.js'],
+  testPathIgnorePatterns: PHONE_TESTS.filter((file) => !hasTests(path.join(__dirname, file))),
   resolver: 'react-native-worklets/jest/resolver',
   // The sheet's source, as Metro takes it: the worklets of its CommonJS build capture all of React Native.
   moduleNameMapper: { ...fakes, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
@@ -76,7 +76,7 @@ module.exports = {
       transform: compiledFor('ios'),
       testMatch: ['<rootDir>/tests/lib/**/*.test.js'],
     },
-    phone('ios'),
-    { ...phone('android'), testPathIgnorePatterns: IOS_ALONE },
+    phone('ios', hasIosTests),
+    phone('android', hasAndroidTests),
   ],
 };

@@ -1,3 +1,4 @@
+// As @android-only: iOS's picker hands over copies.
 import fs from 'node:fs';
 import path from 'node:path';
 import { filePicks } from 'expo-document-picker';
@@ -11,7 +12,7 @@ import { restart } from '../support/restart';
 const usersFiles = () => fs.readdirSync(path.join(device.root, 'outside'));
 const TWO_FILES = ['a.jpg', 'b.jpg'].map((name) => ({ name, bytes: 'page' }));
 
-describe('where the picker names the user’s own files @android-only', () => {
+describe('where the picker names the user’s own files', () => {
   beforeEach(restart);
 
   test('an import works on copies, and one that cannot be read does not stop the others', async () => {

@@ -104,7 +104,7 @@ test('a transcript of an earlier release is found by its words, and opens with t
   await type('Search', word);
   await tap(/1 recording matches/);
   await see(word);
-  await tap(new RegExp(`^${recordings.all()[0].title}`));
+  await tap(new RegExp(`${recordings.all()[0].title}.*${word}`, 's'));
   await screen.findByLabelText('Transcript');
   await see(word);
 });

@@ -1,12 +1,11 @@
-const fs = require('node:fs');
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
-const { keepTestsFor } = require('./platformTags');
+const { firstLineOf, keepTestsFor } = require('./platformTags');
 
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   constructor(config, context) {
     super(config, context);
     this.platform = config.projectConfig.haste.defaultPlatform;
-    [this.firstLine] = fs.readFileSync(context.testPath, 'utf8').split('\n');
+    this.firstLine = firstLineOf(context.testPath);
   }
 
   handleTestEvent({ name }, { rootDescribeBlock }) {

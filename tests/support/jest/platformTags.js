@@ -7,6 +7,10 @@ const ANDROID_ONLY = '@android-only';
 
 const hasAndroidTests = (file) => fs.readFileSync(file, 'utf8').includes(ANDROID);
 
+const firstLineOf = (file) => fs.readFileSync(file, 'utf8').split('\n')[0];
+
+const hasIosTests = (file) => !firstLineOf(file).includes(ANDROID_ONLY);
+
 const runsOn = (platform, names) =>
   platform === 'android' ? names.includes(ANDROID) : !names.includes(ANDROID_ONLY);
 
@@ -20,4 +24,4 @@ function keepTestsFor(platform, block, outerNames) {
   });
 }
 
-module.exports = { hasAndroidTests, keepTestsFor };
+module.exports = { firstLineOf, hasAndroidTests, hasIosTests, keepTestsFor };
