@@ -19,6 +19,11 @@ test('a PDF dropped on Home is imported, and comes back from a backup once delet
     },
     [...pdf],
   );
+  // As in a real drag, the drop follows once the page has accepted the files.
+  await page.waitForFunction(
+    (files) => !dispatchEvent(new DragEvent('dragover', { dataTransfer: files, cancelable: true })),
+    dataTransfer,
+  );
   await home.emptyState.dispatchEvent('drop', { dataTransfer });
   await home.document('Umowa Łódź').waitFor();
 

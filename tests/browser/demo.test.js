@@ -14,7 +14,7 @@ import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/test';
 
 test.beforeAll(() => buildDemo());
-test.use({ appOptions: { build: DEMO_FOLDER, permissions: [] } });
+test.use({ appOptions: { build: DEMO_FOLDER, permissions: [], readsText: true } });
 
 test('the camera can be denied, or sees three pages, or a QR code', async ({ page }) => {
   const demo = demoPage(page);

@@ -30,7 +30,7 @@ test('the preview matches the shared file, in any script', async ({ launch }) =>
     { name: 'Locked.pdf', mimeType: 'application/pdf', buffer: encrypted(original, 'secret') },
   ]);
   await homePage(app.page).open('Locked');
-  await app.page.getByText(/so it has no preview/).waitFor();
+  await app.page.getByText('This PDF needs a password').waitFor();
   await expectAccessible(app.page);
   await goBack(app.page);
   await homePage(app.page).open('Lease');
