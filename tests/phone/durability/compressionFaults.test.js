@@ -1,9 +1,11 @@
+import { DEFAULT_MARK } from '../../../config/watermark';
 import { compressDocument } from '../../../jobs/compression/compressDocument';
 import { estimateDocument } from '../../../jobs/compression/estimateDocument';
 import { fitDocument } from '../../../jobs/compression/fitDocument';
-import { keepCopy, keepParts } from '../../../jobs/compression/keepResult';
+import { keepCopy, keepParts, replaceOriginal } from '../../../jobs/compression/keepResult';
 import { holdContents } from '../../../jobs/compression/openContents';
 import { splitDocument } from '../../../jobs/compression/splitDocument';
+import { applyWatermark } from '../../../jobs/watermark/applyWatermark';
 import { strings } from '../../../locales';
 import { premium } from '../../../stores/premium';
 import { sweepFaults } from '../../support/faultSweep';
@@ -16,6 +18,7 @@ import { viewFaults } from '../../support/views/threads';
 
 const tinyPage = (color) => pageJpeg({ color, width: 100, height: 141, grain: 40 });
 const addScan = async (...colors) => addScannedDocument(await Promise.all(colors.map(tinyPage)));
+const addMarkedScan = async () => applyWatermark(await addScan('red'), DEFAULT_MARK);
 const addPdf = async () =>
   addImportedDocument(await samplePdf([{ image: new Uint8Array(await tinyPage('red')) }]));
 
@@ -34,6 +37,19 @@ function isAllOrNothing(state, { before, after, succeeded }) {
 }
 
 beforeEach(() => restart());
+
+describe.each([
+  ['keeping a copy', keepCopy],
+  ['replacing', replaceOriginal],
+])('any fault in compressing and %s leaves the old state or the new', (_, keep) => {
+  test.each([
+    ['a marked scan', addMarkedScan],
+    ['an imported PDF', addPdf],
+  ])('%s', async (_, add) => {
+    const document = await add();
+    await sweepFaults({ job: async () => keep(await compressDocument(document, { level: 'strong' })) });
+  });
+});
 
 describe('any fault of the disk, the app or the engine leaves all of it and one action, or neither', () => {
   test('fitting under a size', async () => {

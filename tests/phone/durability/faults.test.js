@@ -1,7 +1,5 @@
 // Also as @android: its files and records fail in other ways.
 import { addCodeToPdf } from '../../../jobs/codes/exportCode';
-import { compressDocument } from '../../../jobs/compression/compressDocument';
-import { keepCopy, replaceOriginal } from '../../../jobs/compression/keepResult';
 import { deleteDocument, moveDocument, renameDocument } from '../../../jobs/documents/organizeDocument';
 import { createFolder, deleteFolder } from '../../../jobs/folders';
 import { importFiles } from '../../../jobs/importing/importFiles';
@@ -13,7 +11,6 @@ import { savePages } from '../../../jobs/scan/savePages';
 import { applyWatermark } from '../../../jobs/watermark/applyWatermark';
 import { DEFAULT_MARK } from '../../../config/watermark';
 import { drafts } from '../../../stores/drafts';
-import { documents } from '../../../stores/library';
 import { injectFault, powerOn } from '../../support/device';
 import { sweepFaults } from '../../support/faultSweep';
 import { addImportedDocument } from '../../support/importedDocument';
@@ -22,8 +19,6 @@ import { pageJpeg } from '../../support/pageImages';
 import { restart } from '../../support/restart';
 import { samplePdf, sign } from '../../support/samplePdfs';
 import { addScannedDocument } from '../../support/scannedDocument';
-
-const STRONG = { level: 'strong', bilevel: false };
 
 const smallPage = (color) => pageJpeg({ color, width: 140, height: 198, grain: 10 });
 const twoPages = () => Promise.all(['red', 'green'].map(smallPage));
@@ -79,25 +74,6 @@ describe('a failure, a full disk or a kill at any operation leaves the old state
   test('importing a PDF', async () => {
     const bytes = await samplePdf([{ text: 'Terms' }]);
     await sweepFaults({ begin: () => [picked('Terms.pdf', bytes)], job: importAll });
-  });
-
-  describe.each([
-    ['keeping a copy', keepCopy],
-    ['replacing', replaceOriginal],
-  ])('compressing and %s', (_, keep) => {
-    const job = async () => keep(await compressDocument(documents.all()[0], STRONG));
-
-    test('a marked scan', async () => {
-      const page = await pageJpeg({ width: 300, height: 424, grain: 30 });
-      await applyWatermark(await addScannedDocument([page], { title: 'Lease' }), DEFAULT_MARK);
-      await sweepFaults({ job });
-    });
-
-    test('an imported PDF', async () => {
-      const image = new Uint8Array(await pageJpeg({ width: 600, height: 750, grain: 10 }));
-      await addImportedDocument(await samplePdf([{ image }]));
-      await sweepFaults({ job });
-    });
   });
 
   test.each([
