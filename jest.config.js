@@ -67,8 +67,10 @@ const phone = (platform, hasTests) => ({
 
 module.exports = {
   testTimeout: 240_000,
-  // Jest's default leaves one core idle, which doubles the time on two. Each worker takes about 1 GB.
+  // Jest's default leaves one core idle, which doubles the time on two.
   maxWorkers: Math.min(os.availableParallelism(), 4),
+  // A worker keeps much of each file that it has run.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...shared,
