@@ -1,9 +1,10 @@
 // The dictionaries and the content stream that a rasterized page needs beside its image.
+import { totalOf } from '../numbers';
+
 const PAGE_FRAME_BYTES = 290;
 
 /** What pairs of an item and its new bytes save, given that none is let grow. */
-export const savedBy = (pairs) =>
-  pairs.reduce((total, [item, bytes]) => total + Math.max(0, item.bytes - bytes), 0);
+export const savedBy = (pairs) => totalOf(pairs, ([item, bytes]) => Math.max(0, item.bytes - bytes));
 
 /** For each page of `chosen`, the bytes that replacing them all would free; a shared part is split evenly. */
 export function freedBytes(parts, chosen) {
@@ -26,7 +27,7 @@ export function choosePages(parts, imageBytes) {
     const gainOf = (index) => freed.get(index) - imageBytes.get(index) - PAGE_FRAME_BYTES;
     const gaining = indexes.filter((index) => gainOf(index) > 0);
     if (gaining.length === indexes.length) {
-      return { indexes, savedBytes: Math.round(indexes.reduce((total, index) => total + gainOf(index), 0)) };
+      return { indexes, savedBytes: Math.round(totalOf(indexes, (index) => gainOf(index))) };
     }
     indexes = gaining;
   }

@@ -1,4 +1,6 @@
 // Beyond so many pairs of items, only some items are candidates.
+import { totalOf } from '../numbers';
+
 const MAX_PAIRS = 10_000;
 // Distances are logarithms of ratios: items this far apart say nothing about each other.
 const UNLIKE = 3;
@@ -25,8 +27,7 @@ export function groupAlike(items, count, weightOf, traitsOf) {
 
   const groups = [];
   let gaps = items.map(() => UNLIKE);
-  const leftBy = ({ distances }) =>
-    gaps.reduce((total, gap, at) => total + weights[at] * Math.min(gap, distances[at]), 0);
+  const leftBy = ({ distances }) => totalOf(gaps, (gap, at) => weights[at] * Math.min(gap, distances[at]));
   while (groups.length < count && candidates.length > 0) {
     const [best] = candidates.splice(indexOfLeast(candidates.map(leftBy)), 1);
     gaps = gaps.map((gap, at) => Math.min(gap, best.distances[at]));

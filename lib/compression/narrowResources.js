@@ -1,6 +1,7 @@
 import { PDFDict, PDFName, PDFPageTree, PDFRawStream, PDFRef } from 'pdf-lib';
 import { contentOf, createContentReader, isDrawing } from '../pdf/drawnResources';
 import { allObjects, dictAt } from '../pdf/objects';
+import { totalOf } from '../numbers';
 
 // No page can give up the bytes of an image that every page lists, so each list is cut down to what its
 // owner draws. Whenever in doubt, an entry stays.
@@ -73,8 +74,7 @@ export async function narrowResources(pdf, pause) {
 
   for (const owner of owners) {
     const shared = entriesOf(owner.resources).filter(([, ref]) => isShared(ref));
-    if (shared.reduce((sum, [, ref]) => sum + weightOf(pdf.context.lookup(ref)), 0) < MIN_SHARED_BYTES)
-      continue;
+    if (totalOf(shared, ([, ref]) => weightOf(pdf.context.lookup(ref))) < MIN_SHARED_BYTES) continue;
     const { drawn, isComplete } = drawnBy(owner.streams, [owner.resources]);
     const isUnused = ([, ref]) => isShared(ref) && !drawn.has(pdf.context.lookup(ref));
     if (isComplete && shared.some(isUnused)) dropEntries(owner, isUnused);

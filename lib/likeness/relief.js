@@ -1,3 +1,5 @@
+import { meanOf } from '../numbers';
+
 const GROUND_RADIUS = 12;
 
 /** The faintest stroke or edge, in grey levels. */
@@ -12,7 +14,6 @@ export function evenlyLit(first, second) {
   return [a, { ...b, relief: b.relief.map((value) => value * contrast) }];
 }
 
-const meanOf = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 const energyOf = (values) => values.reduce((sum, value) => sum + value * value, values.length);
 
 /** `relief` is how far each pixel is above or below those around it: writing has much, and shade has none. */

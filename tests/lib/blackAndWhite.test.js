@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { blackAndWhite } from '../../lib/bilevel/blackAndWhite';
+import { meanOf } from '../../lib/numbers';
 import { toGray } from '../../lib/pixels/gray';
-import { litPage, meanOf, patch, shadesIn, shadow } from '../support/litPages';
+import { litPage, patch, shadesIn, shadow } from '../support/litPages';
 
 const TEXT = [60, 240, 940, 1400];
 

@@ -7,11 +7,10 @@ import {
   percentSaved,
   strongerLevelWorthTrying,
 } from '../../lib/compression/levels';
+import { totalOf } from '../../lib/numbers';
 import { Cancelled } from '../../lib/errors';
 import { withoutMetadata } from '../../lib/images/withoutMetadata';
 import { editRulesOf } from '../../lib/protection';
-
-const sum = (values) => values.reduce((total, value) => total + value, 0);
 
 test('a saving of 5.0 % is kept, and one of 4.9 % or a byte under 5 % is not', () => {
   const verdicts = [950_000, 950_001, 951_000].map((after) => isWorthKeeping(1_000_000, after));
@@ -61,7 +60,7 @@ describe('estimates', () => {
       { items: pagesOf(sizes), measure, maxProbed: 20, maxExact: 6 },
       options,
     );
-    return byLevel((level) => Math.round(sum(estimates[level])));
+    return byLevel((level) => Math.round(totalOf(estimates[level])));
   }
   const size = fc.integer({ min: 10_000, max: 2_000_000 });
 
@@ -70,7 +69,7 @@ describe('estimates', () => {
     const isExact = async (pages) => {
       const sizes = pages.map(({ bytes }) => bytes);
       const estimates = await estimate(sizes, async (index, level) => pages[index][level]);
-      expect(estimates).toEqual(byLevel((level) => sum(pages.map((each) => each[level]))));
+      expect(estimates).toEqual(byLevel((level) => totalOf(pages.map((each) => each[level]))));
     };
     await fc.assert(fc.asyncProperty(fc.array(page, { maxLength: 6 }), isExact), { seed: 3, numRuns: 40 });
   });
@@ -87,7 +86,9 @@ describe('estimates', () => {
     const estimates = await estimate(sizes, measure, { onSizes });
 
     for (const [level, bytes] of Object.entries(estimates)) {
-      expect(Math.abs(bytes / sum(sizes.map((_, index) => realSize(index, level))) - 1)).toBeLessThan(0.01);
+      expect(Math.abs(bytes / totalOf(sizes.map((_, index) => realSize(index, level))) - 1)).toBeLessThan(
+        0.01,
+      );
     }
     expect(measure).toHaveBeenCalledTimes(20 + 6 * 2);
     expect(onSizes.mock.invocationCallOrder[0]).toBeLessThan(measure.mock.invocationCallOrder[1]);

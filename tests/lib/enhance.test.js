@@ -1,8 +1,9 @@
+import { meanOf } from '../../lib/numbers';
 import { enhance } from '../../lib/picture/enhance';
 import { evenLight } from '../../lib/picture/evenLight';
 import { toGray } from '../../lib/pixels/gray';
 import { resize } from '../../lib/pixels/resize';
-import { colorIn, litPage, meanOf, patch, shadesIn, shadow } from '../support/litPages';
+import { colorIn, litPage, patch, shadesIn, shadow } from '../support/litPages';
 
 const MARGINS = [
   [10, 300, 70, 1400],

@@ -3,8 +3,8 @@ import { LEVEL_NAMES, LEVELS, READABLE_FLOOR } from '../../config/compression';
 import { fitUnder } from '../../lib/compression/fitUnder';
 import { planParts } from '../../lib/compression/planParts';
 import { LAST_STEP, encodingAt, stepOf } from '../../lib/compression/steps';
+import { totalOf } from '../../lib/numbers';
 
-const sum = (values) => values.reduce((total, value) => total + value, 0);
 const realSize = ({ bytes, fall }, step) => Math.round(bytes * fall ** (-step / LAST_STEP));
 
 /** Fits pages that are expected to be `error` times their size, in a file with `hidden` bytes more. */
@@ -17,10 +17,10 @@ async function fit(pages, budget, hidden = 0) {
           realSize({ bytes: bytes * error, fall: 8 }, step),
     ),
     measure,
-    sizeWith: sum,
+    sizeWith: totalOf,
     write: async (steps) => ({
       steps,
-      sizeBytes: hidden + sum(pages.map((page, at) => realSize(page, steps[at]))),
+      sizeBytes: hidden + totalOf(pages.map((page, at) => realSize(page, steps[at]))),
     }),
   });
   return { ...file, encoded: measure.mock.calls.length };
@@ -38,7 +38,7 @@ test('however wrong the estimates, the file fills 85 to 100 % of any budget betw
 
   async function fills(pages, place, hidden) {
     const [largest, smallest] = [0, LAST_STEP].map(
-      (step) => hidden + sum(pages.map((each) => realSize(each, step))),
+      (step) => hidden + totalOf(pages.map((each) => realSize(each, step))),
     );
     const budget = Math.round(smallest * (largest / smallest) ** place);
     const { sizeBytes } = await fit(pages, budget, hidden);

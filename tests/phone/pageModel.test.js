@@ -6,12 +6,12 @@ import { deleteDocument, renameDocument } from '../../jobs/documents/organizeDoc
 import * as encoder from '../../jobs/pages/encodePage';
 import { addDocument, startEditing } from '../../jobs/scan/draftFromDocument';
 import { deletePage, filterPage, movePage, rotatePage } from '../../jobs/scan/editDraft';
-import { savePages } from '../../jobs/scan/savePages';
 import { applyWatermark, removeMarks } from '../../jobs/watermark/applyWatermark';
 import { pagesOf } from '../../lib/pages/pageList';
 import { marksOf } from '../../lib/watermark/marksOf';
 import { drafts } from '../../stores/drafts';
 import { filesOnDisk } from '../support/device';
+import { edited } from '../support/editedPages';
 import { addImportedDocument } from '../support/importedDocument';
 import { bytesAt } from '../support/libraryFiles';
 import { coloredPages, pageJpeg } from '../support/pageImages';
@@ -27,16 +27,6 @@ const picturesOf = (document) =>
 const textsOf = (document) =>
   readPdf(pdfOf(document)).pages.map(({ lines }) => lines.map(({ text }) => text).join(' '));
 const addTerms = async (change) => addImportedDocument(await samplePdf([{ text: 'Terms' }], change));
-
-/** `change(draftId, pageIds)` edits the Document's pages, which are then saved. */
-async function edited(document, change) {
-  const draft = await startEditing(document);
-  await change(
-    draft.id,
-    pagesOf(draft).map(({ id }) => id),
-  );
-  return (await savePages(draft.id, draft.title))[0];
-}
 
 beforeEach(restart);
 afterEach(() => jest.restoreAllMocks());

@@ -3,20 +3,19 @@ import { DEFAULT_MARK } from '../../config/watermark';
 import { restore } from '../../jobs/backup/restore';
 import { compressDocument } from '../../jobs/compression/compressDocument';
 import { keepCopy, replaceOriginal } from '../../jobs/compression/keepResult';
-import { addDocument, startEditing } from '../../jobs/scan/draftFromDocument';
+import { addDocument } from '../../jobs/scan/draftFromDocument';
 import { deletePage, filterPage, movePage, rotatePage } from '../../jobs/scan/editDraft';
-import { savePages } from '../../jobs/scan/savePages';
 import { makeSearchable } from '../../jobs/text/addLayer';
 import * as reader from '../../jobs/text/readPage';
 import { readWords } from '../../jobs/text/wordsFile';
 import { applyWatermark, removeMarks } from '../../jobs/watermark/applyWatermark';
-import { pagesOf } from '../../lib/pages/pageList';
 import { textOf } from '../../lib/words/pageWords';
 import { drafts } from '../../stores/drafts';
 import { documents } from '../../stores/library';
 import { useOverlays } from '../../stores/overlays';
 import { makeBackup, pickedBackup } from '../support/backups';
 import { filesOnDisk } from '../support/device';
+import { edited } from '../support/editedPages';
 import { addImportedDocument } from '../support/importedDocument';
 import { bytesAt } from '../support/libraryFiles';
 import { pageJpeg } from '../support/pageImages';
@@ -55,15 +54,6 @@ async function readScan(images, options) {
 }
 
 const readSlips = (...texts) => readScan(texts.map((text) => printSlip(text, { dpi: 600 }).image));
-
-async function edited(document, change) {
-  const draft = await startEditing(document);
-  await change(
-    draft.id,
-    pagesOf(draft).map(({ id }) => id),
-  );
-  return (await savePages(draft.id, draft.title))[0];
-}
 
 /** How far, in shares of the page, the middle of its first line of text is from the middle of its ink. */
 async function offPrint(document, index = 0) {

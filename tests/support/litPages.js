@@ -1,5 +1,6 @@
 // Pages under uneven light, as the pictures that filters take. Places are in units: a page is 1,000 wide.
 import sharp from 'sharp';
+import { meanOf } from '../../lib/numbers';
 import { drawPage, randomNumbers } from './pageImages';
 
 /** The light of a page whose right side, from a slanting edge `softness` wide, gets only `share` of it. */
@@ -44,8 +45,6 @@ export function shadesIn({ data, width, channels }, box, channel = 0) {
   }
   return shades;
 }
-
-export const meanOf = (shades) => shades.reduce((total, shade) => total + shade, 0) / shades.length;
 
 export const colorIn = (picture, box) => [0, 1, 2].map((channel) => meanOf(shadesIn(picture, box, channel)));
 
