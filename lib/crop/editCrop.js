@@ -1,6 +1,6 @@
 // A crop is four `[x, y]` fractions of the upright picture, clockwise from top left.
 import { clamp } from '../numbers';
-import { cornersOf, depthOf, dot, edgesOf, lineThrough, minus, moved } from './geometry';
+import { cornersOf, depthOf, dot, edgesOf, lineThrough, middleOf, minus, moved } from './geometry';
 
 export const WHOLE_PICTURE = [
   [0, 0],
@@ -49,16 +49,27 @@ export function moveCorner(crop, index, point) {
   );
 }
 
+/** The line through a point that runs to where two others meet, or beside them if they never do. */
+function lineBetween(edge, opposite, from) {
+  const along = moved(
+    moved([0, 0], edge.along, depthOf(from, opposite)),
+    opposite.along,
+    -depthOf(from, edge),
+  );
+  return { from, along };
+}
+
 /**
- * The crop with the edge that starts at corner `index` shifted by as much of `[x, y]` as it can be. Its ends
- * slide along the edges beside it, and then along the picture's border.
+ * The crop with the edge that starts at corner `index` shifted by as much of `[x, y]` as it can be. It stays
+ * level on the sheet, in perspective. Its ends slide along the edges beside it, then along the picture's border.
  */
 export function moveEdge(crop, index, shift) {
   const edges = edgesOf(crop);
-  const { from, inward, along } = edges[index];
+  const [edge, opposite] = [edges[index], edges[(index + 2) % 4]];
   return asFarAsValid(crop, (share) => {
-    const shifted = { along, from: moved(from, inward, share * dot(shift, inward)) };
-    return cornersOf(edges.map((edge, at) => (at === index ? shifted : edge))).map(intoPicture);
+    const middle = moved(middleOf(edge), edge.inward, share * dot(shift, edge.inward));
+    const shifted = lineBetween(edge, opposite, middle);
+    return cornersOf(edges.map((other, at) => (at === index ? shifted : other))).map(intoPicture);
   });
 }
 

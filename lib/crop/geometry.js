@@ -15,6 +15,8 @@ export function lineThrough(from, to) {
   return { from, to, length, along: [x / length, y / length], inward: [-y / length, x / length] };
 }
 
+export const middleOf = ({ from, along, length }) => moved(from, along, length / 2);
+
 /** How far a point is to the right of a line. */
 export const depthOf = (point, { from, inward }) =>
   (point[0] - from[0]) * inward[0] + (point[1] - from[1]) * inward[1];

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { WHOLE_PICTURE, cropOf, moveCorner, moveEdge, turnCrop } from '../../lib/crop/editCrop';
-import { areaOf, cross, edgesOf } from '../../lib/crop/geometry';
+import { areaOf, cross, depthOf, edgesOf, lineThrough, meetingOf } from '../../lib/crop/geometry';
 import { straighten } from '../../lib/crop/straighten';
 import { straightSize } from '../../lib/crop/straightSize';
 import { turn } from '../../lib/pixels/turn';
@@ -67,6 +67,15 @@ describe('editing a crop', () => {
     const { data } = turn(straighten(picture, SKEWED, size), rotation);
     expect(Math.max(...data.map((shade, at) => Math.abs(shade - turned.data[at])))).toBeLessThanOrEqual(1);
     expect(turnCrop(turnCrop(SKEWED, rotation), -rotation)).toEqual(SKEWED);
+  });
+
+  test('an edge that trims a tilted sheet stays level with its lines of text', () => {
+    const sheet = cornersSeen({ picture: { width: 210, height: 297 }, tilt: 30, axis: 50 }, FRAME);
+    const [topLeft, topRight, bottomRight, bottomLeft] = moveEdge(sheet, 2, [0, -0.3]);
+    const [top, , bottom] = edgesOf(sheet);
+    // All that is level on the sheet runs to the point where its top and bottom meet.
+    expect(depthOf(meetingOf(top, bottom), lineThrough(bottomRight, bottomLeft))).toBeCloseTo(0, 2);
+    expect(areaOf([topLeft, topRight, bottomRight, bottomLeft])).toBeLessThan(0.7 * areaOf(sheet));
   });
 });
 

@@ -1,12 +1,9 @@
 import { moveCorner, moveEdge } from '../../../lib/crop/editCrop';
-import { edgesOf, moved } from '../../../lib/crop/geometry';
+import { edgesOf, middleOf, moved } from '../../../lib/crop/geometry';
 
 const edge = (name, index) => ({
   name,
-  placeOn(crop) {
-    const { from, along, length } = edgesOf(crop)[index];
-    return moved(from, along, length / 2);
-  },
+  placeOn: (crop) => middleOf(edgesOf(crop)[index]),
   inwardOn: (crop) => edgesOf(crop)[index].inward,
   shift: (crop, by) => moveEdge(crop, index, by),
 });
