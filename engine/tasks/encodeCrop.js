@@ -1,5 +1,6 @@
 import { straighten } from '../../lib/crop/straighten';
 import { straightSize } from '../../lib/crop/straightSize';
+import { withoutRim } from '../../lib/crop/withoutRim';
 import { resolutionFor } from '../../lib/pages/resolution';
 import { withLongSide } from '../../lib/pixels/resize';
 import { decodePicture } from '../pictures/decodePicture';
@@ -13,6 +14,6 @@ export async function encodeCrop({ crop, wanted, neededLongSide, ...settings }, 
   let picture = await decodePicture(await read('image'), neededLongSide, crop);
   const straight = straightSize(picture, crop);
   const { most, ...resolution } = resolutionFor(straight, wanted);
-  picture = straighten(picture, crop, withLongSide(straight, most));
+  picture = straighten(picture, withoutRim(crop, picture), withLongSide(straight, most));
   return encodeDecoded(picture, { ...settings, ...resolution });
 }

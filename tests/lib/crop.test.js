@@ -3,6 +3,7 @@ import { WHOLE_PICTURE, cropOf, moveCorner, moveEdge, turnCrop } from '../../lib
 import { areaOf, cross, depthOf, edgesOf, lineThrough, meetingOf } from '../../lib/crop/geometry';
 import { straighten } from '../../lib/crop/straighten';
 import { straightSize } from '../../lib/crop/straightSize';
+import { withoutRim } from '../../lib/crop/withoutRim';
 import { turn } from '../../lib/pixels/turn';
 import { cornersSeen } from '../support/deskPhotos';
 
@@ -103,6 +104,13 @@ describe('straightening', () => {
     const crop = moveEdge(WHOLE_PICTURE, 3, [0.25, 0]);
     expect(straighten(picture, crop, straightSize(picture, crop))).toEqual(
       gray(30, 20, (x, y) => shadeAt(x + 10, y)),
+    );
+  });
+
+  test('only an edge that was moved loses its rim', () => {
+    const [topLeft, topRight, , bottomLeft] = withoutRim(moveEdge(WHOLE_PICTURE, 3, [0.25, 0]), FRAME);
+    expect([topLeft, topRight, bottomLeft].flat()).toEqual(
+      [0.252, 0, 1, 0, 0.252, 1].map((part) => expect.closeTo(part, 5)),
     );
   });
 

@@ -55,6 +55,15 @@ test('dpi counts dots of the straightened page, whatever size the whole picture 
   expect(height / (A4.height / 72)).toBeCloseTo(20, 0);
 });
 
+test('no line of desk runs around a cropped page', async () => {
+  const paper = sharp({ create: { width: 210, height: 297, channels: 3, background: 'white' } });
+  const sheet = { picture: await pictureOf(paper), turn: 6, tilt: 10 };
+  const { jpeg, corners: crop } = await deskPhoto([sheet], { desk: 'dark', width: 1200, height: 1600 });
+  const page = { imageUri: putFile('outside', 'photo', jpeg), crop, filter: 'enhance' };
+  const { bytes } = await encodePage(page, STORED_PAGE);
+  expect((await sharp(bytes).stats()).channels[1].min).toBeGreaterThan(200);
+});
+
 test.each([300, 20])('at %i dpi a crop of white paper is white to its very edges', async (dpi) => {
   const white = await sharp({ create: { width: 900, height: 1200, channels: 3, background: 'white' } })
     .png()
