@@ -6,35 +6,63 @@ import { areaOf, homographyOf, inPixels } from './geometry';
 const MAX_STEP = 1.4;
 const ALTERNATE_BYTES = 0x00ff00ff;
 const HALVES = 0x00800080;
+// Within one of these a perspective is as good as even, which spares a division for each pixel.
+const RUNS_IN_A_ROW = 128;
+// Places are whole numbers of these parts of a pixel, from the middle of the first.
+const PLACE_BITS = 12;
 
-/** The pixel that is `share` 256ths of the way from one to another, two channels at a time. */
-function mix(from, to, share) {
-  const rest = 256 - share;
+/** The blend of the four pixels around a place. Alternate bytes are summed in one word. */
+function pixelAt(source, width, x, y) {
+  const at = (y >> PLACE_BITS) * width + (x >> PLACE_BITS);
+  const across = (x >> (PLACE_BITS - 8)) & 255;
+  const down = (y >> (PLACE_BITS - 8)) & 255;
+  const shareD = (across * down) >> 8;
+  const shareB = across - shareD;
+  const shareC = down - shareD;
+  const shareA = 256 - across - shareC;
+  // A neighbour without a share is not read, since it may lie outside the picture.
+  const next = across ? 1 : 0;
+  const below = down ? at + width : at;
+  const a = source[at];
+  const b = source[at + next];
+  const c = source[below];
+  const d = source[below + next];
   const even =
-    (Math.imul(from & ALTERNATE_BYTES, rest) + Math.imul(to & ALTERNATE_BYTES, share) + HALVES) | 0;
+    (Math.imul(a & ALTERNATE_BYTES, shareA) +
+      Math.imul(b & ALTERNATE_BYTES, shareB) +
+      Math.imul(c & ALTERNATE_BYTES, shareC) +
+      Math.imul(d & ALTERNATE_BYTES, shareD) +
+      HALVES) |
+    0;
   const odd =
-    (Math.imul((from >> 8) & ALTERNATE_BYTES, rest) +
-      Math.imul((to >> 8) & ALTERNATE_BYTES, share) +
+    (Math.imul((a >> 8) & ALTERNATE_BYTES, shareA) +
+      Math.imul((b >> 8) & ALTERNATE_BYTES, shareB) +
+      Math.imul((c >> 8) & ALTERNATE_BYTES, shareC) +
+      Math.imul((d >> 8) & ALTERNATE_BYTES, shareD) +
       HALVES) |
     0;
   return ((even >> 8) & ALTERNATE_BYTES) | (odd & ~ALTERNATE_BYTES);
 }
 
-function warpRow(source, { width, height }, row, start, step) {
-  // Places are in 256ths of a pixel, from the middle of the first.
-  const [lastX, lastY] = [(width - 1) << 8, (height - 1) << 8];
-  const [startX, startY, startW] = start;
-  const [stepX, stepY, stepW] = step;
-  for (let to = 0; to < row.length; to++) {
-    const scale = 256 / (startW + to * stepW);
-    const x = Math.min(Math.max(((startX + to * stepX) * scale - 127.5) | 0, 0), lastX);
-    const y = Math.min(Math.max(((startY + to * stepY) * scale - 127.5) | 0, 0), lastY);
-    const above = (y >> 8) * width + (x >> 8);
-    const below = y < lastY ? above + width : above;
-    const next = x < lastX ? 1 : 0;
-    const upper = mix(source[above], source[above + next], x & 255);
-    row[to] = mix(upper, mix(source[below], source[below + next], x & 255), y & 255);
+const placeOf = (pixels, side) =>
+  (Math.min(Math.max(pixels - 0.5, 0), side - 1) * (1 << PLACE_BITS) + 0.5) | 0;
+
+function warpRow(source, { width, height }, row, [startX, startY, startW], [stepX, stepY, stepW]) {
+  const run = Math.ceil(row.length / RUNS_IN_A_ROW);
+  let x = placeOf(startX / startW, width);
+  let y = placeOf(startY / startW, height);
+  for (let to = 0, last = row.length - 1; to < last;) {
+    const end = Math.min(to + run, last);
+    const scale = 1 / (startW + end * stepW);
+    const endX = placeOf((startX + end * stepX) * scale, width);
+    const endY = placeOf((startY + end * stepY) * scale, height);
+    const byX = ((endX - x) / (end - to)) | 0;
+    const byY = ((endY - y) / (end - to)) | 0;
+    for (; to < end; to++, x = (x + byX) | 0, y = (y + byY) | 0) row[to] = pixelAt(source, width, x, y);
+    x = endX;
+    y = endY;
   }
+  row[row.length - 1] = pixelAt(source, width, x, y);
 }
 
 function warp(picture, crop, { width, height }) {
