@@ -1,6 +1,7 @@
 import { CameraView } from 'expo-camera';
 import pLimit from 'p-limit';
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 
 export const HAS_TORCH = true;
 
@@ -28,12 +29,7 @@ function controlsOf(view) {
   };
 }
 
-/**
- * The back camera. `onReady` is given the shape that the view should have, and `onObstacle` 'denied',
- * 'missing' or 'failed'. Once it is ready, `ref` has `take()`, which gives a photograph's URI, and `glance()`,
- * which gives a quick one's `uri` and the `turn` that lays it over the view. The caller removes both.
- */
-export function PageCamera({ ref, torch, onReady, onObstacle, style }) {
+function RunningCamera({ ref, torch, onReady, onObstacle, style }) {
   const view = useRef(null);
   useImperativeHandle(ref, () => controlsOf(view), []);
   return (
@@ -48,4 +44,23 @@ export function PageCamera({ ref, torch, onReady, onObstacle, style }) {
       style={style}
     />
   );
+}
+
+/**
+ * The back camera. `onReady` is given the shape that the view should have, or null when it has stopped, and
+ * `onObstacle` 'denied', 'missing' or 'failed'. While it is ready, `ref` has `take()`, which gives a photograph's
+ * URI, and `glance()`, which gives a quick one's `uri` and the `turn` that lays it over the view. The caller
+ * removes both.
+ */
+export function PageCamera({ onReady, ...props }) {
+  // iOS stops the camera when the app is left, and a photograph asked of it then can crash the app.
+  const [isAway, setAway] = useState(false);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => setAway(appState !== 'active'));
+    return () => subscription.remove();
+  }, []);
+  useEffect(() => {
+    if (isAway) onReady(null);
+  }, [isAway, onReady]);
+  return isAway ? null : <RunningCamera onReady={onReady} {...props} />;
 }

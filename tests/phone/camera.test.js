@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { camera } from 'expo-camera';
 import { photoPicks } from 'expo-image-picker';
+import { AppState } from 'react-native';
 import { scans } from 'react-native-document-scanner-plugin';
 import { drafts } from '../../stores/drafts';
 import { openApp, restartApp, saveAndShare, see, tap } from '../support/app';
@@ -55,6 +56,23 @@ test('the outline lies on the page whichever way the phone is held @android', as
     camera.scene = null;
     await see('Fit the whole page in view');
   }
+});
+
+test('the camera is let go while the app is away, and starts afresh on its return', async () => {
+  const changeTo = (appState) =>
+    act(async () =>
+      AppState.addEventListener.mock.calls.forEach(
+        ([type, listener]) => type === 'change' && listener(appState),
+      ),
+    );
+  AppState.addEventListener.mockClear();
+  await openCamera();
+  await changeTo('inactive');
+  expect(camera.view).toBeNull();
+  expect(screen.getByLabelText('Take picture')).toBeDisabled();
+  await changeTo('active');
+  await shoot('red', 1);
+  await see('Page found');
 });
 
 test('Retake comes back after one picture, and Add pages after as many as are taken', async () => {

@@ -73,7 +73,7 @@ export function LiveCamera({ onShoot, onObstacle, ...controls }) {
         {(size) => (
           <View style={size}>
             <PageCamera ref={camera} torch={torch} onReady={setShape} onObstacle={onObstacle} style={size} />
-            {page && (
+            {shape && page && (
               <PageOutline
                 points={inPixels(page.corners, size)}
                 size={size}
