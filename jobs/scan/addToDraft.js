@@ -32,9 +32,14 @@ async function takePdf({ uri, name }, draft, newPath, options) {
   return { pages: [pdfRun(fileUri, pageCount)], name, protection, isSigned: signed, pdfBytes, damage };
 }
 
+function filterFor({ pages }, replacing) {
+  const images = pages.filter(isImagePage);
+  return (images.find(({ id }) => id === replacing) ?? images.at(-1))?.filter ?? settings.get().scanFilter;
+}
+
 // The originals go only once the draft names its copies, so that a kill loses no page.
 async function takeFiles(draft, files, { replacing, signal, onProgress }) {
-  const filter = draft.pages.findLast(isImagePage)?.filter ?? settings.get().scanFilter;
+  const filter = filterFor(draft, replacing);
   const refusals = [];
   const damaged = [];
   const additions = [];
@@ -77,6 +82,6 @@ export const startDraft = (files, folderId = null, options = {}) =>
 
 /**
  * Appends picked or scanned files, or puts them in the place of the page whose id is `replacing`. Images
- * take the filter of the draft's last one.
+ * take the filter of that page, or else of the draft's last one.
  */
 export const addToDraft = (id, files, options = {}) => takeFiles(drafts.get(id), files, options);

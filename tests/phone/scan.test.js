@@ -108,6 +108,17 @@ test('added, deleted, rotated and filtered pages and the title all survive a kil
   ]);
 });
 
+test('a retaken page keeps its own filter', async () => {
+  await scan('red', 'green');
+  await tap('Page 1 of 2');
+  await tap('Grayscale', 'radio');
+  await screen.findByRole('radio', { name: 'Grayscale', checked: true });
+  scans.push(await coloredPages('blue'));
+  await tap('Retake');
+  await see('1 page deleted');
+  expect(drafts.all()[0].pages.map(({ filter }) => filter)).toEqual(['gray', 'original']);
+});
+
 test('leaving asks first, and only Discard deletes the pages', async () => {
   await scan('red');
   await tap('Back');
