@@ -1,3 +1,4 @@
+import { ENGINE } from '../../config/engine';
 import { withoutMetadata } from '../../lib/images/withoutMetadata';
 import { longSideForCrop, resolutionFor } from '../../lib/pages/resolution';
 import { pageSize } from '../../lib/pdf/pageSize';
@@ -15,10 +16,16 @@ async function encodeNatively({ imageUri, rotation, size }, header, { dpi, quali
   return { kind: 'jpeg', ...jpeg, bytes: withoutMetadata(jpeg.bytes) };
 }
 
+const longestForEngine = ({ width, height }) =>
+  Math.floor(Math.max(width, height) * Math.sqrt(ENGINE.maxImagePixels / (width * height)));
+
 /** The engine's task for a page, its part of the parameters, and how much of the source it needs. */
 function geometryOf({ crop, size }, header, wanted) {
-  if (crop)
-    return { task: 'encodeCrop', neededLongSide: longSideForCrop(header, crop, wanted), crop, wanted };
+  if (crop) {
+    // A small crop would ask for all of a huge photo, which a phone's web view cannot hold.
+    const neededLongSide = Math.min(longSideForCrop(header, crop, wanted), longestForEngine(header));
+    return { task: 'encodeCrop', neededLongSide, crop, wanted };
+  }
   const { most, ...resolution } = resolutionFor(header, { ...wanted, size });
   return { task: 'encodePicture', neededLongSide: most, ...resolution };
 }

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { ENGINE } from '../../config/engine';
 import { STORED_PAGE } from '../../config/scan';
 import { encodePage } from '../../jobs/pages/encodePage';
 import { findPage } from '../../jobs/pages/findPage';
@@ -53,6 +54,14 @@ test('dpi counts dots of the straightened page, whatever size the whole picture 
   const { size, height } = await encodePage(page, { dpi: 20, quality: 0.8 });
   expect(size).toEqual(A4);
   expect(height / (A4.height / 72)).toBeCloseTo(20, 0);
+});
+
+test('a small crop of a 48-megapixel photo is taken from no more pixels than the engine can hold', async () => {
+  const photo = sharp({ create: { width: 8000, height: 6000, channels: 3, background: 'white' } });
+  const imageUri = putFile('outside', 'photo', await photo.jpeg().toBuffer());
+  const crop = WHOLE_PICTURE.map((corner) => corner.map((part) => part / 10));
+  const { width, height } = await encodePage({ imageUri, crop }, STORED_PAGE);
+  expect((100 * width * height) / ENGINE.maxImagePixels).toBeCloseTo(1, 1);
 });
 
 test('no line of desk runs around a cropped page', async () => {
