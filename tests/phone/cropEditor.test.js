@@ -41,6 +41,8 @@ async function drag(name, [pageX, pageY]) {
   await send('onResponderRelease');
 }
 
+const measuredAround = (view) => (view.props.onLayout ? view : measuredAround(view.parent));
+
 const withScreenReader = (name, actionName) =>
   fireEvent(screen.getByLabelText(name), 'accessibilityAction', { nativeEvent: { actionName } });
 
@@ -69,7 +71,7 @@ test('a finger and a screen reader move the handles as the turned page shows the
   await cropAndShare(async () => {
     // Room for a picture of 400 × 300.
     const layout = { width: 464, height: 600 };
-    await fireEvent(screen.getByLabelText('Top edge'), 'layout', { nativeEvent: { layout } });
+    await fireEvent(measuredAround(screen.getByLabelText('Top edge')), 'layout', { nativeEvent: { layout } });
     await drag('Left edge', [100, 20]);
     await withScreenReader('Top edge', 'decrement');
     await drag('Bottom right corner', [-40, -60]);
