@@ -7,7 +7,7 @@ import { doubtAboutWriting } from './writing';
 
 const MIN_SEEN = { edge: 0.6, outline: 0.8 };
 const MIN_CLOSURE = 0.35;
-const AREA = { least: 0.04, most: 0.9, pixels: 160 ** 2 };
+const AREA = { most: 0.9, pixels: 160 ** 2 };
 const SIDE_DISTANCE = 7;
 const BEYOND_SHADOW = 14;
 const BAND_DEPTHS = [8, 11, 14, 17];
@@ -80,9 +80,12 @@ const cutsLetters = ({ picture, edges, sides }) =>
 const hasMargin = ({ rim }) => meanOf(rim, ({ inside }, at) => isLike(inside, rim.at(at - 1).inside)) > 0.55;
 
 const OF_THE_OUTLINE = {
-  outOfFrame: ({ corners, picture }) => !corners.every((corner) => isWithin(picture, corner, SIDE_DISTANCE)),
-  size: ({ area, picture: { width, height } }) =>
-    area < Math.max(AREA.pixels, AREA.least * width * height) || area > AREA.most * width * height,
+  outOfFrame: ({ corners, picture }) => !corners.every((corner) => isWithin(picture, corner, 1)),
+  alongFrame: ({ edges, picture }) =>
+    !edges.every(({ from, along, length }) =>
+      isWithin(picture, moved(from, along, length / 2), SIDE_DISTANCE),
+    ),
+  size: ({ area, picture: { width, height } }) => area < AREA.pixels || area > AREA.most * width * height,
   ruled: isRuled,
   faint: ({ seen }) => Math.min(...seen) < MIN_SEEN.edge || meanOf(seen, (share) => share) < MIN_SEEN.outline,
   flat: isFlat,

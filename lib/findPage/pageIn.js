@@ -1,12 +1,15 @@
 import { PAGE_SEARCH_SIDE } from '../../config/scan';
 import { intoPicture, isValidCrop, rounded } from '../crop/editCrop';
-import { cornersOf, edgesOf, inFractions, inPixels } from '../crop/geometry';
+import { areaOf, cornersOf, edgesOf, inFractions, inPixels } from '../crop/geometry';
 import { longSideOf, resize, withLongSide } from '../pixels/resize';
 import { doubtAbout } from './doubts';
 import { edgePoints } from './edgePoints';
 import { outlinesOf } from './outlines';
 import { straightLines } from './straightLines';
 import { traceEdge } from './traceEdge';
+
+// A share of the picture. Anything smaller is a logo or a label.
+const SMALLEST_PAGE = 0.04;
 
 const within = (picture, longSide) =>
   resize(picture, withLongSide(picture, Math.min(longSide, longSideOf(picture))));
@@ -23,7 +26,7 @@ export function pageIn(photo) {
   const edges = edgesOf(inPixels(best.crop, picture)).map((edge) => traceEdge(picture, edge));
   const corners = cornersOf(edges);
   const crop = rounded(inFractions(corners, picture).map(intoPicture));
-  if (!isValidCrop(crop)) return null;
+  if (!isValidCrop(crop) || areaOf(crop) < SMALLEST_PAGE) return null;
   const seen = edges.map((edge) => edge.seen);
   const rivals = others.map((other) => inPixels(other.crop, picture));
   const doubt = doubtAbout({ corners, seen, closure: best.closure, rivals }, picture);
