@@ -99,7 +99,7 @@ const OF_THE_OUTLINE = {
 
 /**
  * The name of the first reason not to crop to an outline unasked, if there is one. It has `corners`, the share
- * of each edge that was `seen`, its `closure`, and the corners of `rivals` that are nearly as good.
+ * of each edge that was `seen`, its `closure`, and the corners of its `rivals`.
  */
 export function doubtAbout(outline, picture) {
   const edges = edgesOf(outline.corners);

@@ -1,5 +1,5 @@
 import { isValidCrop, intoPicture } from '../crop/editCrop';
-import { areaOf, cornersOf, crossingOn, dot, edgesOf, inFractions } from '../crop/geometry';
+import { areaOf, cornersOf, crossingOn, depthOf, dot, edgesOf, inFractions } from '../crop/geometry';
 import { supportOn } from './straightLines';
 
 // Cosines: corners are within 45° of square, and opposite edges within 45° of parallel.
@@ -13,6 +13,9 @@ const ENDING_WORTH = 0.4;
 const MIN_SCORE = 40;
 const MAX_OUTSIDE = 0.25;
 const NEARLY_AS_GOOD = 0.9;
+// The least that a second sheet has. Its score and area are shares of the first's.
+const SECOND_SHEET = { score: 0.4, area: 0.55, closure: 0.45 };
+const TOUCHING = 0.02;
 
 /** Clockwise, starting with the edge that runs most nearly to the right. */
 function inOrder(corners) {
@@ -77,18 +80,35 @@ function closureOf(sides) {
   return Math.min(...closures);
 }
 
-/** The best quadrilateral that the lines close, then those that are nearly as good: `{ crop, closure }`. */
-export function outlinesOf(lines, size) {
-  const outlines = [];
-  let least = 0;
-  for (const { score, edges } of scoreAll(lines).sort((a, b) => b.score - a.score)) {
-    if (score < least) break;
-    const sides = edges.map((index) => lines[index]);
-    const crop = inFractions(inOrder(cornersOf(sides)), size);
-    const isNear = crop.flat().every((part) => part > -MAX_OUTSIDE && part < 1 + MAX_OUTSIDE);
-    if (!isNear || !isValidCrop(crop.map(intoPicture))) continue;
-    outlines.push({ crop, closure: closureOf(sides) });
-    least ||= score * NEARLY_AS_GOOD;
+function outlineOf({ score, edges }, lines, size) {
+  const sides = edges.map((index) => lines[index]);
+  const crop = inFractions(inOrder(cornersOf(sides)), size);
+  const isNear = crop.flat().every((part) => part > -MAX_OUTSIDE && part < 1 + MAX_OUTSIDE);
+  return isNear && isValidCrop(crop.map(intoPicture)) ? { crop, score, closure: closureOf(sides) } : null;
+}
+
+const isApart = (crop, other) =>
+  edgesOf(other).some((edge) => crop.every((corner) => depthOf(corner, edge) < TOUCHING));
+
+/**
+ * The best quadrilateral that the lines close, as `{ crop, closure }`, or null. Its `rivals` are the crops of
+ * those that are nearly as good, and of any that may be a second sheet beside it.
+ */
+export function bestOutline(lines, size) {
+  let best = null;
+  const rivals = [];
+  for (const scored of scoreAll(lines).sort((a, b) => b.score - a.score)) {
+    if (scored.score < best?.score * SECOND_SHEET.score) break;
+    const outline = outlineOf(scored, lines, size);
+    if (!outline) continue;
+    best ??= outline;
+    const isSecondSheet =
+      outline.closure > SECOND_SHEET.closure &&
+      areaOf(outline.crop) > SECOND_SHEET.area * areaOf(best.crop) &&
+      isApart(outline.crop, best.crop);
+    if (outline !== best && (isSecondSheet || outline.score > best.score * NEARLY_AS_GOOD))
+      rivals.push(outline.crop);
+    if (isSecondSheet) break;
   }
-  return outlines;
+  return best && { ...best, rivals };
 }

@@ -4,7 +4,7 @@ import { areaOf, cornersOf, edgesOf, inFractions, inPixels } from '../crop/geome
 import { longSideOf, resize, withLongSide } from '../pixels/resize';
 import { doubtAbout } from './doubts';
 import { edgePoints } from './edgePoints';
-import { outlinesOf } from './outlines';
+import { bestOutline } from './outlines';
 import { straightLines } from './straightLines';
 import { traceEdge } from './traceEdge';
 
@@ -21,14 +21,14 @@ const within = (picture, longSide) =>
 export function pageIn(photo) {
   const picture = within(photo, PAGE_SEARCH_SIDE);
   const rough = within(picture, PAGE_SEARCH_SIDE / 2);
-  const [best, ...others] = outlinesOf(straightLines(edgePoints(rough), rough), rough);
+  const best = bestOutline(straightLines(edgePoints(rough), rough), rough);
   if (!best) return null;
   const edges = edgesOf(inPixels(best.crop, picture)).map((edge) => traceEdge(picture, edge));
   const corners = cornersOf(edges);
   const crop = rounded(inFractions(corners, picture).map(intoPicture));
   if (!isValidCrop(crop) || areaOf(crop) < SMALLEST_PAGE) return null;
   const seen = edges.map((edge) => edge.seen);
-  const rivals = others.map((other) => inPixels(other.crop, picture));
+  const rivals = best.rivals.map((rival) => inPixels(rival, picture));
   const doubt = doubtAbout({ corners, seen, closure: best.closure, rivals }, picture);
   return { corners: crop, isSure: !doubt, doubt };
 }

@@ -68,3 +68,14 @@ test.each([0, 0.5])('a second sheet, in a shade of %d, is not cropped away', asy
   const sheets = [0.27, 0.73].map((x, at) => ({ picture, at: [x, 0.5], fill: 0.4, turn: 9 * at - 4 }));
   expect(await shareKept(sheets, { desk: 'wood', shade })).toBeGreaterThan(0.99);
 });
+
+test('a second sheet is not cropped away though its writing is too faint to see', async () => {
+  const faint = await pictureOf((await drawPage({ width: 700, height: 990 })).linear(0.02, 150));
+  const sheets = [faint, picture].map((sheet, at) => ({
+    picture: sheet,
+    at: [0.27 + 0.46 * at, 0.45 + 0.1 * at],
+    fill: 0.38,
+    turn: 9 * at - 4,
+  }));
+  expect(await shareKept(sheets, { desk: 'dark' })).toBeGreaterThan(0.99);
+});
