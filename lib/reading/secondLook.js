@@ -1,11 +1,13 @@
 import { joinedPieces } from './readingOrder';
-import { confidenceOf } from './trustedWords';
+import { confidenceOf, lettersIn, sureShareOf } from './trustedWords';
 
 // In heights of the type.
 const REACH = 2.2;
 const ROOM = { side: 0.6, top: 0.2 };
 // Words between these confidences are print, but may be wrong.
 const [HOPELESS, GOOD] = [45, 85];
+// Amid clear print, a line that reads as rubbish has more likely been cut out along with a table's rule.
+const CLEAR_PRINT = { share: 0.6, letters: 3 };
 // One reading of a whole line is preferred to its pieces unless it is this much less confident.
 const WHOLE_LINE_BONUS = 4;
 
@@ -28,15 +30,15 @@ const lengthOf = (words) => words.map(({ text }) => text).join('').length;
 export function withSecondLook({ pieces, readLine }) {
   const lengths = new Map(pieces.map((piece) => [piece[0], piece.length]));
   const hopeless = pieces.filter((piece) => confidenceOf(piece) < HOPELESS / 2);
-  const lines = joinedPieces(
-    pieces.filter((piece) => !hopeless.includes(piece)),
-    REACH,
-  ).map((words) => {
+  const others = pieces.filter((piece) => !hopeless.includes(piece));
+  const isClearPrint = sureShareOf(pieces) >= CLEAR_PRINT.share;
+
+  return [...joinedPieces(others, REACH), ...hopeless].map((words) => {
     const [isWhole, confidence] = [lengths.get(words[0]) === words.length, confidenceOf(words)];
-    if (confidence < HOPELESS || (isWhole && confidence >= GOOD)) return words;
+    const isPrint = confidence >= HOPELESS || (isClearPrint && lettersIn(words) >= CLEAR_PRINT.letters);
+    if (!isPrint || (isWhole && confidence >= GOOD)) return words;
     const again = readLine(boxAround(words));
     const isBetter = confidenceOf(again) + (isWhole ? 0 : WHOLE_LINE_BONUS) > confidence;
     return isBetter && lengthOf(again) >= 0.8 * lengthOf(words) ? again : words;
   });
-  return [...lines, ...hopeless];
 }

@@ -11,7 +11,7 @@ const PRINT_SHARE = 0.33;
 const CAPTION = { confidence: 91, letters: 10 };
 
 const lettersOf = ({ text }) => text.match(/[\p{L}\p{N}]/gu)?.length ?? 0;
-const lettersIn = (words) => totalOf(words, lettersOf);
+export const lettersIn = (words) => totalOf(words, lettersOf);
 export const confidenceOf = (words) =>
   totalOf(words, ({ text, confidence }) => text.length * confidence) /
   totalOf(words, ({ text }) => text.length);

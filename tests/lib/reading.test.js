@@ -1,4 +1,5 @@
 import { inReadingOrder } from '../../lib/reading/readingOrder';
+import { withSecondLook } from '../../lib/reading/secondLook';
 import { trustedWords } from '../../lib/reading/trustedWords';
 
 function piece(line, { x = 0, y = 0, confidence = 95 }) {
@@ -29,4 +30,13 @@ test('the more of a page is rubbish, the surer its words have to be', () => {
   expect(keptBeside(1)).toEqual(['Annual general meeting', 'Blue', 'Urange']);
   expect(keptBeside(8)).toEqual(['Annual general meeting', 'Blue']);
   expect(keptBeside(30)).toEqual(['Annual general meeting']);
+});
+
+test('rubbish amid clear print is read again, but not amid more rubbish', () => {
+  const rubbish = (y) => piece('atari is', { y, confidence: 20 });
+  const print = piece('Electricity meter and water meter', {});
+  const readLine = () => piece('Letterbox keys', { y: 20 });
+  const lastOf = (pieces) => textsOf(withSecondLook({ pieces, readLine })).at(-1);
+  expect(lastOf([print, rubbish(20)])).toBe('Letterbox keys');
+  expect(lastOf([print, ...[20, 40, 60, 80].map(rubbish)])).toBe('atari is');
 });
