@@ -20,6 +20,13 @@ test('a long press selects, and the selection is shared as a ZIP, on a small dar
   const isCut = (line) => line.scrollWidth > line.clientWidth || line.scrollHeight > line.clientHeight;
   expect(await page.getByText('(1 of 2)').evaluate(isCut)).toBe(false);
 
+  const search = page.getByRole('searchbox');
+  const place = await search.boundingBox();
+  await search.fill('passport');
+  await expect(button(page, 'Select')).toBeHidden();
+  expect((await search.boundingBox()).y).toBe(place.y);
+  await search.clear();
+
   await selection.hold(LONG_TITLE);
   await expect(selection.card(LONG_TITLE)).toBeChecked();
   await selection.card('Счёт').press('Enter');

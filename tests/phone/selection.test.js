@@ -150,6 +150,18 @@ test('Delete asks once, and spares what is selected but out of view', async () =
   expect(files.map(fs.existsSync)).toEqual([true, false, false]);
 });
 
+test('Select all in one search keeps what was selected in another', async () => {
+  for (const title of ['Lease', 'Taxi', 'Train']) await add(title);
+  await openApp();
+  await type(/^Search/, 'taxi');
+  await selectAll();
+  await type(/^Search/, 'train');
+  await tap('Select all');
+  await see('Leaves out 1 not in view');
+  await type(/^Search/, '');
+  await see(/^2 selected/);
+});
+
 test('Back leaves selection, but not from another tab @android-only', async () => {
   const handlers = new Set();
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {

@@ -21,6 +21,11 @@ export function useSelection(listed) {
     if (ticked?.length) Keyboard.dismiss();
   }, [ticked]);
 
+  function selectAll() {
+    const hidden = ticked.filter((id) => !places.has(id));
+    setTicked([...hidden, ...oldestFirst(listed, 'createdAt').map(({ id }) => id)]);
+  }
+
   return {
     isOn: ticked !== null,
     chosen,
@@ -28,7 +33,7 @@ export function useSelection(listed) {
     outOfView: (ticked ?? []).filter(documents.get).length - chosen.length,
     placeOf: (id) => (ticked ? (places.get(id) ?? 0) : undefined),
     toggle,
-    selectAll: () => setTicked(oldestFirst(listed, 'createdAt').map(({ id }) => id)),
+    selectAll,
     selectNone: () => setTicked([]),
     leave: () => setTicked(null),
   };
