@@ -25,7 +25,7 @@ export const library = {
     emptyFolderHint: 'Scan or import into it, or move a document here.',
     noMatches: 'No matches',
     noMatchesHere: 'No matches in this folder',
-    noMatchesHint: 'Try fewer words.',
+    noMatchesHint: 'Check the spelling, or try fewer words.',
     matchesElsewhere: counted('match outside this folder', 'matches outside this folder'),
     searchEverywhere: 'Search all folders',
   },

@@ -1,5 +1,7 @@
 import { counted } from './common';
 
+const documentsAre = counted('document is', 'documents are');
+
 export const text = {
   languages: {
     eng: 'English',
@@ -35,6 +37,8 @@ export const text = {
   turnedOff: 'Text recognition is off. Turn it on in Settings.',
   useHeading: (heading) => `Name it “${heading}”`,
   searching: 'Searching…',
+  notReadYet: (count) => `${documentsAre(count)} still being read, and may match later.`,
+  notRead: (count) => `Text recognition is off, so ${documentsAre(count)} searched by title only.`,
   inRecordings: counted('recording matches', 'recordings match'),
   onPage: (number) => `Page ${number}: `,
   foundWord: (word) => `Found: ${word}`,

@@ -11,6 +11,7 @@ import { Excerpt } from '../text/Excerpt';
 import { NoMatches } from '../text/NoMatches';
 import { openFound } from '../text/openFound';
 import { RecordingMatches } from '../text/RecordingMatches';
+import { UnreadNote } from '../text/UnreadNote';
 
 const { home } = strings.library;
 
@@ -81,6 +82,7 @@ export function DocumentList({ listed, elsewhere, selection, onLeaveFolder, onSh
           <DraftBanner />
           {listed.length > 0 && others}
           <RecordingMatches query={props.query} onShow={onShowRecordings} />
+          {props.query.trim() !== '' && <UnreadNote />}
         </>
       }
       empty={others || <NothingListed {...props} />}

@@ -33,6 +33,11 @@ export function HomeScreen() {
   const canSelect = selection.isOn || (list === 'documents' && found.listed.length > 0);
   const { scan, scanPhotos, importFiles, overlay } = useAddDocuments(folderId);
 
+  // Recordings cannot be selected, and the bar's actions would reach Documents that are out of view.
+  function showRecordings() {
+    selection.leave();
+    setList('recordings');
+  }
   // Whatever is added has to be in view afterwards.
   const inList = (name, add) => () => {
     setList(name);
@@ -79,7 +84,7 @@ export function HomeScreen() {
             folderId={folderId}
             firstActions={[scanAction, importAction, recordAction]}
             onLeaveFolder={() => setFolderId(null)}
-            onShowRecordings={() => setList('recordings')}
+            onShowRecordings={showRecordings}
           />
         </>
       ) : (

@@ -1,9 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { deleteDocument } from '../../jobs/documents/organizeDocument';
 import { defaultTitle } from '../../lib/titles';
 import { removeFile, writeFile } from '../../services/files';
 import { documents } from '../../stores/library';
+import { holdReading } from '../../stores/reading';
 import { recordings } from '../../stores/recordings';
+import { settings } from '../../stores/settings';
 import { clipboard } from '../fakes/expo-clipboard';
 import { goTo, openApp, restartApp, see, tap, type } from '../support/app';
 import { filesOnDisk } from '../support/device';
@@ -28,6 +30,8 @@ async function expectFound(query, titles) {
   await type('Search', query);
   await waitFor(() => expect(listed()).toEqual(titles));
 }
+
+const frameOf = (view) => (view.props.onLayout ? view : frameOf(view.parent));
 
 const cachedFiles = () => filesOnDisk('cache').map((path) => `cache/${path}`);
 
@@ -74,7 +78,7 @@ test('a result opens at its page with the word marked, where text can be copied 
   await see('Page 2 of 2');
   await goTo(`/page?id=${id}&index=1&find=frid`);
   const picture = await screen.findByLabelText('Page 2 of 2');
-  await fireEvent(picture, 'layout', { nativeEvent: { layout: { width: 230, height: 100 } } });
+  await fireEvent(frameOf(picture), 'layout', { nativeEvent: { layout: { width: 230, height: 100 } } });
   await fireEvent(picture, 'load', { source: { width: 460, height: 120 } });
   const { left, top, width, height } = (await screen.findByLabelText('Found: Friday')).props.style[1];
   const word = images[1].words.at(-1);
@@ -107,4 +111,28 @@ test('a transcript of an earlier release is found by its words, and opens with t
   await tap(new RegExp(`${recordings.all()[0].title}.*${word}`, 's'));
   await screen.findByLabelText('Transcript');
   await see(word);
+});
+
+test('going to the recordings that match leaves selection', async () => {
+  installLibrary(1);
+  await openApp();
+  await tap('Select');
+  await type('Search', recordings.all()[0].title);
+  await tap(/1 recording matches/);
+  await tap('Documents', 'radio');
+  expect(screen.queryByText('Select all')).toBeNull();
+});
+
+test('a search says how many Documents it cannot look into yet', async () => {
+  await openApp();
+  await addPdf('Lease', 'No pets');
+  await type('Search', 'pets');
+  await see('Text recognition is off, so 1 document is searched by title only.');
+
+  const release = holdReading();
+  await act(() => settings.update({ readingLanguage: 'eng' }));
+  await see('1 document is still being read, and may match later.');
+  await act(release);
+  await see('No pets');
+  expect(screen.queryByText(/still being read/)).toBeNull();
 });
