@@ -30,7 +30,9 @@ export function DocumentCard({ document, place, ...props }) {
     <ListCard
       {...(isChoice && { role: 'checkbox', checked: place > 0 })}
       title={document.title}
-      leading={<PagePicture document={document} size="thumbnail" contentFit="cover" contentPosition="top" />}
+      leading={
+        <PagePicture document={document} size="thumbnail" contentFit="cover" contentPosition="top left" />
+      }
       leadingStyle={styles.page}
       corner={isChoice && <Tick place={place} />}
       badges={<DocumentBadges document={document} />}
