@@ -69,6 +69,7 @@ export function DocumentList({ listed, elsewhere, selection, onLeaveFolder, onSh
   return (
     <CardList
       items={listed}
+      topKey={`${props.additions} ${props.folderId} ${props.query}`}
       renderCard={(document) => (
         <ListedDocument
           document={document}

@@ -25,6 +25,7 @@ export function HomeScreen() {
   const [list, setList] = useState('documents');
   const [typed, setTyped] = useState('');
   const [chosenFolderId, setFolderId] = useState(null);
+  const [additions, setAdditions] = useState(0);
   const query = useDeferredValue(typed);
   const folderId = folders.useOne(chosenFolderId)?.id ?? null;
   const found = useListedDocuments(query, folderId);
@@ -42,6 +43,7 @@ export function HomeScreen() {
   const inList = (name, add) => () => {
     setList(name);
     setTyped('');
+    setAdditions(additions + 1);
     add();
   };
   const actions = [
@@ -82,6 +84,7 @@ export function HomeScreen() {
             selection={selection}
             query={query}
             folderId={folderId}
+            additions={additions}
             firstActions={[scanAction, importAction, recordAction]}
             onLeaveFolder={() => setFolderId(null)}
             onShowRecordings={showRecordings}

@@ -58,6 +58,7 @@ export function RecordingList({ query }) {
   return (
     <CardList
       items={found}
+      topKey={query}
       renderCard={(recording) => <RecordingCard recording={recording} query={query} />}
       empty={<NothingListed query={query} isSearching={isSearching} />}
     />

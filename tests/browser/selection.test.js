@@ -1,6 +1,7 @@
 import { unzipSync } from 'fflate';
 import { samplePdf } from '../support/samplePdfs';
 import { button } from './pages/controls';
+import { homePage } from './pages/home';
 import { importPage } from './pages/importing';
 import { selectionPage } from './pages/selection';
 import { expectAccessible } from './support/accessibility';
@@ -38,4 +39,20 @@ test('a long press selects, and the selection is shared as a ZIP, on a small dar
   await page.keyboard.press('Escape');
   await page.keyboard.press('Escape');
   await expect(button(page, 'Select')).toBeVisible();
+});
+
+test('what is added, and a search’s best match, are in view however far the list was scrolled', async ({
+  launch,
+}) => {
+  const { page } = await launch({ width: 320 });
+  const home = homePage(page);
+  const buffer = Buffer.from(await samplePdf([{ text: 'Terms' }]));
+  const files = [...'123456'].map((n) => ({ name: `Taxi ${n}.pdf`, mimeType: 'application/pdf', buffer }));
+  await importPage(page).importFiles(files);
+  for (const change of [() => importPage(page).importFiles([files[0]]), () => home.search('taxi')]) {
+    await home.documents.last().scrollIntoViewIfNeeded();
+    await expect(home.documents.first()).not.toBeInViewport();
+    await change();
+    await expect(home.documents.first()).toBeInViewport();
+  }
 });
