@@ -4,6 +4,7 @@ import { toGray } from '../pixels/gray';
 import { resize, withLongSide } from '../pixels/resize';
 import { turn as turned } from '../pixels/turn';
 import { UNITS } from '../words/pageWords';
+import { clearBands } from './clearBands';
 import { findSlant } from './findSlant';
 import { inReadingOrder } from './readingOrder';
 import { withSecondLook } from './secondLook';
@@ -45,7 +46,7 @@ function readAnyWayUp(page, rotation, recognize) {
   const slantAt = (turn) => (turn % 180 ? down : across);
 
   function readAt(turn) {
-    const picture = turned(page, turn);
+    const picture = clearBands(turned(page, turn));
     const found = recognize(picture, slantAt(turn));
     const pieces = isLegible(found.pieces) ? withSecondLook(found) : found.pieces;
     return { turn, slant: slantAt(turn), pieces, width: picture.width, height: picture.height };

@@ -111,6 +111,19 @@ test('a slanting page with a heading and two columns is read in order', async ()
   expect(text.split(/\s/)).toEqual(words.map((word) => word.text));
 });
 
+test('a light heading on a dark band is read, and so is a slip on a dark desk', async () => {
+  const heading = printPage([{ text: KEYS, y: 20, size: 16 }], { width: 260, height: 30 }).image;
+  const band = await sharp(heading).negate({ alpha: false }).linear(0.7, 70).toBuffer();
+  const letter = sharp(printPage([{ text: RENT, y: 90 }], { width: 300, height: 220 }).image);
+  const desk = { top: 200, bottom: 200, left: 100, right: 100, background: '#222' };
+  const pages = [
+    letter.composite([{ input: band, left: 50, top: 60 }]),
+    sharp(printSlip(DAMP).image).extend(desk),
+  ];
+  const scan = await readScan(await Promise.all(pages.map((page) => page.toBuffer())));
+  expect(textsOf(scan)).toEqual([`${KEYS}\n${RENT}`, DAMP]);
+});
+
 test('a page without writing gets no words, and its file stays', async () => {
   const scan = await addScannedDocument([await pageJpeg({ width: 300, height: 130 })]);
   await readAllText();
