@@ -1,12 +1,20 @@
-import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext, useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 import { palettes } from '../constants/theme';
 
 /** Gives what is inside it one of the palettes, whatever the system's theme. */
 export const FixedPalette = createContext(null);
 
+function watchScheme(onChange) {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+const systemPalette = () => (Appearance.getColorScheme() === 'dark' ? palettes.dark : palettes.light);
+
 export function useColors() {
-  const system = useColorScheme() === 'dark' ? palettes.dark : palettes.light;
+  // In a browser, useColorScheme misses a change that comes while its component mounts.
+  const system = useSyncExternalStore(watchScheme, systemPalette);
   return useContext(FixedPalette) ?? system;
 }
 
