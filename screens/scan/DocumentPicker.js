@@ -46,6 +46,7 @@ export function DocumentPicker({ exceptId, onPick, onClose }) {
         <CardList
           items={searchByTitle(newestFirst(others, 'updatedAt'), query)}
           renderCard={renderCard}
+          topKey={query}
           empty={
             <EmptyState icon="documents-outline" title={others.length > 0 ? home.noMatches : text.none} />
           }
