@@ -17,7 +17,7 @@ async function fit(pages, budget, hidden = 0) {
           realSize({ bytes: bytes * error, fall: 8 }, step),
     ),
     measure,
-    sizeWith: totalOf,
+    sizeWith: (sizes) => totalOf(sizes),
     write: async (steps) => ({
       steps,
       sizeBytes: hidden + totalOf(pages.map((page, at) => realSize(page, steps[at]))),
