@@ -8,7 +8,7 @@ const FOCAL_SPREAD = 0.3;
 const FOCAL_STEP = 0.01;
 const FOCAL_REACH = 1.4;
 // The cosine by which a sheet's corner seems off square when its corners are a little misplaced.
-const SQUARE_SPREAD = 0.004;
+const SQUARE_SPREAD = 0.008;
 const PAPER_SPREAD = 0.015;
 const PAPER_BONUS = 1.5;
 const MAX_FORESHORTENING = 2;

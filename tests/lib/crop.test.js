@@ -98,6 +98,17 @@ describe('straightening', () => {
     expectTrueShape({ picture: fc.constant({ width: 210, height: 297 }), focal: between(0.55, 0.78) });
   });
 
+  test('a corner of a small A4 page that is a few pixels out does not change its shape', () => {
+    const found = [
+      [0.5463, 0.2898],
+      [0.8768, 0.3981],
+      [0.6085, 0.7584],
+      [0.3019, 0.612],
+    ];
+    const { width, height } = straightSize(FRAME, found);
+    expect(Math.abs(height / width / Math.SQRT2 - 1)).toBeLessThan(0.03);
+  });
+
   test('a level crop copies its pixels exactly', () => {
     const shadeAt = (x, y) => (x * 37 + y * 101) % 256;
     const picture = gray(40, 20, shadeAt);
