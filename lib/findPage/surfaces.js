@@ -1,7 +1,7 @@
 // Divides a picture, in a grid of cells, into surfaces such as a desk or a sheet, and finds the writing on each.
 import { gridOf } from '../picture/grid';
 import { borderCells, flood, patchesOf } from '../picture/walks';
-import { BRIGHTNESS, addTone, difference, pixelAt } from './tones';
+import { BRIGHTNESS, difference, pixelAt, toneAt } from './tones';
 
 export const CELL = 8;
 const MIN_SURFACE_CELLS = 16;
@@ -17,6 +17,7 @@ const MIN_KNOTS = 0.5;
 const MAX_TEXTURE = { within: 2.5, leavingFrame: 8 };
 const MIN_INK = 10;
 const MIN_WORD_CELLS = 3;
+const MOST_SAMPLED = 1000;
 
 /** Each cell's `lightest` and `darkest` pixel, its `mean` brightness, and its `knots` and `strokes`. */
 export function cellsOf({ data, width, height }) {
@@ -27,7 +28,12 @@ export function cellsOf({ data, width, height }) {
   for (let cell = 0; cell < columns * rows; cell++) {
     // Green stands for brightness.
     const corner = (Math.floor(cell / columns) * row + (cell % columns) * 4) * CELL + 1;
-    let [most, least, total, xx, yy, xy] = [corner, corner, 0, 0, 0, 0];
+    let most = corner;
+    let least = corner;
+    let total = 0;
+    let xx = 0;
+    let yy = 0;
+    let xy = 0;
     for (let left = corner; left < corner + CELL * row; left += row) {
       for (let at = left; at < left + CELL * 4; at += 4) {
         const falling = BRIGHTNESS[data[at + row + 4]] - BRIGHTNESS[data[at]];
@@ -48,19 +54,14 @@ export function cellsOf({ data, width, height }) {
     lightest[cell] = most - 1;
     darkest[cell] = least - 1;
   }
-  function toneAt(pixel) {
-    const tone = [0, 0, 0];
-    addTone(data, pixel, tone, 0, 1);
-    return tone;
-  }
   return {
     columns,
     rows,
     mean,
     knots,
     strokes,
-    lightest: Array.from(lightest, toneAt),
-    darkest: Array.from(darkest, toneAt),
+    lightest: Array.from(lightest, (at) => toneAt(data, at)),
+    darkest: Array.from(darkest, (at) => toneAt(data, at)),
   };
 }
 
@@ -69,8 +70,14 @@ export const middleOf = ({ columns }, cell) => [
   (Math.floor(cell / columns) + 0.5) * CELL,
 ];
 
-const quantile = ({ cells }, valueOf, share) =>
-  new Float32Array(cells.map(valueOf)).sort()[Math.floor(cells.length * share)];
+/** Of a large surface, an even sample is as good and far quicker. */
+function quantile({ cells }, valueOf, share) {
+  const stride = Math.ceil(cells.length / MOST_SAMPLED);
+  const sample = new Float32Array(Math.ceil(cells.length / stride)).map((_, at) =>
+    valueOf(cells[at * stride]),
+  );
+  return sample.sort()[Math.floor(sample.length * share)];
+}
 
 function divide(cells, grounds, isAllowed) {
   const owners = Array(grounds.length).fill(null);

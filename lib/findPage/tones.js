@@ -9,19 +9,30 @@ export const BRIGHTNESS = Float32Array.from(
 // Light changes brightness far more than hue, so hue says more about where a surface ends.
 const HUE_WEIGHT = 1.2;
 
-/** Adds a `share` of the tone of the RGBA pixel at `from` to the three `values` at `to`. */
-export function addTone(data, from, values, to, share) {
-  const red = BRIGHTNESS[data[from]] * share;
-  const green = BRIGHTNESS[data[from + 1]] * share;
-  const blue = BRIGHTNESS[data[from + 2]] * share;
-  values[to] += (red + 2 * green + blue) / 4;
-  values[to + 1] += HUE_WEIGHT * (red - blue);
-  values[to + 2] += HUE_WEIGHT * (green - (red + blue) / 2);
-}
+const lightness = (red, green, blue) => (red + 2 * green + blue) / 4;
+const warmth = (red, blue) => HUE_WEIGHT * (red - blue);
+const greenness = (red, green, blue) => HUE_WEIGHT * (green - (red + blue) / 2);
+
+const toneOf = (red, green, blue) => [
+  lightness(red, green, blue),
+  warmth(red, blue),
+  greenness(red, green, blue),
+];
+
+/** The tone of the RGBA pixel that starts `at`. */
+export const toneAt = (data, at) =>
+  toneOf(BRIGHTNESS[data[at]], BRIGHTNESS[data[at + 1]], BRIGHTNESS[data[at + 2]]);
 
 export function tonesOf({ data, width, height }) {
   const values = new Float32Array(width * height * 3);
-  for (let pixel = 0; pixel < width * height; pixel++) addTone(data, pixel * 4, values, pixel * 3, 1);
+  for (let from = 0, to = 0; to < values.length; from += 4, to += 3) {
+    const red = BRIGHTNESS[data[from]];
+    const green = BRIGHTNESS[data[from + 1]];
+    const blue = BRIGHTNESS[data[from + 2]];
+    values[to] = lightness(red, green, blue);
+    values[to + 1] = warmth(red, blue);
+    values[to + 2] = greenness(red, green, blue);
+  }
   return { width, height, values };
 }
 
@@ -41,10 +52,15 @@ const STROKE_REACH = 3;
 
 /** The mean tone of a short stroke through a point. */
 export function toneAlong({ data, width, height }, point, along) {
-  const tone = [0, 0, 0];
+  let red = 0;
+  let green = 0;
+  let blue = 0;
   for (let step = -STROKE_REACH; step <= STROKE_REACH; step++) {
-    const pixel = pixelAt(width, height, point[0] + step * along[0], point[1] + step * along[1]);
-    addTone(data, pixel * 4, tone, 0, 1 / (2 * STROKE_REACH + 1));
+    const at = 4 * pixelAt(width, height, point[0] + step * along[0], point[1] + step * along[1]);
+    red += BRIGHTNESS[data[at]];
+    green += BRIGHTNESS[data[at + 1]];
+    blue += BRIGHTNESS[data[at + 2]];
   }
-  return tone;
+  const count = 2 * STROKE_REACH + 1;
+  return toneOf(red / count, green / count, blue / count);
 }
