@@ -1,5 +1,6 @@
 import { COMPARING_SIDE, MAX_COMPARED_PIXELS } from '../../config/cleanup';
 import { pixelsOf, withDisposal } from '../../lib/images/drawing';
+import { longSideOf } from '../../lib/pixels/resize';
 import { digestOf } from '../../services/digest';
 import { runInEngine } from '../../services/engine';
 import { readBytes } from '../../services/files';
@@ -7,8 +8,6 @@ import { decodeImage, encodeJpeg } from '../../services/images';
 import { fileOf } from '../../services/photoLibrary';
 import { loadSkia } from '../../services/skia';
 import { mayBeAnimated } from './examineAsset';
-
-const longSideOf = ({ width, height }) => Math.max(width, height);
 
 /** Whether `photo` can go in favour of `best` with no word or figure lost. */
 export async function isRepeatOf(best, photo, signal) {

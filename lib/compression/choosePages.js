@@ -1,6 +1,6 @@
-// The dictionaries and the content stream that a rasterized page needs beside its image.
 import { totalOf } from '../numbers';
 
+// The dictionaries and the content stream that a rasterized page needs beside its image.
 const PAGE_FRAME_BYTES = 290;
 
 /** What pairs of an item and its new bytes save, given that none is let grow. */

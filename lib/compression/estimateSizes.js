@@ -1,6 +1,6 @@
 import { throwIfCancelled } from '../errors';
 import { mapAtOnce } from '../mapAtOnce';
-import { totalOf } from '../numbers';
+import { meanOf, totalOf } from '../numbers';
 import { groupAlike } from './groupAlike';
 import { byLevel } from './levels';
 
@@ -21,7 +21,7 @@ export async function estimateSizes(
 
   function sizesAt(level, expectedOf) {
     const known = entries.map(({ errors }) => errors[level]).filter(Boolean);
-    const usual = totalOf(known) / known.length || 1;
+    const usual = meanOf(known) || 1;
     return entries.map((entry) => expectedOf(entry, level) * (entry.errors[level] ?? usual));
   }
   const guessed = (entry, level) => entry.guess[level];

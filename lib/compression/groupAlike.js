@@ -1,6 +1,6 @@
-// Beyond so many pairs of items, only some items are candidates.
 import { totalOf } from '../numbers';
 
+// Beyond so many pairs of items, only some items are candidates.
 const MAX_PAIRS = 10_000;
 // Distances are logarithms of ratios: items this far apart say nothing about each other.
 const UNLIKE = 3;

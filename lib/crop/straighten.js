@@ -1,3 +1,4 @@
+import { clamp } from '../numbers';
 import { blankPicture, pixelsOf } from '../pixels/picture';
 import { resize, withLongSide } from '../pixels/resize';
 import { areaOf, homographyOf, inPixels } from './geometry';
@@ -44,8 +45,7 @@ function pixelAt(source, width, x, y) {
   return ((even >> 8) & ALTERNATE_BYTES) | (odd & ~ALTERNATE_BYTES);
 }
 
-const placeOf = (pixels, side) =>
-  (Math.min(Math.max(pixels - 0.5, 0), side - 1) * (1 << PLACE_BITS) + 0.5) | 0;
+const placeOf = (pixels, side) => (clamp(pixels - 0.5, 0, side - 1) * (1 << PLACE_BITS) + 0.5) | 0;
 
 function warpRow(source, { width, height }, row, [startX, startY, startW], [stepX, stepY, stepW]) {
   const run = Math.ceil(row.length / RUNS_IN_A_ROW);

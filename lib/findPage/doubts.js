@@ -1,5 +1,5 @@
 // A wrong crop loses content, so an outline is trusted only if none of these reasons for doubt holds.
-import { areaOf, depthOf, dot, edgesOf, moved } from '../crop/geometry';
+import { areaOf, depthOf, dot, edgesOf, middleOf, moved } from '../crop/geometry';
 import { meanOf } from '../numbers';
 import { brightnessAt, difference, isWithin, toneAlong } from './tones';
 import { stationsOn } from './traceEdge';
@@ -44,7 +44,7 @@ function isFlat({ edges, rim }) {
 /** A printed line has the same paper on both of its sides. */
 function isRuled({ sides }) {
   const shares = sides.map((side) => meanOf(side, ({ inside, outside }) => isSame(inside, outside)));
-  return meanOf(shares, (share) => share) > 0.6;
+  return meanOf(shares) > 0.6;
 }
 
 /** Past a fold, or the border of a colour band, the sheet goes on at the same width. */
@@ -82,12 +82,10 @@ const hasMargin = ({ rim }) => meanOf(rim, ({ inside }, at) => isLike(inside, ri
 const OF_THE_OUTLINE = {
   outOfFrame: ({ corners, picture }) => !corners.every((corner) => isWithin(picture, corner, 1)),
   alongFrame: ({ edges, picture }) =>
-    !edges.every(({ from, along, length }) =>
-      isWithin(picture, moved(from, along, length / 2), SIDE_DISTANCE),
-    ),
+    !edges.every((edge) => isWithin(picture, middleOf(edge), SIDE_DISTANCE)),
   size: ({ area, picture: { width, height } }) => area < AREA.pixels || area > AREA.most * width * height,
   ruled: isRuled,
-  faint: ({ seen }) => Math.min(...seen) < MIN_SEEN.edge || meanOf(seen, (share) => share) < MIN_SEEN.outline,
+  faint: ({ seen }) => Math.min(...seen) < MIN_SEEN.edge || meanOf(seen) < MIN_SEEN.outline,
   flat: isFlat,
   open: ({ closure }) => closure < MIN_CLOSURE,
   goesOn,

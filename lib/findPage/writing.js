@@ -103,8 +103,8 @@ export function doubtAboutWriting(outline) {
   const paper = own.reduce((largest, next) => (next.cells.length > largest.cells.length ? next : largest));
   if (paper.cover > MAX_COVER.own) return 'covered';
   const view = { ...outline, cells, paper };
-  const [underDark, underLight] = [cells.lightest, cells.darkest].map((grounds) =>
-    surfacesOf(cells, grounds, outside),
-  );
-  return hasDarkWriting(underDark, view) || hasLightWriting(underLight, view) ? 'writingOutside' : undefined;
+  const isWrittenOutside =
+    hasDarkWriting(surfacesOf(cells, cells.lightest, outside), view) ||
+    hasLightWriting(surfacesOf(cells, cells.darkest, outside), view);
+  return isWrittenOutside ? 'writingOutside' : undefined;
 }

@@ -44,11 +44,12 @@ const overlap = (a, b) =>
 /** A PDF page's words, from the lines that it has by itself and what was recognised anywhere else on it. */
 export function withOwnText(ownLines, { lines = [], ...recognised } = {}) {
   const own = ownLines.map((line) => line.map(({ text }) => text).join(' ')).join('\n');
+  const ownWords = ownLines.flat();
   function isNew(word) {
     const [box, typeSize] = [placedWord(word, recognised.turn), word[4] / UNITS];
     const isSamePrint = (other) =>
       overlap(other, box) && thicknessOf(other) <= LARGEST_OF_SAME_PRINT * typeSize;
-    return !ownLines.flat().some(isSamePrint);
+    return !ownWords.some(isSamePrint);
   }
   const added = lines.map((line) => line.filter(isNew)).filter((line) => line.length > 0);
   return added.length > 0 ? { own, ...recognised, lines: added } : { own };

@@ -8,7 +8,7 @@ import { addDocument, startEditing } from '../../jobs/scan/draftFromDocument';
 import { savePages } from '../../jobs/scan/savePages';
 import { applyWatermark } from '../../jobs/watermark/applyWatermark';
 import { documents } from '../../stores/library';
-import { goTo, openApp, saveAndShare, see, tap } from '../support/app';
+import { goTo, layOut, openApp, saveAndShare, see, tap } from '../support/app';
 import { addImportedDocument } from '../support/importedDocument';
 import { bytesAt } from '../support/libraryFiles';
 import { colorName } from '../support/pageImages';
@@ -41,8 +41,6 @@ async function drag(name, [pageX, pageY]) {
   await send('onResponderRelease');
 }
 
-const measuredAround = (view) => (view.props.onLayout ? view : measuredAround(view.parent));
-
 const withScreenReader = (name, actionName) =>
   fireEvent(screen.getByLabelText(name), 'accessibilityAction', { nativeEvent: { actionName } });
 
@@ -71,7 +69,7 @@ test('a finger and a screen reader move the handles as the turned page shows the
   await cropAndShare(async () => {
     // Room for a picture of 400 × 300.
     const layout = { width: 464, height: 600 };
-    await fireEvent(measuredAround(screen.getByLabelText('Top edge')), 'layout', { nativeEvent: { layout } });
+    await layOut(screen.getByLabelText('Top edge'), layout);
     await drag('Left edge', [100, 20]);
     await withScreenReader('Top edge', 'decrement');
     await drag('Bottom right corner', [-40, -60]);

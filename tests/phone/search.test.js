@@ -7,7 +7,7 @@ import { holdReading } from '../../stores/reading';
 import { recordings } from '../../stores/recordings';
 import { settings } from '../../stores/settings';
 import { clipboard } from '../fakes/expo-clipboard';
-import { goTo, openApp, restartApp, see, tap, type } from '../support/app';
+import { goTo, layOut, openApp, restartApp, see, tap, type } from '../support/app';
 import { filesOnDisk } from '../support/device';
 import { addImportedDocument } from '../support/importedDocument';
 import { bytesAt } from '../support/libraryFiles';
@@ -30,8 +30,6 @@ async function expectFound(query, titles) {
   await type('Search', query);
   await waitFor(() => expect(listed()).toEqual(titles));
 }
-
-const frameOf = (view) => (view.props.onLayout ? view : frameOf(view.parent));
 
 const cachedFiles = () => filesOnDisk('cache').map((path) => `cache/${path}`);
 
@@ -78,7 +76,7 @@ test('a result opens at its page with the word marked, where text can be copied 
   await see('Page 2 of 2');
   await goTo(`/page?id=${id}&index=1&find=frid`);
   const picture = await screen.findByLabelText('Page 2 of 2');
-  await fireEvent(frameOf(picture), 'layout', { nativeEvent: { layout: { width: 230, height: 100 } } });
+  await layOut(picture, { width: 230, height: 100 });
   await fireEvent(picture, 'load', { source: { width: 460, height: 120 } });
   const { left, top, width, height } = (await screen.findByLabelText('Found: Friday')).props.style[1];
   const word = images[1].words.at(-1);

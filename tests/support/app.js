@@ -70,3 +70,7 @@ export async function saveAndShare(button = 'Save') {
   await waitFor(() => expect(device.shared).toHaveLength(1));
   return device.shared.pop();
 }
+
+/** Nothing is laid out in these tests, so this gives a size to the nearest view around one that asks for it. */
+export const layOut = (view, layout) =>
+  view.props.onLayout ? fireEvent(view, 'layout', { nativeEvent: { layout } }) : layOut(view.parent, layout);
